@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'backend',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/backend'],
+  testEnvironment: 'node',
+};
