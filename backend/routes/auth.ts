@@ -1,0 +1,101 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ZodType } from 'zod';
+import {
+  signInPaths,
+  signInRequestSchema,
+  signUpRequestSchema,
+} from '../../src/shared/services/signInContract';
+import type { Codes } from '../services/codes';
+import type { Delivery } from '../services/delivery';
+import { Refusal } from '../services/refusal';
+import type { Sessions } from '../services/sessions';
+
+// Roomy, because a truck stop's Wi-Fi puts many drivers behind one address.
+const CALLS_PER_ADDRESS = { max: 300, timeWindow: '10 minutes' };
+const CODES_PER_ADDRESS = { max: 30, timeWindow: '10 minutes' };
+
+interface AuthServices {
+  codes: Codes;
+  sessions: Sessions;
+  delivery: Delivery;
+}
+
+function readBody<Body>(request: FastifyRequest, schema: ZodType<Body>): Body {
+  const body = schema.safeParse(request.body);
+  if (body.success) {
+    return body.data;
+  }
+  switch (body.error.issues[0]?.path[0]) {
+    case 'contact':
+      throw new Refusal('invalidContact');
+    case 'code':
+      throw new Refusal('unauthorized');
+    default:
+      throw new Refusal('badRequest');
+  }
+}
+
+function readToken(request: FastifyRequest): string {
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) {
+    throw new Refusal('unauthorized');
+  }
+  return token;
+}
+
+export async function authRoutes(
+  server: FastifyInstance,
+  { codes, sessions, delivery }: AuthServices,
+): Promise<void> {
+  await server.register(rateLimit, {
+    ...CALLS_PER_ADDRESS,
+    errorResponseBuilder: () => new Refusal('tooManyRequests'),
+  });
+  const countCodeRequest = server.createRateLimit(CODES_PER_ADDRESS);
+
+  async function admitCodeRequest(
+    request: FastifyRequest,
+    contact: string,
+  ): Promise<void> {
+    if (!delivery.reaches(contact)) {
+      throw new Refusal('smsUnavailable');
+    }
+    const limit = await countCodeRequest(request);
+    if (!limit.isAllowed && limit.isExceeded) {
+      throw new Refusal('tooManyRequests');
+    }
+  }
+
+  server.post(signInPaths.signUp, async (request, reply) => {
+    const { contact } = readBody(request, signUpRequestSchema);
+    await admitCodeRequest(request, contact);
+    await delivery.send(contact, await codes.issueForSignUp(contact));
+    return reply.code(202).send();
+  });
+
+  server.post(signInPaths.signIn, async (request, reply) => {
+    const { contact, code } = readBody(request, signInRequestSchema);
+    if (code) {
+      const session = await codes.redeem(contact, code);
+      return reply.header('Cache-Control', 'no-store').send(session);
+    }
+    await admitCodeRequest(request, contact);
+    const issued = await codes.issueForSignIn(contact);
+    if (issued) {
+      // Waiting for the sender, or reporting its failure, would show that the account exists.
+      delivery.sendLater(contact, issued);
+    }
+    return reply.code(202).send();
+  });
+
+  server.post(signInPaths.signOut, async (request, reply) => {
+    await sessions.end(readToken(request));
+    return reply.code(204).send();
+  });
+
+  server.delete(signInPaths.account, async (request, reply) => {
+    await sessions.deleteAccount(readToken(request));
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,9 @@
+import type { ErrorCode } from '../../src/shared/services/signInContract';
+
+/** An expected failure, which the client is told by its code. */
+export class Refusal extends Error {
+  constructor(readonly code: ErrorCode, cause?: unknown) {
+    super(code, { cause });
+    this.name = 'Refusal';
+  }
+}
