@@ -1,0 +1,12 @@
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import { createDeviceServices } from './src/shared/services/device/deviceServices';
+
+const services = createDeviceServices();
+
+function Fourline() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(name, () => Fourline);

@@ -1,0 +1,68 @@
+import { toByteArray } from 'base64-js';
+import BlobUtil from 'react-native-blob-util';
+import type { FileWriter } from '../files';
+
+const { fs } = BlobUtil;
+let pathsMade = 0;
+
+function cacheRoot(): string {
+  return `${fs.dirs.CacheDir}/documents`;
+}
+
+/** Each file gets its own folder, so that none replaces one still being sent. */
+async function newPath(name: string): Promise<string> {
+  const folder = `${cacheRoot()}/${Date.now()}-${pathsMade++}`;
+  await fs.mkdir(folder);
+  return `${folder}/${name.replace(/[\\/:*?"<>|]/g, '-')}`;
+}
+
+export function toFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export async function createCachedFile(
+  name: string,
+  mimeType: string,
+): Promise<FileWriter> {
+  const path = await newPath(name);
+  await fs.writeFile(path, '', 'utf8');
+  return {
+    async append(text) {
+      await fs.appendFile(path, text, 'utf8');
+    },
+    finish: async () => ({ uri: toFileUri(path), name, mimeType }),
+  };
+}
+
+/** Takes over a file that a library wrote elsewhere. Returns its new path. */
+export async function moveIntoCache(
+  from: string,
+  name: string,
+): Promise<string> {
+  const path = await newPath(name);
+  await fs.mv(from, path);
+  return path;
+}
+
+export async function sizeOf(path: string): Promise<number> {
+  return (await fs.stat(path)).size;
+}
+
+/** The library reads only whole files, so the range is cut out into one first. */
+export async function readRange(
+  path: string,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  const range = `${path}.${pathsMade++}`;
+  await fs.slice(path, range, offset, offset + length);
+  const base64: string = await fs.readFile(range, 'base64');
+  await fs.unlink(range);
+  return toByteArray(base64);
+}
+
+export async function clearCache(): Promise<void> {
+  if (await fs.exists(cacheRoot())) {
+    await fs.unlink(cacheRoot());
+  }
+}
