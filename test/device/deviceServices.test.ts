@@ -1,3 +1,4 @@
+import { nativeFileSystem } from './nativeFileSystem';
 import { eventEmitter, startPhone } from './phone';
 
 const config = {};
@@ -6,7 +7,7 @@ const { createDeviceServices } = startPhone('ios', {
   RNCConfigModule: { getConfig: () => ({ config }) },
   HtmlToPdf: idle,
   NotifeeApiModule: idle,
-  ReactNativeBlobUtil: idle,
+  ReactNativeBlobUtil: nativeFileSystem(),
   RNCWebViewModule: idle,
   RNDocumentPicker: idle,
   RNKeychainManager: idle,

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
-import { gzipSync, strToU8, zlibSync } from 'fflate';
+import CRC32 from 'crc-32';
+import { strToU8, zlibSync } from 'fflate';
 
 /** A position on the pad, in its own layout units. */
 export interface Point {
@@ -171,9 +172,7 @@ function encodePng({ width, height, shades }: Picture): Uint8Array {
 
 function chunk(type: string, data: number[]): number[] {
   const body = Uint8Array.from([...strToU8(type), ...data]);
-  // fflate exports no CRC-32, but gzip's trailer holds it, low byte first.
-  const crc = gzipSync(body, { level: 0 }).slice(-8, -4).reverse();
-  return [...uint32(data.length), ...body, ...crc];
+  return [...uint32(data.length), ...body, ...uint32(CRC32.buf(body))];
 }
 
 function uint32(value: number): Uint8Array {

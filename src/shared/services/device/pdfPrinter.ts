@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { createQueue } from '../../utils/queue';
 import type { CachedFile, PdfService } from '../files';
 import { moveIntoCache, toFileUri } from './fileCache';
 
@@ -48,12 +49,6 @@ async function printNow(html: string, name: string): Promise<CachedFile> {
 
 /** Prints one document at a time, since the library has a single web view. */
 export function createPdfPrinter(): PdfService {
-  let previous: Promise<unknown> = Promise.resolve();
-  return {
-    print(html, name) {
-      const printed = previous.then(() => printNow(html, name));
-      previous = Promise.allSettled([printed]);
-      return printed;
-    },
-  };
+  const inTurn = createQueue();
+  return { print: (html, name) => inTurn(() => printNow(html, name)) };
 }
