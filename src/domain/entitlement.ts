@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addDays, minuteOf, type LogDate, type Minute } from './time';
 
 export const entitlementSchema = z.object({
   plan: z.enum(['none', 'trial', 'monthly', 'annual']),
@@ -18,8 +19,32 @@ export const NO_ENTITLEMENT: Entitlement = {
   lastCheckedAt: NEVER,
 };
 
-export function hasPro(entitlement: Entitlement, now: number): boolean {
-  return (
-    entitlement.plan !== 'none' && now < Date.parse(entitlement.validUntil)
-  );
+export function hasPro(entitlement: Entitlement, now: Minute): boolean {
+  return entitlement.plan !== 'none' && now < minuteOf(entitlement.validUntil);
+}
+
+/**
+ * All that needs Pro. Reading any day, logging now, inspections, the first-day
+ * statement and backups are always free.
+ */
+export const PRO_FEATURES = [
+  'olderDays',
+  'exports',
+  'reminders',
+  'voice',
+] as const;
+
+export type ProFeature = (typeof PRO_FEATURES)[number];
+
+/** Changing or signing a day before yesterday is the feature "olderDays". */
+export function isOlderDay(date: LogDate, today: LogDate): boolean {
+  return date < addDays(today, -1);
+}
+
+/** Thrown in place of doing what needs Pro. Screens answer with the paywall. */
+export class ProRequired extends Error {
+  constructor(readonly feature: ProFeature) {
+    super(`Pro is required for ${feature}`);
+    this.name = 'ProRequired';
+  }
 }

@@ -1,0 +1,128 @@
+import moment from 'moment';
+import { z } from 'zod';
+import { dateAt } from '../src/domain/calendar';
+import { daySheets } from '../src/domain/day/daySheet';
+import { dutyFields, dutyOf } from '../src/domain/duty';
+import { planReminders } from '../src/domain/hours/reminders';
+import { parseHours } from '../src/domain/input/numbers';
+import { clocksOf, historyOf, inOrder, type Log } from '../src/domain/log';
+import { CYCLES, dutyEntrySchema, zoneSchema } from '../src/domain/records';
+import {
+  formatDuration,
+  isoOf,
+  minuteOf,
+  toMinute,
+  type Minute,
+} from '../src/domain/time';
+import { sampleDriver } from './scenarios/sampleDriver';
+
+const instant = z
+  .string()
+  .transform(text => moment(text, moment.ISO_8601, true))
+  .refine(
+    time => time.isValid() && String(time.creationData().format).endsWith('Z'),
+    'Expected an ISO 8601 time with an offset',
+  )
+  .transform(time => toMinute(time.valueOf()));
+
+const hours = z
+  .string()
+  .transform(parseHours)
+  .pipe(z.number('Expected hours, such as "10:30"'));
+
+export const replayInputSchema = z.array(
+  z.object({
+    zone: zoneSchema,
+    cycle: z.enum(CYCLES),
+    now: instant,
+    carriedIn: z.record(z.iso.date(), hours).nullish(),
+    entries: z.array(
+      z.object({
+        at: instant,
+        status: dutyEntrySchema.shape.status,
+        special: dutyEntrySchema.shape.special.nullish(),
+      }),
+    ),
+  }),
+);
+
+type ReplayInput = z.infer<typeof replayInputSchema>[number];
+
+function logOf({
+  zone,
+  cycle,
+  now,
+  carriedIn,
+  entries: typed,
+}: ReplayInput): Log {
+  const changes = inOrder(typed, ({ at }) => at);
+  const began = changes[0]?.at ?? now;
+  const driver = sampleDriver(zone, cycle, began);
+  const firstDate = dateAt(driver.profile, began);
+  const stated = Object.entries(carriedIn ?? {}).filter(
+    ([date]) => date <= firstDate,
+  );
+  return {
+    driver: {
+      ...driver,
+      statement: {
+        restBeganAt: isoOf(began),
+        minutesWorked: Object.fromEntries(stated),
+      },
+    },
+    entries: changes.map(({ at, status, special }) => ({
+      id: String(at),
+      startAt: isoOf(at),
+      ...dutyFields(dutyOf({ status, special: special ?? 'none' })),
+      location: '',
+      remark: '',
+      source: 'tap',
+    })),
+    days: {},
+    gaps: [],
+  };
+}
+
+const shortIso = (at: Minute): string => `${isoOf(at).slice(0, 16)}Z`;
+
+/** What the app's own hours rules make of one log. */
+export function replayLog(input: ReplayInput): object {
+  const { now } = input;
+  const log = logOf(input);
+  const { profile } = log.driver;
+  const clocks = clocksOf(log, now);
+  const today = dateAt(profile, now);
+  const firstDate = dateAt(profile, Math.min(now, minuteOf(profile.createdAt)));
+  return {
+    remaining: {
+      drive: formatDuration(clocks.readings.drive11.remaining),
+      window: formatDuration(clocks.readings.window14.remaining),
+      break: formatDuration(clocks.readings.break.remaining),
+      cycle: formatDuration(clocks.readings.cycle.remaining),
+    },
+    canDrive: formatDuration(clocks.canDrive.minutes),
+    restart: clocks.restart === null ? null : formatDuration(clocks.restart),
+    reminders: Object.fromEntries(
+      planReminders(clocks, now).ahead.map(({ rule, firesAt }) => [
+        rule,
+        shortIso(firesAt),
+      ]),
+    ),
+    violations: historyOf(log, now).violations.map(({ rule, from, to }) => ({
+      rule,
+      from: shortIso(from),
+      to: shortIso(to),
+    })),
+    totals: Object.fromEntries(
+      daySheets(log, firstDate, today, now).map(({ date, totals }) => [
+        date,
+        Object.fromEntries(
+          Object.entries(totals).map(([line, total]) => [
+            line,
+            formatDuration(total),
+          ]),
+        ),
+      ]),
+    ),
+  };
+}

@@ -1,0 +1,116 @@
+import moment from 'moment-timezone';
+import type { Cycle, Profile } from './records';
+import {
+  addDays,
+  DAY,
+  formatTimeOfDay,
+  HOUR,
+  minuteOf,
+  MS_PER_MINUTE,
+  utcDateOf,
+  type LogDate,
+  type Minute,
+} from './time';
+
+/** Which zone and cycle each log day has. */
+export type Calendar = Pick<
+  Profile,
+  'homeTz' | 'cycle' | 'earlierZones' | 'earlierCycles'
+>;
+
+export interface Era<T> {
+  through: LogDate;
+  value: T;
+}
+
+export function valueOn<T>(earlier: Era<T>[], current: T, date: LogDate): T {
+  return earlier.find(era => date <= era.through)?.value ?? current;
+}
+
+export function zoneOn(calendar: Calendar, date: LogDate): string {
+  return valueOn(calendar.earlierZones, calendar.homeTz, date);
+}
+
+export function cycleOn(calendar: Calendar, date: LogDate): Cycle {
+  return valueOn(calendar.earlierCycles, calendar.cycle, date);
+}
+
+export function plainCalendar(homeTz: string, cycle: Cycle): Calendar {
+  return { homeTz, cycle, earlierZones: [], earlierCycles: [] };
+}
+
+function rulesOf(zone: string): moment.MomentZone {
+  const rules = moment.tz.zone(zone);
+  if (!rules) {
+    throw new Error(`Unknown time zone: ${zone}`);
+  }
+  return rules;
+}
+
+export function dayEnd(calendar: Calendar, date: LogDate): Minute {
+  const wallMidnight = minuteOf(date) + DAY;
+  const rules = rulesOf(zoneOn(calendar, date));
+  return wallMidnight + rules.parse(wallMidnight * MS_PER_MINUTE);
+}
+
+/** A day starts where the last one ended, so a new zone loses no minute. */
+export function dayStart(calendar: Calendar, date: LogDate): Minute {
+  return dayEnd(calendar, addDays(date, -1));
+}
+
+export function dateAt(calendar: Calendar, at: Minute): LogDate {
+  let date = utcDateOf(at - DAY);
+  while (dayEnd(calendar, date) <= at) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
+/** Minutes past midnight on a wall clock in `zone`. */
+export function timeOfDay(zone: string, at: Minute): number {
+  return (at - rulesOf(zone).utcOffset(at * MS_PER_MINUTE) + DAY) % DAY;
+}
+
+/** Such as "6:05 PM". */
+export function formatTime(zone: string, at: Minute): string {
+  return formatTimeOfDay(timeOfDay(zone, at));
+}
+
+/** Such as "CST". */
+export function zoneAbbreviation(zone: string, at: Minute): string {
+  return rulesOf(zone).abbr(at * MS_PER_MINUTE);
+}
+
+/**
+ * When the wall clock reads `time` during a log day: never in a skipped hour,
+ * twice in a repeated one.
+ */
+export function occurrencesOf(
+  calendar: Calendar,
+  date: LogDate,
+  time: number,
+): Minute[] {
+  const zone = zoneOn(calendar, date);
+  return hourMarks(zone, dayStart(calendar, date), dayEnd(calendar, date) - 1)
+    .filter(mark => mark.hour === Math.floor(time / HOUR))
+    .map(mark => mark.at + (time % HOUR));
+}
+
+export interface HourMark {
+  at: Minute;
+  /** 0 to 23 on the wall clock. */
+  hour: number;
+}
+
+/** Every elapsed hour from `start` through `end`. */
+export function hourMarks(
+  zone: string,
+  start: Minute,
+  end: Minute,
+): HourMark[] {
+  const marks: HourMark[] = [];
+  for (let at = start; at <= end; at += HOUR) {
+    marks.push({ at, hour: Math.floor(timeOfDay(zone, at) / HOUR) });
+  }
+  return marks;
+}

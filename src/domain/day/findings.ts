@@ -1,0 +1,63 @@
+import { hasTownAndState } from '../input/places';
+import type { DutyEntry } from '../records';
+import { HOUR, minuteOf } from '../time';
+import type { DaySheet } from './daySheet';
+
+type EntryFault = 'noTownAndState' | 'voiceLocation' | 'staleTown';
+type DetailsFault = 'noMiles' | 'noTruck' | 'noShippingDocs';
+
+/** Something that an officer would cite under 49 CFR 395.8(c) or (d). */
+export type Finding =
+  | { kind: EntryFault; entry: DutyEntry }
+  | { kind: DetailsFault; entry?: undefined };
+
+/** Entries that still copy a town which lies an hour's driving behind. */
+function staleTowns(entries: DutyEntry[]): Set<string> {
+  const stale = new Set<string>();
+  const drivenWhenTyped = new Map<string, number>();
+  let driven = 0;
+  entries.forEach((entry, index) => {
+    const previous = entries[index - 1];
+    if (previous?.status === 'D') {
+      driven += minuteOf(entry.startAt) - minuteOf(previous.startAt);
+    }
+    const typedAt = drivenWhenTyped.get(entry.location);
+    if (!entry.locationCopiedBy || typedAt === undefined) {
+      drivenWhenTyped.set(entry.location, driven);
+    } else if (driven - typedAt >= HOUR) {
+      stale.add(entry.id);
+    }
+  });
+  return stale;
+}
+
+function faultOf(entry: DutyEntry, stale: Set<string>): EntryFault | null {
+  if (entry.locationCopiedBy === 'voice') {
+    return 'voiceLocation';
+  }
+  if (!hasTownAndState(entry.location)) {
+    return 'noTownAndState';
+  }
+  return stale.has(entry.id) ? 'staleTown' : null;
+}
+
+export function findingsOf(sheet: DaySheet, entries: DutyEntry[]): Finding[] {
+  const stale = staleTowns(entries);
+  const findings = sheet.changes.flatMap((entry): Finding[] => {
+    const kind = faultOf(entry, stale);
+    return kind ? [{ kind, entry }] : [];
+  });
+  if (sheet.totals.D > 0) {
+    const { miles, trucks, shippingDocs } = sheet.details;
+    if (!miles) {
+      findings.push({ kind: 'noMiles' });
+    }
+    if (!trucks) {
+      findings.push({ kind: 'noTruck' });
+    }
+    if (!shippingDocs) {
+      findings.push({ kind: 'noShippingDocs' });
+    }
+  }
+  return findings;
+}

@@ -1,0 +1,71 @@
+import { countLeading } from '../lists';
+import type { Mark } from '../log';
+import type { DutyEntry, Status } from '../records';
+import type { Minute } from '../time';
+
+export type Segment = { from: Minute; to: Minute } & (
+  | { kind: 'logged'; line: Status; entry: DutyEntry }
+  | { kind: 'notRecorded' | 'notElapsed'; line: Status; entry?: undefined }
+  | { kind: 'unreadable'; line: null; entry?: undefined }
+);
+
+export type Totals = Record<Status, number>;
+
+/**
+ * Fills one day without a hole. An entry made this very minute has a segment
+ * of no length.
+ */
+export function segmentsOf(
+  marks: Mark[],
+  start: Minute,
+  end: Minute,
+  now: Minute,
+): Segment[] {
+  const elapsedTo = Math.max(start, Math.min(now, end));
+  const inForce = countLeading(marks, mark => mark.at <= start) - 1;
+  const begun = countLeading(marks, mark => mark.at < end && mark.at <= now);
+  const own = marks.slice(Math.max(0, inForce), begun);
+
+  const segments = own.map(({ at, entry }, index): Segment => {
+    const from = Math.max(at, start);
+    const to = own[index + 1]?.at ?? elapsedTo;
+    return entry
+      ? { kind: 'logged', line: entry.status, entry, from, to }
+      : { kind: 'unreadable', line: null, from, to };
+  });
+
+  const recordedFrom = segments[0]?.from ?? elapsedTo;
+  if (recordedFrom > start) {
+    segments.unshift({
+      kind: 'notRecorded',
+      line: 'OFF',
+      from: start,
+      to: recordedFrom,
+    });
+  }
+  if (elapsedTo < end) {
+    const line = segments.at(-1)?.line === 'SB' ? 'SB' : 'OFF';
+    segments.push({ kind: 'notElapsed', line, from: elapsedTo, to: end });
+  }
+  return segments;
+}
+
+export function totalsOf(segments: Segment[]): Totals {
+  const totals: Totals = { OFF: 0, SB: 0, D: 0, ON: 0 };
+  for (const { line, from, to } of segments) {
+    if (line) {
+      totals[line] += to - from;
+    }
+  }
+  return totals;
+}
+
+export function minutesOfKind(
+  segments: Segment[],
+  kind: Segment['kind'],
+): number {
+  return segments.reduce(
+    (total, each) => (each.kind === kind ? total + each.to - each.from : total),
+    0,
+  );
+}

@@ -1,0 +1,30 @@
+import type { DutyEntry, Status } from './records';
+
+/** What a driver can choose: the four lines, and the two special categories. */
+export const DUTIES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM'] as const;
+export type Duty = (typeof DUTIES)[number];
+
+type DutyFields = Pick<DutyEntry, 'status' | 'special'>;
+
+export function dutyFields(duty: Duty): DutyFields {
+  switch (duty) {
+    case 'PC':
+      return { status: 'OFF', special: 'PC' };
+    case 'YM':
+      return { status: 'ON', special: 'YM' };
+    default:
+      return { status: duty, special: 'none' };
+  }
+}
+
+export function dutyOf({ status, special }: DutyFields): Duty {
+  return special === 'none' ? status : special;
+}
+
+export function isRest(status: Status | null | undefined): boolean {
+  return status === 'OFF' || status === 'SB';
+}
+
+export function isWork(status: Status | null | undefined): boolean {
+  return status === 'D' || status === 'ON';
+}

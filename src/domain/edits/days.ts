@@ -1,0 +1,78 @@
+import { daySheet, type DaySheet } from '../day/daySheet';
+import { NO_DETAILS } from '../day/details';
+import { isWork } from '../duty';
+import { dayRecord, entriesAfter, withDays, type Log } from '../log';
+import type { DayDetails, LogDay } from '../records';
+import { Refusal, type RefusalReason } from '../refusal';
+import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import { signedContent } from './reach';
+
+export type DetailsInput = Omit<DayDetails, 'vehicleIds'> & {
+  shortHaul: boolean;
+};
+
+export function setDetails(
+  log: Log,
+  date: LogDate,
+  { shortHaul, ...typed }: DetailsInput,
+  now: Minute,
+): Log {
+  const worked = daySheet(log, date, now).details.vehicleIds;
+  const { currentVehicleId } = log.driver;
+  // A truck typed before the day's work stands for the current vehicle.
+  const vehicleIds =
+    worked.length === 0 && typed.trucks && currentVehicleId
+      ? [currentVehicleId]
+      : worked;
+  return withDays(log, [
+    { ...dayRecord(log, date), shortHaul, details: { ...typed, vehicleIds } },
+  ]);
+}
+
+export type SigningObstacle = Extract<
+  RefusalReason,
+  'inFuture' | 'unreadableDay' | 'clockBehind' | 'stillWorking'
+>;
+
+/** A day may be signed only if it can't change by itself afterwards. */
+export function obstacleToSigning(
+  log: Log,
+  sheet: DaySheet,
+  now: Minute,
+): SigningObstacle | null {
+  if (sheet.start > now) {
+    return 'inFuture';
+  }
+  if (sheet.unreadable > 0) {
+    return 'unreadableDay';
+  }
+  if (sheet.end <= now) {
+    return null;
+  }
+  const [waiting] = entriesAfter(log.entries, now);
+  if (waiting && minuteOf(waiting.startAt) < sheet.end) {
+    return 'clockBehind';
+  }
+  // The last segment of a day under way is the time not yet elapsed.
+  return isWork(sheet.segments.at(-2)?.line) ? 'stillWorking' : null;
+}
+
+/** Signs a day as the driver saw it, and refuses if it has since changed. */
+export function certify(log: Log, seen: DaySheet, now: Minute): LogDay {
+  const sheet = daySheet(log, seen.date, now);
+  const obstacle = obstacleToSigning(log, sheet, now);
+  if (obstacle) {
+    throw new Refusal(obstacle);
+  }
+  if (signedContent(sheet) !== signedContent(seen)) {
+    throw new Refusal('dayChanged');
+  }
+  const day = dayRecord(log, sheet.date);
+  // A blank day off mustn't stop the trailer and shipment from carrying over.
+  const details = sheet.details === NO_DETAILS ? undefined : sheet.details;
+  return {
+    ...day,
+    details,
+    certification: { certifiedAt: isoOf(now), letterhead: sheet.letterhead },
+  };
+}

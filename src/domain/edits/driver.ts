@@ -1,0 +1,135 @@
+import { dateAt, plainCalendar, valueOn, type Era } from '../calendar';
+import type { Log } from '../log';
+import type {
+  Carrier,
+  Cycle,
+  Driver,
+  Profile,
+  Statement,
+  Vehicle,
+} from '../records';
+import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import { addEntry, type EditContext, type EntryInput } from './entries';
+import { setStatement, type StatementInput } from './statement';
+
+export type IdentityInput = Pick<
+  Profile,
+  'driverName' | 'licenseNo' | 'licenseState' | 'homeTz'
+>;
+export type RulesInput = Pick<Profile, 'cycle' | 'exemption'>;
+export type VehicleInput = Pick<Vehicle, 'unit' | 'plate' | 'vinLast6'>;
+
+export interface OnboardingInput {
+  identity: IdentityInput;
+  carrier: Carrier;
+  rules: RulesInput;
+  vehicle?: VehicleInput;
+  firstDay?: { statement: StatementInput; changesSince: EntryInput[] };
+}
+
+export function startLogbook(
+  { identity, carrier, rules, vehicle, firstDay }: OnboardingInput,
+  context: EditContext,
+): Log {
+  const profile: Profile = {
+    id: context.newId(),
+    ...identity,
+    ...rules,
+    ...plainCalendar(identity.homeTz, rules.cycle),
+    eldNoticeAck: true,
+    createdAt: isoOf(context.now),
+  };
+  const bare: Driver = { profile, carrier, vehicles: [] };
+  const driver = vehicle ? addVehicle(bare, context.newId(), vehicle) : bare;
+  const empty: Log = { driver, entries: [], days: {}, gaps: [] };
+  if (!firstDay) {
+    return empty;
+  }
+  return firstDay.changesSince.reduce(
+    (log, change) => addEntry(log, change, context).log,
+    setStatement(empty, firstDay.statement, context),
+  );
+}
+
+/** Fixes what applied up to `through`, and forgets what came after. */
+function closeEras<T>(
+  earlier: Era<T>[],
+  current: T,
+  through: LogDate,
+): Era<T>[] {
+  return [
+    ...earlier.filter(era => era.through < through),
+    { through, value: valueOn(earlier, current, through) },
+  ];
+}
+
+/** A new zone can move the first entry a day back; its stated hours go along. */
+function restated(statement: Statement, profile: Profile): Statement {
+  const firstDate = dateAt(profile, minuteOf(statement.restBeganAt));
+  const minutesWorked: Record<LogDate, number> = {};
+  for (const [stated, minutes] of Object.entries(statement.minutesWorked)) {
+    const date = stated > firstDate ? firstDate : stated;
+    minutesWorked[date] = (minutesWorked[date] ?? 0) + minutes;
+  }
+  return { ...statement, minutesWorked };
+}
+
+/** A new zone applies after the last signed day. */
+export function setIdentity(
+  driver: Driver,
+  identity: IdentityInput,
+  lastSigned: LogDate | undefined,
+): Driver {
+  const { earlierZones, homeTz } = driver.profile;
+  const profile = { ...driver.profile, ...identity };
+  if (identity.homeTz === homeTz) {
+    return { ...driver, profile };
+  }
+  profile.earlierZones = lastSigned
+    ? closeEras(earlierZones, homeTz, lastSigned)
+    : [];
+  const statement = driver.statement && restated(driver.statement, profile);
+  return { ...driver, profile, statement };
+}
+
+/** A new cycle applies from today. */
+export function setRules(
+  driver: Driver,
+  rules: RulesInput,
+  now: Minute,
+): Driver {
+  const { profile } = driver;
+  const yesterday = addDays(dateAt(profile, now), -1);
+  const earlierCycles: Era<Cycle>[] =
+    rules.cycle === profile.cycle
+      ? profile.earlierCycles
+      : closeEras(profile.earlierCycles, profile.cycle, yesterday);
+  return { ...driver, profile: { ...profile, ...rules, earlierCycles } };
+}
+
+/** The new vehicle becomes the current one if there is none. */
+export function addVehicle(
+  driver: Driver,
+  id: string,
+  input: VehicleInput,
+): Driver {
+  return {
+    ...driver,
+    vehicles: [...driver.vehicles, { id, ...input, archived: false }],
+    currentVehicleId: driver.currentVehicleId ?? id,
+  };
+}
+
+export function changeVehicle(
+  driver: Driver,
+  id: string,
+  change: VehicleInput | Pick<Vehicle, 'archived'>,
+): Driver {
+  const vehicles = driver.vehicles.map(vehicle =>
+    vehicle.id === id ? { ...vehicle, ...change } : vehicle,
+  );
+  const current = vehicles.find(
+    vehicle => vehicle.id === driver.currentVehicleId && !vehicle.archived,
+  );
+  return { ...driver, vehicles, currentVehicleId: current?.id };
+}

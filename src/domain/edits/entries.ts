@@ -1,0 +1,205 @@
+import { dutyFields, dutyOf, type Duty } from '../duty';
+import { entriesThrough, entryInForce, inOrder, type Log } from '../log';
+import type { DutyEntry } from '../records';
+import { Refusal } from '../refusal';
+import { isoOf, minuteOf, type Minute } from '../time';
+import { VOICE_ACTIONS, type VoiceActionKey } from '../voiceActions';
+
+/** What the driver says about one change of status. */
+export interface EntryInput {
+  at: Minute;
+  duty: Duty;
+  location: string;
+  remark: string;
+  odometer?: number;
+}
+
+export interface EditContext {
+  now: Minute;
+  newId(): string;
+}
+
+export interface Edited {
+  log: Log;
+  /** The entries that made way. */
+  replaced: DutyEntry[];
+}
+
+/** What an entry says on the page. Two that agree in this read the same. */
+export function printedPart(entry: DutyEntry): string {
+  const { startAt, status, special, location, odometer, remark } = entry;
+  return JSON.stringify([startAt, status, special, location, odometer, remark]);
+}
+
+function fieldsOf(
+  { at, duty, location, remark, odometer }: EntryInput,
+  now: Minute,
+): Omit<DutyEntry, 'id' | 'source'> {
+  if (at > now) {
+    throw new Refusal('inFuture');
+  }
+  return {
+    startAt: isoOf(at),
+    ...dutyFields(duty),
+    location,
+    remark,
+    odometer,
+  };
+}
+
+function newEntry(
+  { entries, driver }: Log,
+  input: EntryInput,
+  source: DutyEntry['source'],
+  { now, newId }: EditContext,
+): DutyEntry {
+  const earlier = entriesThrough(entries, input.at - 1);
+  const previous = earlier.at(-1);
+  const next = entries[earlier.length];
+  // An entry put between others belongs to the truck of that time.
+  const truckThen =
+    source === 'manual_edit' && next
+      ? previous?.vehicleId ?? next.vehicleId
+      : undefined;
+  return {
+    id: newId(),
+    ...fieldsOf(input, now),
+    locationCopiedBy:
+      previous?.location === input.location ? 'prefill' : undefined,
+    vehicleId: truckThen ?? driver.currentVehicleId,
+    source,
+  };
+}
+
+function without(log: Log, unwanted: DutyEntry[]): Log {
+  return { ...log, entries: log.entries.filter(e => !unwanted.includes(e)) };
+}
+
+function put(log: Log, entry: DutyEntry): Edited {
+  const rival = log.entries.find(({ startAt }) => startAt === entry.startAt);
+  if (
+    rival &&
+    rival.vehicleId === entry.vehicleId &&
+    printedPart(rival) === printedPart(entry)
+  ) {
+    return { log, replaced: [] };
+  }
+  const entries = inOrder([...log.entries, entry], e => minuteOf(e.startAt));
+  return { log: { ...log, entries }, replaced: rival ? [rival] : [] };
+}
+
+function findEntry(log: Log, id: string): DutyEntry {
+  const entry = log.entries.find(each => each.id === id);
+  if (!entry) {
+    throw new Refusal('gone');
+  }
+  return entry;
+}
+
+/** A change made on Today, which becomes the current status. */
+export function changeStatus(
+  log: Log,
+  input: EntryInput,
+  context: EditContext,
+): Edited {
+  const latest = entryInForce(log.entries, context.now);
+  if (latest && input.at < minuteOf(latest.startAt)) {
+    throw new Refusal('beforeLatestEntry');
+  }
+  return put(log, newEntry(log, input, 'tap', context));
+}
+
+/** Whether the truck has moved since the driver last gave a location. */
+function locationIsBehind(entries: DutyEntry[]): boolean {
+  for (const entry of [...entries].reverse()) {
+    if (entry.status === 'D' || entry.special === 'PC') {
+      return true;
+    }
+    if (entry.locationCopiedBy !== 'prefill') {
+      return entry.locationCopiedBy === 'voice';
+    }
+  }
+  return false;
+}
+
+export function changeStatusByVoice(
+  log: Log,
+  key: VoiceActionKey,
+  context: EditContext,
+): Edited {
+  const earlier = entriesThrough(log.entries, context.now);
+  const location = earlier.at(-1)?.location ?? '';
+  const { remark, ...fields } = VOICE_ACTIONS[key];
+  const input = { at: context.now, duty: dutyOf(fields), location, remark };
+  const needsConfirming = location === '' || locationIsBehind(earlier);
+  return put(log, {
+    ...newEntry(log, input, 'voice', context),
+    locationCopiedBy: needsConfirming ? 'voice' : 'prefill',
+  });
+}
+
+export function addEntry(
+  log: Log,
+  input: EntryInput,
+  context: EditContext,
+): Edited {
+  return put(log, newEntry(log, input, 'manual_edit', context));
+}
+
+/** Covers `input.at` to `end`, then returns to what the log had at `end`. */
+export function insertStretch(
+  log: Log,
+  input: EntryInput,
+  end: Minute,
+  context: EditContext,
+): Edited {
+  if (end <= input.at) {
+    throw new Refusal('endNotAfterStart');
+  }
+  const resumed = entryInForce(log.entries, end);
+  const replaced = entriesThrough(log.entries, end - 1).filter(
+    ({ startAt }) => minuteOf(startAt) >= input.at,
+  );
+  const stretch = newEntry(log, input, 'manual_edit', context);
+  const withStretch = put(without(log, replaced), stretch).log;
+  if (resumed && minuteOf(resumed.startAt) === end) {
+    return { log: withStretch, replaced };
+  }
+  const resumption = {
+    at: end,
+    duty: resumed ? dutyOf(resumed) : 'OFF',
+    location: input.location,
+    remark: '',
+  };
+  return {
+    log: put(withStretch, {
+      ...newEntry(withStretch, resumption, 'manual_edit', context),
+      vehicleId: resumed?.vehicleId,
+    }).log,
+    replaced,
+  };
+}
+
+/** Saving an entry, even unchanged, confirms its location. */
+export function editEntry(
+  log: Log,
+  id: string,
+  input: EntryInput,
+  { now }: EditContext,
+): Edited {
+  const old = findEntry(log, id);
+  const entry: DutyEntry = {
+    ...old,
+    ...fieldsOf(input, now),
+    locationCopiedBy: undefined,
+  };
+  if (printedPart(entry) !== printedPart(old)) {
+    entry.source = 'manual_edit';
+    entry.editedAt = isoOf(now);
+  }
+  return put(without(log, [old]), entry);
+}
+
+export function deleteEntry(log: Log, id: string): Edited {
+  return { log: without(log, [findEntry(log, id)]), replaced: [] };
+}

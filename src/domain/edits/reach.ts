@@ -1,0 +1,78 @@
+import { dayEnd, dayStart } from '../calendar';
+import { changesIn } from '../day/daySheet';
+import { segmentsOf, type Segment } from '../day/segments';
+import { dayRecord, marksOf, statedMinutes, withDays, type Log } from '../log';
+import type { DayDetails } from '../records';
+import { datesThrough, type LogDate } from '../time';
+import { printedPart } from './entries';
+
+/**
+ * All that a signature vouches for, as comparable text. It doesn't change as
+ * time passes, and leaves out what is derived, such as violations.
+ */
+export function signedContent(day: {
+  segments: Segment[];
+  details?: DayDetails;
+  shortHaul: unknown;
+  stated: number;
+}): string {
+  const { details, segments } = day;
+  return JSON.stringify([
+    segments
+      .filter(({ kind }) => kind !== 'notElapsed')
+      .map(({ from, kind, line, entry }) => [from, kind, line, entry?.special]),
+    changesIn(segments).map(printedPart),
+    details?.miles,
+    details?.trucks || '',
+    details?.trailers || '',
+    details?.shippingDocs || '',
+    details?.coDriver || '',
+    Boolean(day.shortHaul),
+    day.stated,
+  ]);
+}
+
+export interface ReachedDay {
+  date: LogDate;
+  wasUnreadable: boolean;
+}
+
+function dayReader(
+  log: Log,
+): (date: LogDate) => { content: string; unreadable: boolean } {
+  const marks = marksOf(log);
+  const { profile } = log.driver;
+  return date => {
+    const end = dayEnd(profile, date);
+    const segments = segmentsOf(marks, dayStart(profile, date), end, end);
+    const stated = statedMinutes(log, date);
+    return {
+      content: signedContent({ ...dayRecord(log, date), segments, stated }),
+      unreadable: segments.some(({ kind }) => kind === 'unreadable'),
+    };
+  };
+}
+
+/** The days from `first` through `last` that read differently after a change. */
+export function daysReached(
+  before: Log,
+  after: Log,
+  first: LogDate,
+  last: LogDate,
+): ReachedDay[] {
+  const readBefore = dayReader(before);
+  const readAfter = dayReader(after);
+  return datesThrough(first, last).flatMap(date => {
+    const old = readBefore(date);
+    return old.content === readAfter(date).content
+      ? []
+      : [{ date, wasUnreadable: old.unreadable }];
+  });
+}
+
+export function clearCertifications(log: Log, dates: LogDate[]): Log {
+  return withDays(
+    log,
+    dates.map(date => ({ ...dayRecord(log, date), certification: undefined })),
+  );
+}

@@ -1,0 +1,103 @@
+import { readClocks, type Clocks } from './hours/clocks';
+import { readHistory, type History } from './hours/history';
+import type { HoursLog } from './hours/tally';
+import { countLeading } from './lists';
+import type { Driver, DutyEntry, LogDay, Status } from './records';
+import { isoOf, minuteOf, type LogDate, type Minute } from './time';
+
+/** A run of days from the logbook, with enough before it to judge them. */
+export interface Log {
+  driver: Driver;
+  /** In order, at most one a minute. */
+  entries: DutyEntry[];
+  days: Record<LogDate, LogDay>;
+  /** From each of these until the next entry, the record is unreadable. */
+  gaps: Minute[];
+}
+
+/** Where the record changes: to an entry or, with none, to unreadable time. */
+export interface Mark {
+  at: Minute;
+  entry: DutyEntry | null;
+}
+
+export function marksOf({ entries, gaps }: Log): Mark[] {
+  const marks: Mark[] = entries.map(entry => ({
+    at: minuteOf(entry.startAt),
+    entry,
+  }));
+  for (const at of gaps) {
+    const index = countLeading(marks, mark => mark.at < at);
+    if (marks[index]?.at !== at) {
+      marks.splice(index, 0, { at, entry: null });
+    }
+  }
+  return marks;
+}
+
+/** Unreadable time counts as on duty, so that it never passes for a rest. */
+export function hoursOf(log: Log, unreadableAs: Status = 'ON'): HoursLog {
+  return {
+    calendar: log.driver.profile,
+    carriedIn: log.driver.statement?.minutesWorked,
+    changes: marksOf(log).map(({ at, entry }) => ({
+      at,
+      status: entry?.status ?? unreadableAs,
+    })),
+  };
+}
+
+export function clocksOf(log: Log, now: Minute): Clocks {
+  return readClocks(hoursOf(log), now);
+}
+
+/** Unreadable time gives no hours back, but neither does it prove a violation. */
+export function historyOf(log: Log, until: Minute): History {
+  const cautious = readHistory(hoursOf(log), until);
+  if (log.gaps.length === 0) {
+    return cautious;
+  }
+  const provable = readHistory(hoursOf(log, 'OFF'), until);
+  return { ...provable, workAtDayEnd: cautious.workAtDayEnd };
+}
+
+/** The entries that have begun by `at`. */
+export function entriesThrough(entries: DutyEntry[], at: Minute): DutyEntry[] {
+  const iso = isoOf(at);
+  return entries.slice(
+    0,
+    countLeading(entries, entry => entry.startAt <= iso),
+  );
+}
+
+/** Entries from before the phone's clock went back. They count in their time. */
+export function entriesAfter(entries: DutyEntry[], now: Minute): DutyEntry[] {
+  return entries.slice(entriesThrough(entries, now).length);
+}
+
+export function entryInForce(
+  entries: DutyEntry[],
+  at: Minute,
+): DutyEntry | undefined {
+  return entriesThrough(entries, at).at(-1);
+}
+
+/** In time order. Of two in one minute, the later in the list wins. */
+export function inOrder<T>(items: T[], minute: (item: T) => Minute): T[] {
+  return [...new Map(items.map(item => [minute(item), item]))]
+    .sort(([a], [b]) => a - b)
+    .map(([, item]) => item);
+}
+
+export function dayRecord(log: Log, date: LogDate): LogDay {
+  return log.days[date] ?? { date, shortHaul: false };
+}
+
+export function withDays(log: Log, days: LogDay[]): Log {
+  const changed = Object.fromEntries(days.map(day => [day.date, day]));
+  return { ...log, days: { ...log.days, ...changed } };
+}
+
+export function statedMinutes({ driver }: Log, date: LogDate): number {
+  return driver.statement?.minutesWorked[date] ?? 0;
+}

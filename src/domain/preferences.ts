@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { RULES } from './hours/limits';
+import { instantSchema, type Profile } from './records';
+import { DAY, minuteOf, type Minute } from './time';
+
+export const THEMES = ['dark', 'light'] as const;
+export const LANGUAGE_CHOICES = ['phone', 'en', 'es'] as const;
+
+export const preferencesSchema = z.object({
+  theme: z.enum(THEMES),
+  language: z.enum(LANGUAGE_CHOICES),
+  reminders: z.record(z.enum(RULES), z.boolean()),
+  lastBackupAt: instantSchema.optional(),
+  /** The damaged records that the driver has been told about. */
+  damageSeen: z.array(z.string()),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'dark',
+  language: 'phone',
+  reminders: { drive11: true, window14: true, break: true, cycle: true },
+  damageSeen: [],
+};
+
+const BACKUP_INTERVAL = 30 * DAY;
+
+export function isBackupDue(
+  { lastBackupAt }: Preferences,
+  { createdAt }: Profile,
+  now: Minute,
+): boolean {
+  return now - minuteOf(lastBackupAt ?? createdAt) >= BACKUP_INTERVAL;
+}

@@ -1,0 +1,127 @@
+import moment from 'moment-timezone';
+import { z } from 'zod';
+
+export const STATUSES = ['OFF', 'SB', 'D', 'ON'] as const;
+export const CYCLES = ['70_8', '60_7'] as const;
+export const EXEMPTIONS = [
+  'short_haul',
+  'pre2000',
+  'driveaway',
+  'paper_8_in_30',
+  'parallel',
+] as const;
+
+export type Status = (typeof STATUSES)[number];
+export type Special = DutyEntry['special'];
+export type Cycle = (typeof CYCLES)[number];
+export type Exemption = (typeof EXEMPTIONS)[number];
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+/** Always in one form, so that instants compare as text. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+export const wholeNumberSchema = z.int().nonnegative();
+export const zoneSchema = z
+  .string()
+  .refine(name => moment.tz.zone(name) !== null, 'Unknown time zone');
+const dateSchema = z.iso.date();
+const cycleSchema = z.enum(CYCLES);
+
+const profileSchema = z.object({
+  id: idSchema,
+  driverName: z.string(),
+  licenseNo: z.string(),
+  licenseState: z.string(),
+  homeTz: zoneSchema,
+  cycle: cycleSchema,
+  exemption: z.enum(EXEMPTIONS),
+  eldNoticeAck: z.boolean(),
+  createdAt: instantSchema,
+  /** What applied before today's zone and cycle, oldest first. */
+  earlierZones: z.array(z.object({ through: dateSchema, value: zoneSchema })),
+  earlierCycles: z.array(z.object({ through: dateSchema, value: cycleSchema })),
+});
+
+export const carrierSchema = z.object({
+  name: z.string(),
+  usdot: z.string().regex(/^\d{1,8}$/),
+  mainOffice: z.string(),
+  homeTerminal: z.string(),
+});
+
+const vehicleSchema = z.object({
+  id: idSchema,
+  unit: z.string(),
+  plate: z.string(),
+  vinLast6: z.string().optional(),
+  archived: z.boolean(),
+});
+
+/** Work done before the first entry, 49 CFR 395.8(j)(2). */
+const statementSchema = z.object({
+  restBeganAt: instantSchema,
+  minutesWorked: z.record(dateSchema, wholeNumberSchema),
+});
+
+export const driverSchema = z.object({
+  profile: profileSchema,
+  carrier: carrierSchema,
+  vehicles: z.array(vehicleSchema),
+  currentVehicleId: idSchema.optional(),
+  statement: statementSchema.optional(),
+});
+
+export const dutyEntrySchema = z.object({
+  id: idSchema,
+  startAt: instantSchema,
+  status: z.enum(STATUSES),
+  special: z.enum(['none', 'PC', 'YM']),
+  location: z.string(),
+  /** Set while the location is a copy that the driver hasn't looked over. */
+  locationCopiedBy: z.enum(['voice', 'prefill']).optional(),
+  odometer: wholeNumberSchema.optional(),
+  vehicleId: idSchema.optional(),
+  remark: z.string(),
+  source: z.enum(['tap', 'voice', 'manual_edit']),
+  editedAt: instantSchema.optional(),
+});
+
+const dayDetailsSchema = z.object({
+  miles: wholeNumberSchema.optional(),
+  trucks: z.string(),
+  trailers: z.string(),
+  shippingDocs: z.string(),
+  coDriver: z.string(),
+  /** The vehicles that `trucks` already accounts for. */
+  vehicleIds: z.array(idSchema),
+});
+
+const letterheadSchema = profileSchema
+  .pick({
+    driverName: true,
+    licenseNo: true,
+    licenseState: true,
+    homeTz: true,
+    cycle: true,
+    exemption: true,
+  })
+  .extend({ carrier: carrierSchema });
+
+export const logDaySchema = z.object({
+  date: dateSchema,
+  details: dayDetailsSchema.optional(),
+  shortHaul: z.boolean(),
+  certification: z
+    .object({ certifiedAt: instantSchema, letterhead: letterheadSchema })
+    .optional(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+export type Carrier = z.infer<typeof carrierSchema>;
+export type Vehicle = z.infer<typeof vehicleSchema>;
+export type Statement = z.infer<typeof statementSchema>;
+export type Driver = z.infer<typeof driverSchema>;
+export type DutyEntry = z.infer<typeof dutyEntrySchema>;
+export type DayDetails = z.infer<typeof dayDetailsSchema>;
+/** Whose day it is. A signed day keeps the one it was signed under. */
+export type Letterhead = z.infer<typeof letterheadSchema>;
+export type LogDay = z.infer<typeof logDaySchema>;

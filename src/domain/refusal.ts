@@ -1,0 +1,30 @@
+export type RefusalReason =
+  | 'inFuture'
+  | 'beforeLatestEntry'
+  | 'endNotAfterStart'
+  | 'wouldReplace'
+  | 'gone'
+  | 'beforeStatement'
+  | 'belongsToStatement'
+  | 'restAfterFirstEntry'
+  | 'stillWorking'
+  | 'clockBehind'
+  | 'unreadableDay'
+  | 'dayChanged'
+  | 'alreadyCorrected'
+  | 'undoExpired';
+
+/** A change that the rules don't allow. Nothing was saved. */
+export class Refusal extends Error {
+  constructor(readonly reason: RefusalReason, readonly count: number = 1) {
+    super(`Refused: ${reason}`);
+    this.name = 'Refusal';
+  }
+}
+
+export function isRefusal(
+  error: unknown,
+  reason: RefusalReason,
+): error is Refusal {
+  return error instanceof Refusal && error.reason === reason;
+}

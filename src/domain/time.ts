@@ -1,0 +1,66 @@
+/** An instant, as whole minutes since the epoch. Durations are plain minutes. */
+export type Minute = number;
+
+/** A calendar date, as YYYY-MM-DD. Dates compare as text. */
+export type LogDate = string;
+
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
+export const MS_PER_MINUTE = 60_000;
+
+export function toMinute(epochMs: number): Minute {
+  return Math.floor(epochMs / MS_PER_MINUTE);
+}
+
+export function minuteOf(iso: string): Minute {
+  return toMinute(Date.parse(iso));
+}
+
+export function isoOf(minute: Minute): string {
+  return new Date(minute * MS_PER_MINUTE).toISOString();
+}
+
+export function utcDateOf(minute: Minute): LogDate {
+  return isoOf(minute).slice(0, 10);
+}
+
+export function addDays(date: LogDate, days: number): LogDate {
+  return utcDateOf(minuteOf(date) + days * DAY);
+}
+
+/** How many dates there are from `first` through `last`. */
+export function countDates(first: LogDate, last: LogDate): number {
+  return Math.max(0, (minuteOf(last) - minuteOf(first)) / DAY + 1);
+}
+
+export function datesThrough(first: LogDate, last: LogDate): LogDate[] {
+  return Array.from({ length: countDates(first, last) }, (_, index) =>
+    addDays(first, index),
+  );
+}
+
+/** The month of a date, as YYYY-MM. */
+export function monthOf(date: LogDate): string {
+  return date.slice(0, 7);
+}
+
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** 465 gives "7:45". */
+export function formatDuration(minutes: number): string {
+  return `${Math.floor(minutes / HOUR)}:${twoDigits(minutes % HOUR)}`;
+}
+
+/** -60 gives "-1:00" and 60 gives "+1:00". */
+export function formatSignedDuration(minutes: number): string {
+  return (minutes < 0 ? '-' : '+') + formatDuration(Math.abs(minutes));
+}
+
+/** 1085 minutes past midnight gives "6:05 PM". */
+export function formatTimeOfDay(minutes: number): string {
+  const hour = Math.floor(minutes / HOUR);
+  const half = hour < 12 ? 'AM' : 'PM';
+  return `${hour % 12 || 12}:${twoDigits(minutes % HOUR)} ${half}`;
+}
