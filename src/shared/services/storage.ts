@@ -3,7 +3,6 @@ export interface Database {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Atomic: every value is written, or none is. */
   setMany(values: Record<string, string>): Promise<void>;
-  removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
   clear(): Promise<void>;
 }

@@ -1,0 +1,218 @@
+import { dateAt, dayStart } from '../../src/domain/calendar';
+import { letterheadOn } from '../../src/domain/day/daySheet';
+import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
+import {
+  correctDefect,
+  ITEM_CODES,
+  signInspection,
+  type Inspection,
+} from '../../src/domain/inspection';
+import { groupBy } from '../../src/domain/lists';
+import type { Log } from '../../src/domain/log';
+import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
+import type { Driver, DutyEntry } from '../../src/domain/records';
+import {
+  addDays,
+  datesThrough,
+  HOUR,
+  isoOf,
+  minuteOf,
+  type Minute,
+} from '../../src/domain/time';
+import { allRecords } from '../../src/store/actions/changedRecords';
+import {
+  daySignatureKey,
+  filingDate,
+  reportsKey,
+  signatureKeysOf,
+  type StoredRecord,
+} from '../../src/store/storage/records';
+import { seededRandom, type Random } from './random';
+import { SAMPLE_TRUCK, sampleDriver } from './sampleDriver';
+import { sampleSignature } from './sampleSignature';
+
+export interface SampleOptions {
+  now: Minute;
+  days: number;
+  /** Adds a pre-trip and a post-trip to each day. */
+  inspections?: boolean;
+  seed?: number;
+}
+
+const TOWNS = [
+  'Fort Worth, TX',
+  'Ardmore, OK',
+  'Oklahoma City, OK',
+  'Tulsa, OK',
+  'Joplin, MO',
+  'Fayetteville, AR',
+  'Russellville, AR',
+  'Little Rock, AR',
+  'Hope, AR',
+  'Shreveport, LA',
+  'Tyler, TX',
+];
+
+/** Twelve entries, with the least and most minutes of each. */
+const WORKDAY: [Duty, string, number, number][] = [
+  ['ON', 'Pre-trip inspection', 12, 20],
+  ['D', '', 80, 100],
+  ['ON', 'Loading', 20, 35],
+  ['D', '', 80, 100],
+  ['OFF', 'Meal', 35, 70],
+  ['D', '', 80, 100],
+  ['ON', 'Fuel', 10, 18],
+  ['D', '', 80, 100],
+  ['YM', 'Dock 4', 5, 12],
+  ['ON', 'Post-trip inspection', 10, 15],
+  ['OFF', '', 150, 260],
+  ['SB', '', 1, 1],
+];
+
+const MILES_PER_MINUTE = 0.95;
+
+function entryAfter(
+  previous: DutyEntry | undefined,
+  at: Minute,
+  duty: Duty,
+  remark: string,
+): DutyEntry {
+  const driven = previous?.status === 'D' ? at - minuteOf(previous.startAt) : 0;
+  const town = previous
+    ? TOWNS.indexOf(previous.location) + Math.sign(driven)
+    : 0;
+  return {
+    id: `sample-${at.toString(36)}`,
+    startAt: isoOf(at),
+    ...dutyFields(duty),
+    location: TOWNS[town % TOWNS.length]!,
+    odometer:
+      (previous?.odometer ?? 412_000) + Math.round(driven * MILES_PER_MINUTE),
+    vehicleId: SAMPLE_TRUCK,
+    remark,
+    source: 'tap',
+  };
+}
+
+/** Today is cut short and ends off duty, so that it can be signed. */
+function workday(
+  previous: DutyEntry,
+  midnight: Minute,
+  now: Minute,
+  random: Random,
+): DutyEntry[] {
+  const entries = [previous];
+  const lastAt = now - 5;
+  let at = midnight + random.between(5 * HOUR, 8 * HOUR);
+  for (const [duty, remark, least, most] of WORKDAY) {
+    if (at < lastAt) {
+      entries.push(entryAfter(entries.at(-1), at, duty, remark));
+    }
+    at += random.between(least, most);
+  }
+  if (isWork(entries.at(-1)?.status)) {
+    entries.push(entryAfter(entries.at(-1), lastAt, 'OFF', ''));
+  }
+  return entries.slice(1);
+}
+
+function inspectionAt(
+  driver: Driver,
+  entry: DutyEntry,
+  random: Random,
+): Inspection {
+  const now = minuteOf(entry.startAt);
+  const faulty = random.between(1, 12) === 1 ? random.pick(ITEM_CODES) : null;
+  const report = signInspection(
+    driver,
+    {
+      kind: entry.remark.startsWith('Pre') ? 'pre' : 'post',
+      vehicleId: SAMPLE_TRUCK,
+      trailer: '20544',
+      odometer: entry.odometer ?? 0,
+      location: entry.location,
+      items: ITEM_CODES.map(code => ({
+        code,
+        defect: code === faulty,
+        note: code === faulty ? 'Worn, needs a look' : '',
+      })),
+      reviewed: [],
+    },
+    { now, newId: () => entry.id },
+  );
+  const correction = {
+    outcome: 'repaired',
+    correctedBy: 'Sample Mechanic',
+    correctedOn: report.signedUnder.date,
+  } as const;
+  return faulty
+    ? correctDefect(report, { ...correction, itemCode: faulty }, now)
+    : report;
+}
+
+/** A driver's certified days, ending today, as the app would have stored them. */
+export function sampleLogbook({
+  now,
+  days,
+  inspections,
+  seed = 1,
+}: SampleOptions): StoredRecord[] {
+  const random = seededRandom(seed);
+  const { profile } = sampleDriver('America/Chicago', '70_8', now);
+  const today = dateAt(profile, now);
+  const dates = datesThrough(addDays(today, 1 - days), today);
+  const began = dayStart(profile, dates[0]!);
+  const driver = sampleDriver(profile.homeTz, profile.cycle, began);
+  const log: Log = {
+    driver,
+    entries: [entryAfter(undefined, began, 'OFF', '')],
+    days: {},
+    gaps: [],
+  };
+
+  for (const date of dates) {
+    const previous = log.entries.at(-1)!;
+    const midnight = dayStart(profile, date);
+    log.entries.push(...workday(previous, midnight, now, random));
+    const last = log.entries.at(-1)!;
+    log.days[date] = {
+      date,
+      shortHaul: false,
+      details: {
+        miles: last.odometer! - previous.odometer!,
+        trucks: '123',
+        trailers: '20544',
+        shippingDocs: `BOL ${random.between(100_000, 999_999)}`,
+        coDriver: '',
+        vehicleIds: [SAMPLE_TRUCK],
+      },
+      certification: {
+        certifiedAt: isoOf(Math.max(midnight, minuteOf(last.startAt))),
+        letterhead: letterheadOn(driver, date),
+      },
+    };
+  }
+
+  const reports = log.entries
+    .filter(({ remark }) => inspections && remark.endsWith('inspection'))
+    .map(entry => inspectionAt(driver, entry, random));
+  const signatures = Array.from({ length: 8 }, () => sampleSignature(random));
+  const signatureKeys = [
+    ...dates.map(daySignatureKey),
+    ...reports.flatMap(signatureKeysOf),
+  ];
+  return [
+    ...allRecords(log),
+    ...[...groupBy(reports, ({ at }) => filingDate(at))].map(
+      ([date, value]) => ({
+        key: reportsKey(date),
+        value,
+      }),
+    ),
+    ...signatureKeys.map(key => ({ key, value: random.pick(signatures) })),
+    {
+      key: 'preferences',
+      value: { ...DEFAULT_PREFERENCES, lastBackupAt: isoOf(now) },
+    },
+  ];
+}

@@ -1,0 +1,119 @@
+import { JSONParser, TokenType } from '@streamparser/json';
+import { instantSchema } from '../../domain/records';
+import type { PickedFile } from '../../shared/services/files';
+import {
+  checkRecord,
+  FORMAT,
+  isRecordKey,
+  type StoredRecord,
+} from '../storage/records';
+import {
+  addToChecksum,
+  BACKUP_APP,
+  BACKUP_FIELDS,
+  BadBackup,
+  LARGEST_BACKUP_MB,
+  type OnProgress,
+} from './format';
+
+const CHUNK_BYTES = 256 * 1024;
+/** Android can write a row of 2 MB but not read it back. */
+const LARGEST_RECORD_BYTES = 1024 * 1024;
+
+type Head = Record<string, unknown>;
+
+function recordFrom(item: unknown): StoredRecord {
+  const { key, value } = (item ?? {}) as Record<string, unknown>;
+  const record = isRecordKey(key) ? checkRecord(key, value) : null;
+  if (!record) {
+    throw new Error('Not a record');
+  }
+  return record;
+}
+
+/** Fills `head` and `records` as bytes arrive, and throws at the first fault. */
+function createParser(head: Head, records: StoredRecord[]): JSONParser {
+  const parser = new JSONParser({
+    paths: BACKUP_FIELDS.map(name =>
+      name === 'records' ? '$.records.*' : `$.${name}`,
+    ),
+    keepStack: false,
+  });
+  // Any other JSON is turned away at its first name, however long it is.
+  let tokensSeen = 0;
+  parser.onToken = ({ token, value }) => {
+    tokensSeen++;
+    if (
+      (tokensSeen === 1 && token !== TokenType.LEFT_BRACE) ||
+      (tokensSeen === 2 && !BACKUP_FIELDS.includes(String(value)))
+    ) {
+      throw new BadBackup('foreign');
+    }
+  };
+  parser.onValue = ({ key, value, stack }) => {
+    if (stack.length > 1) {
+      records.push(recordFrom(value));
+      return;
+    }
+    head[String(key)] = value;
+    if (key === 'app' && value !== BACKUP_APP) {
+      throw new BadBackup('foreign');
+    }
+    if (head.app && Number(head.format) > FORMAT) {
+      throw new BadBackup('tooNew');
+    }
+  };
+  return parser;
+}
+
+/**
+ * Hands over a file's records a chunk at a time. Only when it resolves, to the
+ * time the backup was made, is the file known to be whole.
+ */
+export async function readBackup(
+  file: PickedFile,
+  onRecords: (records: StoredRecord[]) => Promise<void> | void,
+  onProgress: OnProgress,
+): Promise<string> {
+  if (file.size > LARGEST_BACKUP_MB * 1024 * 1024) {
+    throw new BadBackup('tooLarge');
+  }
+  const head: Head = {};
+  const parsed: StoredRecord[] = [];
+  const parser = createParser(head, parsed);
+  const unsound = (): BadBackup =>
+    new BadBackup(head.app ? 'changed' : 'foreign');
+  let checksum = 0;
+  let lastRecordAt = 0;
+
+  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
+    const bytes = await file.readBytes(offset, CHUNK_BYTES);
+    try {
+      parser.write(bytes);
+    } catch (error) {
+      throw error instanceof BadBackup ? error : unsound();
+    }
+    const records = parsed.splice(0);
+    lastRecordAt = records.length > 0 ? offset : lastRecordAt;
+    if (offset - lastRecordAt > LARGEST_RECORD_BYTES) {
+      throw unsound();
+    }
+    checksum = records.reduce(addToChecksum, checksum);
+    await onRecords(records);
+    onProgress(Math.min(1, (offset + CHUNK_BYTES) / file.size));
+  }
+
+  if (head.app && !parser.isEnded) {
+    throw new BadBackup('cutOff');
+  }
+  const createdAt = instantSchema.safeParse(head.createdAt).data;
+  if (
+    !head.app ||
+    !createdAt ||
+    head.format !== FORMAT ||
+    head.checksum !== checksum
+  ) {
+    throw unsound();
+  }
+  return createdAt;
+}

@@ -1,0 +1,95 @@
+import { dateAt } from '../../domain/calendar';
+import type { Driver } from '../../domain/records';
+import { minuteOf, type LogDate } from '../../domain/time';
+import type { PickedFile } from '../../shared/services/files';
+import type { Database } from '../../shared/services/storage';
+import { Archive, saveBatch } from '../storage/archive';
+import { EMPTY_CATALOG } from '../storage/catalog';
+import { isOfKind, type StoredRecord } from '../storage/records';
+import { BadBackup, type OnProgress } from './format';
+import { readBackup } from './readBackup';
+
+export interface BackupSummary {
+  madeOn: LogDate;
+  driverName: string;
+  carrierName: string;
+  /** The dates of the first and last entry. Null with none. */
+  span: [LogDate, LogDate] | null;
+  entries: number;
+  signedDays: number;
+  reports: number;
+}
+
+/** Checks the whole file and writes nothing. */
+export async function summarizeBackup(
+  file: PickedFile,
+  onProgress: OnProgress,
+): Promise<BackupSummary> {
+  const counts = { entries: 0, signedDays: 0, reports: 0 };
+  const drivers: Driver[] = [];
+  let [first, last] = [Infinity, -Infinity];
+
+  function count(record: StoredRecord): void {
+    if (record.key === 'driver') {
+      drivers.push(record.value);
+    } else if (isOfKind(record, 'entries')) {
+      const times = record.value.map(({ startAt }) => minuteOf(startAt));
+      counts.entries += times.length;
+      [first, last] = [Math.min(first, ...times), Math.max(last, ...times)];
+    } else if (isOfKind(record, 'reports')) {
+      counts.reports += record.value.length;
+    } else if (isOfKind(record, 'day') && record.value.certification) {
+      counts.signedDays++;
+    }
+  }
+
+  const createdAt = await readBackup(
+    file,
+    records => records.forEach(count),
+    onProgress,
+  );
+  if (!drivers[0]) {
+    throw new BadBackup('changed');
+  }
+  const { profile, carrier } = drivers[0];
+  return {
+    madeOn: dateAt(profile, minuteOf(createdAt)),
+    driverName: profile.driverName,
+    carrierName: carrier.name,
+    span:
+      counts.entries > 0
+        ? [dateAt(profile, first), dateAt(profile, last)]
+        : null,
+    ...counts,
+  };
+}
+
+/** Damaged records outlive a restore, under names that no longer mark a day. */
+async function carryOverDamage(from: Database, to: Database): Promise<void> {
+  const keys = (await from.getAllKeys()).filter(key =>
+    /^(kept\/)?damaged\//.test(key),
+  );
+  if (keys.length > 0) {
+    const texts = Object.entries(await from.getMany(keys));
+    await saveBatch(
+      to,
+      Object.fromEntries(
+        texts.map(([key, text]) => [
+          key.replace(/^(kept\/)?/, 'kept/'),
+          text ?? '',
+        ]),
+      ),
+    );
+  }
+}
+
+export async function fillFromBackup(
+  file: PickedFile,
+  spare: Database,
+  current: Database,
+  onProgress: OnProgress,
+): Promise<void> {
+  const archive = new Archive(spare, EMPTY_CATALOG);
+  await readBackup(file, records => archive.writeUncached(records), onProgress);
+  await carryOverDamage(current, spare);
+}

@@ -1,0 +1,171 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { dayStart } from '../domain/calendar';
+import type { Services } from '../shared/services/services';
+import { createAccountStore, type AccountState } from './accountStore';
+import {
+  createBackupActions,
+  type BackupActions,
+} from './actions/backupActions';
+import { createDayActions, type DayActions } from './actions/dayActions';
+import {
+  createDriverActions,
+  type DriverActions,
+} from './actions/driverActions';
+import { createEntryActions, type EntryActions } from './actions/entryActions';
+import {
+  createInspectionActions,
+  type InspectionActions,
+} from './actions/inspectionActions';
+import { createClockStore, type ClockState } from './clockStore';
+import {
+  createEntitlementStore,
+  type EntitlementState,
+} from './entitlementStore';
+import { createFeedbackStore, type FeedbackState } from './feedbackStore';
+import { createLogbook, type Logbook, type LogbookState } from './logbookStore';
+import { createReminderStore, type ReminderState } from './reminderStore';
+import { Databases } from './storage/databases';
+
+interface AppActions {
+  /** Opens the logbook. It never waits for the network. */
+  start(): Promise<void>;
+  /** Follows the clock and the app store. Returns the way to stop. */
+  listen(): () => void;
+  returnToForeground(): void;
+  deleteEverything(): Promise<void>;
+}
+
+export type Actions = AppActions &
+  EntryActions &
+  DayActions &
+  DriverActions &
+  InspectionActions &
+  BackupActions;
+
+export interface Stores {
+  clock: StoreApi<ClockState>;
+  logbook: StoreApi<LogbookState>;
+  entitlements: StoreApi<EntitlementState>;
+  account: StoreApi<AccountState>;
+  reminders: StoreApi<ReminderState>;
+  feedback: StoreApi<FeedbackState>;
+  actions: Actions;
+  /** Runs one of the functions in `queries/`. */
+  query: Logbook['withSource'];
+}
+
+export type StoreServices = Pick<
+  Services,
+  | 'clock'
+  | 'storage'
+  | 'notifications'
+  | 'files'
+  | 'keychain'
+  | 'signIn'
+  | 'subscriptions'
+>;
+
+export function createStores(services: StoreServices): Stores {
+  const databases = new Databases(services.storage);
+  const clock = createClockStore(services.clock);
+  const now = clock.getState().sync;
+  const logbook = createLogbook(databases, now);
+  const entitlements = createEntitlementStore(
+    services.subscriptions,
+    databases,
+    now,
+  );
+  const account = createAccountStore(services, entitlements);
+  const reminders = createReminderStore(services.notifications, databases, now);
+  const deps = { logbook, now, requirePro: entitlements.getState().requirePro };
+  const isReady = (): boolean => logbook.store.getState().phase === 'ready';
+
+  function checkOutside(): void {
+    if (isReady()) {
+      void entitlements.getState().refresh();
+      void account.getState().load();
+    }
+  }
+
+  function open(): Promise<void> {
+    return logbook.open(() =>
+      Promise.all([
+        entitlements.getState().load(),
+        reminders.getState().load(),
+      ]),
+    );
+  }
+
+  function tick(): void {
+    const { recent, recentFrom } = logbook.store.getState();
+    const at = now();
+    // Only a clock set back to an earlier day needs entries that aren't loaded.
+    if (recent && at < dayStart(recent.driver.profile, recentFrom)) {
+      void logbook.inTurn(open);
+    }
+  }
+
+  const appActions: AppActions = {
+    async start() {
+      await logbook.inTurn(open);
+      if (logbook.store.getState().phase === 'new') {
+        // The iOS keychain outlives an uninstall.
+        await services.keychain.clearToken().catch(() => {});
+      }
+    },
+
+    listen() {
+      const stops = [
+        services.clock.onTick(tick),
+        logbook.store.subscribe(({ phase }, before) => {
+          if (phase !== before.phase) {
+            checkOutside();
+          }
+        }),
+        services.subscriptions?.onChange(answer => {
+          if (isReady()) {
+            void entitlements.getState().accept(answer);
+          }
+        }),
+      ];
+      return () => stops.forEach(stop => stop?.());
+    },
+
+    returnToForeground() {
+      checkOutside();
+      reminders.getState().recheck();
+    },
+
+    deleteEverything: () =>
+      logbook.inTurn(async () => {
+        try {
+          await account.getState().dropToken();
+          await services.files.clearCache();
+          await entitlements.getState().forget();
+          await reminders.getState().cancelAll();
+          await databases.clearAll();
+        } finally {
+          await open();
+          reminders.getState().recheck();
+        }
+      }),
+  };
+
+  return {
+    clock,
+    logbook: logbook.store,
+    entitlements,
+    account,
+    reminders,
+    feedback: createFeedbackStore(),
+    query: logbook.withSource,
+    actions: {
+      ...appActions,
+      ...createEntryActions(deps),
+      ...createDayActions(deps),
+      ...createDriverActions(deps),
+      ...createInspectionActions(deps),
+      ...createBackupActions(deps, databases, services.files),
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { dateAt } from '../domain/calendar';
+import { hasPro } from '../domain/entitlement';
+import type { Clocks } from '../domain/hours/clocks';
+import { clocksOf, entryInForce, type Log } from '../domain/log';
+import type { Driver, DutyEntry } from '../domain/records';
+import type { LogDate, Minute } from '../domain/time';
+import type { AccountState } from './accountStore';
+import type { Actions, Stores } from './createStores';
+import type { EntitlementState } from './entitlementStore';
+import type { FeedbackState } from './feedbackStore';
+import type { LogbookState } from './logbookStore';
+import type { ReminderState } from './reminderStore';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (!stores) {
+    throw new Error('useStores needs a StoresContext above it');
+  }
+  return stores;
+}
+
+export function useActions(): Actions {
+  return useStores().actions;
+}
+
+export function useLogbook<T>(select: (state: LogbookState) => T): T {
+  return useStore(useStores().logbook, select);
+}
+
+export function useEntitlements<T>(select: (state: EntitlementState) => T): T {
+  return useStore(useStores().entitlements, select);
+}
+
+export function useAccount<T>(select: (state: AccountState) => T): T {
+  return useStore(useStores().account, select);
+}
+
+export function useReminders<T>(select: (state: ReminderState) => T): T {
+  return useStore(useStores().reminders, select);
+}
+
+export function useFeedback<T>(select: (state: FeedbackState) => T): T {
+  return useStore(useStores().feedback, select);
+}
+
+/** Re-renders only when what is derived from the time changes. */
+export function useFromNow<T>(derive: (now: Minute) => T): T {
+  return useStore(useStores().clock, ({ now }) => derive(now));
+}
+
+/** Re-renders every minute. */
+export function useNow(): Minute {
+  return useFromNow(now => now);
+}
+
+/** For handlers: gives the time when called, and never re-renders. */
+export function useReadNow(): () => Minute {
+  return useStore(useStores().clock, ({ sync }) => sync);
+}
+
+function recentLog({ recent }: LogbookState): Log {
+  if (!recent) {
+    throw new Error('The logbook is not open');
+  }
+  return recent;
+}
+
+export function useRecentLog(): Log {
+  return useLogbook(recentLog);
+}
+
+export function useDriver(): Driver {
+  return useLogbook(state => recentLog(state).driver);
+}
+
+export function useToday(): LogDate {
+  const { profile } = useDriver();
+  return useFromNow(now => dateAt(profile, now));
+}
+
+export function useCurrentEntry(): DutyEntry | undefined {
+  const { entries } = useRecentLog();
+  return useFromNow(now => entryInForce(entries, now));
+}
+
+export function useClocks(): Clocks {
+  const log = useRecentLog();
+  const now = useNow();
+  return useMemo(() => clocksOf(log, now), [log, now]);
+}
+
+export function useHasPro(): boolean {
+  const entitlement = useEntitlements(state => state.entitlement);
+  return useFromNow(now => hasPro(entitlement, now));
+}
