@@ -146,7 +146,7 @@ function inspectionAt(
     correctedOn: report.signedUnder.date,
   } as const;
   return faulty
-    ? correctDefect(report, { ...correction, itemCode: faulty }, now)
+    ? correctDefect(driver, report, { ...correction, itemCode: faulty }, now)
     : report;
 }
 

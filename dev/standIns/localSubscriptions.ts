@@ -12,6 +12,8 @@ export interface LocalSubscriptions extends SubscriptionService {
   setBehavior(behavior: StoreBehavior): void;
 }
 
+export const SAMPLE_PRICES = { monthly: '$9.99', annual: '$79.99' };
+
 const PLAN_DAYS = { none: 0, trial: 7, monthly: 30, annual: 365 };
 const MS_PER_DAY = 86_400_000;
 const SLOW_MS = 30_000;

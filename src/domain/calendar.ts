@@ -81,6 +81,11 @@ export function zoneAbbreviation(zone: string, at: Minute): string {
   return rulesOf(zone).abbr(at * MS_PER_MINUTE);
 }
 
+/** Such as "6:05 PM CST". */
+export function formatZonedTime(zone: string, at: Minute): string {
+  return `${formatTime(zone, at)} ${zoneAbbreviation(zone, at)}`;
+}
+
 /**
  * When the wall clock reads `time` during a log day: never in a skipped hour,
  * twice in a repeated one.

@@ -36,9 +36,15 @@ export const PRO_FEATURES = [
 
 export type ProFeature = (typeof PRO_FEATURES)[number];
 
-/** Changing or signing a day before yesterday is the feature "olderDays". */
-export function isOlderDay(date: LogDate, today: LogDate): boolean {
-  return date < addDays(today, -1);
+/**
+ * Changing or signing a day before yesterday is the feature "olderDays", except
+ * to enter again what storage lost.
+ */
+export function isOlderDay(
+  day: { date: LogDate; unreadable: number },
+  today: LogDate,
+): boolean {
+  return day.date < addDays(today, -1) && day.unreadable === 0;
 }
 
 /** Thrown in place of doing what needs Pro. Screens answer with the paywall. */

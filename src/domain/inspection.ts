@@ -10,7 +10,7 @@ import {
   type Driver,
 } from './records';
 import { Refusal } from './refusal';
-import { isoOf, type Minute } from './time';
+import { isoOf, laterOf, type LogDate, type Minute } from './time';
 
 /** The eleven items of 49 CFR 396.11(a)(1), and one for anything else. */
 export const ITEM_CODES = [
@@ -146,8 +146,19 @@ export function signInspection(
   };
 }
 
+/** A correction is dated neither before its report nor in the future. */
+export function correctionDates(
+  report: Inspection,
+  today: LogDate,
+): { earliest: LogDate; latest: LogDate } {
+  const earliest = report.signedUnder.date;
+  // A move to a zone farther west can put today before the report's date.
+  return { earliest, latest: laterOf(earliest, today) };
+}
+
 /** The report stays open until each of its defects has a correction. */
 export function correctDefect(
+  { profile }: Driver,
   report: Inspection,
   input: CorrectionInput,
   now: Minute,
@@ -155,6 +166,10 @@ export function correctDefect(
   const open = openDefectsOf(report);
   if (!open.some(({ code }) => code === input.itemCode)) {
     throw new Refusal('alreadyCorrected');
+  }
+  const { earliest, latest } = correctionDates(report, dateAt(profile, now));
+  if (input.correctedOn < earliest || input.correctedOn > latest) {
+    throw new Refusal('correctionDate');
   }
   return {
     ...report,

@@ -82,6 +82,17 @@ export function entryInForce(
   return entriesThrough(entries, at).at(-1);
 }
 
+/** Undefined before the first entry, and while the latest record is unreadable. */
+export function currentEntry(
+  { entries, gaps }: Log,
+  now: Minute,
+): DutyEntry | undefined {
+  const entry = entryInForce(entries, now);
+  const lost =
+    entry && gaps.some(at => at > minuteOf(entry.startAt) && at <= now);
+  return lost ? undefined : entry;
+}
+
 /** In time order. Of two in one minute, the later in the list wins. */
 export function inOrder<T>(items: T[], minute: (item: T) => Minute): T[] {
   return [...new Map(items.map(item => [minute(item), item]))]

@@ -12,6 +12,7 @@ export type RefusalReason =
   | 'unreadableDay'
   | 'dayChanged'
   | 'alreadyCorrected'
+  | 'correctionDate'
   | 'undoExpired';
 
 /** A change that the rules don't allow. Nothing was saved. */

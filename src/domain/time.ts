@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 /** An instant, as whole minutes since the epoch. Durations are plain minutes. */
 export type Minute = number;
 
@@ -39,9 +41,29 @@ export function datesThrough(first: LogDate, last: LogDate): LogDate[] {
   );
 }
 
-/** The month of a date, as YYYY-MM. */
-export function monthOf(date: LogDate): string {
-  return date.slice(0, 7);
+/** Sunday is 0. */
+export function weekdayOf(date: LogDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function addMonths(date: LogDate, months: number): LogDate {
+  return moment.utc(date).add(months, 'months').format('YYYY-MM-DD');
+}
+
+export function monthStart(date: LogDate): LogDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function monthEnd(date: LogDate): LogDate {
+  return addDays(addMonths(monthStart(date), 1), -1);
+}
+
+export function earlierOf(a: LogDate, b: LogDate): LogDate {
+  return a < b ? a : b;
+}
+
+export function laterOf(a: LogDate, b: LogDate): LogDate {
+  return a > b ? a : b;
 }
 
 export function twoDigits(value: number): string {

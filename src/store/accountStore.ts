@@ -11,7 +11,8 @@ export interface AccountState {
   redeemCode(contact: string, code: string): Promise<void>;
   /** Works offline: the server is told if it can be reached. */
   signOut(): Promise<void>;
-  deleteAccount(): Promise<void>;
+  /** With a session that has ended nothing is deleted, and it is signed out. */
+  deleteAccount(): Promise<'deleted' | 'sessionEnded'>;
   /** Ends the session without touching storage. */
   dropToken(): Promise<void>;
 }
@@ -63,16 +64,17 @@ export function createAccountStore(
     },
 
     async deleteAccount() {
-      try {
-        await api().deleteAccount(get().token ?? '');
-        set({ token: null });
-      } catch (error) {
-        if (error instanceof SignInError && error.failure === 'unauthorized') {
-          await get().signOut();
-        }
-        throw error;
-      }
+      const outcome = await api()
+        .deleteAccount(get().token ?? '')
+        .then(
+          () => 'deleted' as const,
+          error =>
+            error.failure === 'unauthorized'
+              ? ('sessionEnded' as const)
+              : Promise.reject(error),
+        );
       await get().signOut();
+      return outcome;
     },
   }));
 }

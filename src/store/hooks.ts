@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { dateAt } from '../domain/calendar';
 import { hasPro } from '../domain/entitlement';
 import type { Clocks } from '../domain/hours/clocks';
-import { clocksOf, entryInForce, type Log } from '../domain/log';
+import { clocksOf, currentEntry, type Log } from '../domain/log';
 import type { Driver, DutyEntry } from '../domain/records';
 import type { LogDate, Minute } from '../domain/time';
 import type { AccountState } from './accountStore';
@@ -83,8 +83,8 @@ export function useToday(): LogDate {
 }
 
 export function useCurrentEntry(): DutyEntry | undefined {
-  const { entries } = useRecentLog();
-  return useFromNow(now => entryInForce(entries, now));
+  const log = useRecentLog();
+  return useFromNow(now => currentEntry(log, now));
 }
 
 export function useClocks(): Clocks {

@@ -30,7 +30,14 @@ export function useQuery<Args extends (string | number | boolean)[], T>(
     let wanted = true;
     query(source => read(source, ...(JSON.parse(key) as Args))).then(
       data => wanted && setAnswer({ key, data, failed: false }),
-      () => wanted && setAnswer({ key, failed: true }),
+      // A form may stand on the last answer, so a failed re-read leaves it.
+      () =>
+        wanted &&
+        setAnswer(last => ({
+          key,
+          data: last?.key === key ? last.data : undefined,
+          failed: true,
+        })),
     );
     return () => {
       wanted = false;

@@ -1,4 +1,5 @@
 import { cycleOn, dayEnd, dayStart, zoneOn } from '../calendar';
+import { isWork } from '../duty';
 import { countedWithoutPairing, type Violation } from '../hours/history';
 import { LONGEST_CYCLE_DAYS, type Rule } from '../hours/limits';
 import { dayRecap, type DayRecap } from '../hours/recap';
@@ -7,8 +8,7 @@ import {
   withoutExcusedBreaks,
   type ShortHaul,
 } from '../hours/shortHaul';
-import { isWork } from '../duty';
-import { countLeading } from '../lists';
+import { countLeading, sum } from '../lists';
 import { dayRecord, historyOf, marksOf, statedMinutes, type Log } from '../log';
 import type { DayDetails, Driver, DutyEntry, Letterhead } from '../records';
 import {
@@ -54,7 +54,6 @@ export interface DaySheet {
   details: DayDetails;
   /** Those of the last day before this one that had any. */
   earlierDetails?: DayDetails;
-  detailsSaved: boolean;
   shortHaul: ShortHaul | null;
   recap: DayRecap;
   certifiedAt: Minute | null;
@@ -164,7 +163,6 @@ export function daySheets(
       violations: violationsWithin(violations, start, end),
       details: detailsOf(day, earlierDetails, segments, vehicles),
       earlierDetails,
-      detailsSaved: day.details !== undefined,
       shortHaul: shortHauls.get(date) ?? null,
       recap: dayRecap(
         history.workAtDayEnd.get(date) ?? statedWorkThrough(log, date),
@@ -195,4 +193,25 @@ export function isDayOff(sheet: DaySheet): boolean {
     sheet.unreadable === 0 &&
     !sheet.segments.some(({ line }) => isWork(line))
   );
+}
+
+/** The sum of every row under the grid. */
+export function dayTotal({
+  totals,
+  unreadable,
+  clockChange,
+}: DaySheet): number {
+  return sum([...Object.values(totals), unreadable, clockChange]);
+}
+
+export function violationsDuring(
+  { violations }: DaySheet,
+  { line, from, to }: Segment,
+): DayViolation[] {
+  // Driving entered this very minute has no length yet, and is marked at once.
+  const overlaps = (violation: DayViolation): boolean =>
+    from === to
+      ? violation.to === to
+      : violation.from < to && violation.to > from;
+  return line === 'D' ? violations.filter(overlaps) : [];
 }

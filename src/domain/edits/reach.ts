@@ -1,6 +1,6 @@
 import { dayEnd, dayStart } from '../calendar';
 import { changesIn } from '../day/daySheet';
-import { segmentsOf, type Segment } from '../day/segments';
+import { minutesOfKind, segmentsOf, type Segment } from '../day/segments';
 import { dayRecord, marksOf, statedMinutes, withDays, type Log } from '../log';
 import type { DayDetails } from '../records';
 import { datesThrough, type LogDate } from '../time';
@@ -34,12 +34,13 @@ export function signedContent(day: {
 
 export interface ReachedDay {
   date: LogDate;
-  wasUnreadable: boolean;
+  /** Minutes that were unreadable before the change. */
+  unreadable: number;
 }
 
 function dayReader(
   log: Log,
-): (date: LogDate) => { content: string; unreadable: boolean } {
+): (date: LogDate) => { content: string; unreadable: number } {
   const marks = marksOf(log);
   const { profile } = log.driver;
   return date => {
@@ -48,7 +49,7 @@ function dayReader(
     const stated = statedMinutes(log, date);
     return {
       content: signedContent({ ...dayRecord(log, date), segments, stated }),
-      unreadable: segments.some(({ kind }) => kind === 'unreadable'),
+      unreadable: minutesOfKind(segments, 'unreadable'),
     };
   };
 }
@@ -66,7 +67,7 @@ export function daysReached(
     const old = readBefore(date);
     return old.content === readAfter(date).content
       ? []
-      : [{ date, wasUnreadable: old.unreadable }];
+      : [{ date, unreadable: old.unreadable }];
   });
 }
 

@@ -1,6 +1,6 @@
 import { cycleOn } from '../calendar';
 import { isRest } from '../duty';
-import type { Cycle, Status } from '../records';
+import type { Status } from '../records';
 import { DAY, type Minute } from '../time';
 import {
   BREAK_LENGTH,
@@ -9,6 +9,7 @@ import {
   DRIVE_LIMIT,
   DRIVING_BEFORE_BREAK,
   LONGEST_CYCLE_DAYS,
+  PAIRING_RULES,
   PLAUSIBLE_STRETCH,
   RULES,
   WARNING_LEAD,
@@ -40,8 +41,6 @@ export interface RunOut {
 
 export interface Clocks {
   status: Status | null;
-  statusSince: Minute;
-  cycle: Cycle;
   readings: Record<Rule, ClockReading>;
   canDrive: { minutes: number; until: Minute; rule: Rule; urgency: Urgency };
   /** When clocks will reach 0:00 if the current status goes on. */
@@ -52,7 +51,10 @@ export interface Clocks {
   restEndsAt: Minute | null;
   /** Rest so far toward a restart, while cycle hours are in use. */
   restart: number | null;
-  leftRunning: boolean;
+  /** A clock has run out that split-sleeper pairing might have saved. */
+  withoutPairing: boolean;
+  /** When the current status began, if it has gone on too long to believe. */
+  leftRunningSince: Minute | null;
 }
 
 /** Of limits that fall together, the one that takes longest to clear is named. */
@@ -130,8 +132,6 @@ export function readClocks(log: HoursLog, now: Minute): Clocks {
 
   return {
     status,
-    statusSince,
-    cycle,
     readings: {
       drive11: reading(DRIVE_LIMIT, left.drive11),
       window14: reading(WINDOW_LIMIT, left.window14),
@@ -154,6 +154,11 @@ export function readClocks(log: HoursLog, now: Minute): Clocks {
         ? now + DAILY_REST - tally.rested
         : null,
     restart: isRest(status) && left.cycle < cycleLimit ? tally.rested : null,
-    leftRunning: working && now - statusSince > PLAUSIBLE_STRETCH[status],
+    withoutPairing:
+      tally.pairableSleeper && PAIRING_RULES.some(rule => left[rule] <= 0),
+    leftRunningSince:
+      working && now - statusSince > PLAUSIBLE_STRETCH[status]
+        ? statusSince
+        : null,
   };
 }

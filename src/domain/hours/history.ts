@@ -1,6 +1,6 @@
 import { isWork } from '../duty';
 import type { LogDate, Minute } from '../time';
-import { PAIRABLE_SLEEPER, type Rule } from './limits';
+import { PAIRING_RULES, type Rule } from './limits';
 import { minutesLeft, tallyAt, type HoursLog, type Tally } from './tally';
 
 /** The work between two rests of 10 hours. */
@@ -43,10 +43,8 @@ export function readHistory(log: HoursLog, until: Minute): History {
   const shifts: Shift[] = [];
   const workAtDayEnd = new Map<LogDate, number[]>();
   const latest: Partial<Record<Rule, Violation>> = {};
-  // Sleep that runs on into the 10-hour rest lies after its shift, not in it.
-  let sleptInShift: Minute | null = null;
 
-  function shiftFrom(start: Minute): Shift {
+  function shiftFrom(start: Minute, tally: Tally): Shift {
     if (shifts.at(-1)?.start !== start) {
       shifts.push({
         start,
@@ -59,7 +57,7 @@ export function readHistory(log: HoursLog, until: Minute): History {
       });
     }
     const shift = shifts.at(-1)!;
-    shift.holdsPairableSleeper = sleptInShift === start;
+    shift.holdsPairableSleeper = tally.pairableSleeper;
     return shift;
   }
 
@@ -80,13 +78,10 @@ export function readHistory(log: HoursLog, until: Minute): History {
   }
 
   function stretch(tally: Tally, end: Minute): void {
-    if (tally.status === 'SB' && end - tally.statusSince >= PAIRABLE_SLEEPER) {
-      sleptInShift = tally.shiftStart;
-    }
     if (!isWork(tally.status) || tally.shiftStart === null) {
       return;
     }
-    const shift = shiftFrom(tally.shiftStart);
+    const shift = shiftFrom(tally.shiftStart, tally);
     shift.lastWorkEnd = end;
     shift.minutesWorked += end - tally.at;
     addOnce(shift.workDates, tally.date);
@@ -103,7 +98,7 @@ export function readHistory(log: HoursLog, until: Minute): History {
   const last = tallyAt(log, until, { stretch, dayClosed });
   dayClosed(last);
   if (last.shiftStart !== null) {
-    shiftFrom(last.shiftStart).stillWorking = isWork(last.status);
+    shiftFrom(last.shiftStart, last).stillWorking = isWork(last.status);
   }
   violations.sort(
     (a, b) =>
@@ -115,7 +110,5 @@ export function readHistory(log: HoursLog, until: Minute): History {
 
 /** Whether split-sleeper pairing, which isn't applied, might have cleared it. */
 export function countedWithoutPairing({ rule, shift }: Violation): boolean {
-  return (
-    shift.holdsPairableSleeper && (rule === 'drive11' || rule === 'window14')
-  );
+  return shift.holdsPairableSleeper && PAIRING_RULES.includes(rule);
 }

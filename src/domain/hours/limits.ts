@@ -23,6 +23,8 @@ export const ROADSIDE_DAYS = 8;
 
 /** 395.1(g): the shortest sleeper period that could be paired. */
 export const PAIRABLE_SLEEPER = 7 * HOUR;
+/** The clocks that pairing would change. */
+export const PAIRING_RULES: Rule[] = ['drive11', 'window14'];
 
 /** 395.1(e)(1): from coming on duty to release. */
 export const SHORT_HAUL_SPAN = 14 * HOUR;

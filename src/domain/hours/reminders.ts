@@ -17,13 +17,19 @@ export interface ReminderPlan {
   due: PlannedReminder[];
 }
 
-export function planReminders(clocks: Clocks, now: Minute): ReminderPlan {
-  const reminders = clocks.runOuts.map(({ rule, at }) => ({
-    rule,
-    firesAt: at - WARNING_LEAD,
-    limitAt: at,
-    silent: isRest(clocks.status),
-  }));
+export function planReminders(
+  clocks: Clocks,
+  now: Minute,
+  isWanted: (rule: Rule) => boolean = () => true,
+): ReminderPlan {
+  const reminders = clocks.runOuts
+    .filter(({ rule }) => isWanted(rule))
+    .map(({ rule, at }) => ({
+      rule,
+      firesAt: at - WARNING_LEAD,
+      limitAt: at,
+      silent: isRest(clocks.status),
+    }));
   return {
     ahead: reminders.filter(({ firesAt }) => firesAt > now),
     due: reminders.filter(({ firesAt }) => firesAt <= now),

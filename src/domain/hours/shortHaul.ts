@@ -84,3 +84,15 @@ export function countLogDays(
     shifts.flatMap(shift => (shortHaul.has(shift) ? [] : shift.drivingDates)),
   ).filter(date => date >= first).length;
 }
+
+/** The standing of a day's own mark, or of the mark on a shift that runs into it. */
+export function standingOn(
+  date: LogDate,
+  days: Record<LogDate, LogDay>,
+  allShifts: Shift[],
+): ShortHaul['standing'] | undefined {
+  const judged = judgeShortHauls(days, allShifts);
+  const runsIn = ({ shifts }: ShortHaul): boolean =>
+    shifts.some(shift => shift.workDates.includes(date));
+  return (judged.get(date) ?? [...judged.values()].find(runsIn))?.standing;
+}

@@ -10,6 +10,7 @@ import {
   DRIVE_LIMIT,
   DRIVING_BEFORE_BREAK,
   LONGEST_CYCLE_DAYS,
+  PAIRABLE_SLEEPER,
   RESTART_REST,
   WINDOW_LIMIT,
   type Rule,
@@ -39,6 +40,8 @@ export interface Tally {
   statusSince: Minute;
   shiftStart: Minute | null;
   drivenInShift: number;
+  /** Whether the shift holds a sleeper period long enough to pair. */
+  pairableSleeper: boolean;
   drivenSinceBreak: number;
   rested: number;
   notDriven: number;
@@ -78,6 +81,9 @@ function updateShift(tally: Tally): void {
   } else if (tally.rested >= DAILY_REST) {
     tally.shiftStart = null;
     tally.drivenInShift = 0;
+    tally.pairableSleeper = false;
+  } else if (tally.status === 'SB' && tally.shiftStart !== null) {
+    tally.pairableSleeper ||= tally.at - tally.statusSince >= PAIRABLE_SLEEPER;
   }
 }
 
@@ -153,6 +159,7 @@ function openTally({ calendar, carriedIn }: HoursLog, at: Minute): Tally {
     statusSince: at,
     shiftStart: null,
     drivenInShift: 0,
+    pairableSleeper: false,
     drivenSinceBreak: 0,
     rested: 0,
     notDriven: 0,

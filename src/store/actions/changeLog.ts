@@ -8,6 +8,8 @@ import type { DutyEntry } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import {
   addDays,
+  earlierOf,
+  laterOf,
   utcDateOf,
   type LogDate,
   type Minute,
@@ -33,9 +35,6 @@ export interface SavedChange {
   /** Null if nothing changed. It is refused once anything else is saved. */
   undo: (() => Promise<void>) | null;
 }
-
-const earlierOf = (a: LogDate, b: LogDate): LogDate => (a < b ? a : b);
-const laterOf = (a: LogDate, b: LogDate): LogDate => (a > b ? a : b);
 
 /** The last day that a change at `at` can alter: the next entry's. */
 function lastDayReached(
@@ -70,11 +69,7 @@ export function changeLog(
     const { log: edited, replaced } = change.apply(before, editContext(now));
     guardStatement(before, edited);
     const reached = daysReached(before, edited, first, last);
-    // Entering again what storage lost is free, however old the day.
-    const reachesOlderDay = reached.some(
-      ({ date, wasUnreadable }) => isOlderDay(date, today) && !wasUnreadable,
-    );
-    if (reachesOlderDay && !change.alwaysFree) {
+    if (!change.alwaysFree && reached.some(day => isOlderDay(day, today))) {
       requirePro('olderDays');
     }
     if (replaced.length > 0 && !change.mayReplace) {

@@ -73,7 +73,7 @@ export function createDayActions(deps: ActionDeps): DayActions {
       logbook.withSource(async source => {
         const now = deps.now();
         const today = dateAt(source.driver.profile, now);
-        if (seen.some(({ date }) => isOlderDay(date, today))) {
+        if (seen.some(sheet => isOlderDay(sheet, today))) {
           requirePro('olderDays');
         }
         const image = signatureSchema.parse(signature);

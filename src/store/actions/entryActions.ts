@@ -13,11 +13,8 @@ import type { VoiceActionKey } from '../../domain/voiceActions';
 import { changeLog, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
 
-/** With no time, the change happens now. */
-export type StatusInput = Omit<EntryInput, 'at'> & { at?: Minute };
-
 export interface EntryActions {
-  changeStatus(input: StatusInput): Promise<SavedChange>;
+  changeStatus(input: EntryInput): Promise<SavedChange>;
   changeStatusByVoice(key: VoiceActionKey): Promise<SavedChange>;
   addEntry(input: EntryInput, mayReplace?: boolean): Promise<SavedChange>;
   insertStretch(
@@ -37,9 +34,8 @@ export function createEntryActions(deps: ActionDeps): EntryActions {
   return {
     changeStatus: input =>
       changeLog(deps, {
-        touches: (_, now) => [input.at ?? now, now],
-        apply: (log, context) =>
-          changeStatus(log, { ...input, at: input.at ?? context.now }, context),
+        touches: (_, now) => [input.at, now],
+        apply: (log, context) => changeStatus(log, input, context),
         mayReplace: true,
       }),
 

@@ -69,6 +69,7 @@ export function createInspectionActions({
     correctDefect: (ref, input, signature) =>
       logbook.withSource(async source => {
         const report = correctDefect(
+          source.driver,
           await findReport(source, ref),
           input,
           now(),

@@ -7,10 +7,11 @@ import {
   type SignedReport,
 } from '../../domain/inspection';
 import { unique } from '../../domain/lists';
+import { entriesThrough } from '../../domain/log';
 import { Refusal } from '../../domain/refusal';
 import { addDays, type LogDate } from '../../domain/time';
 import type { Archive } from '../storage/archive';
-import { datesIn, FIRST_DATE, LAST_DATE } from '../storage/dateSet';
+import { datesIn, FIRST_DATE, LAST_DATE, latestDate } from '../storage/dateSet';
 import {
   filingDate,
   reportSignatureKey,
@@ -153,5 +154,37 @@ export async function vehicleHistory(
     toReview: faulty.flatMap(each =>
       each === faulty.at(-1) ? defectsOf(each) : openDefectsOf(each),
     ),
+  };
+}
+
+export type ReportPrefill = Pick<
+  Inspection,
+  'vehicleId' | 'trailer' | 'location'
+>;
+
+/** The latest that the log or the last report says about each. */
+export async function reportPrefill(
+  source: Source,
+  today: LogDate,
+): Promise<ReportPrefill> {
+  const { archive, driver, now } = source;
+  const [report] = (await latestReports(source, 1)).reports;
+  const log = await readLog(source, today, today);
+  const entry = entriesThrough(log.entries, now)
+    .filter(({ location }) => location)
+    .at(-1);
+  const detailsDate = latestDate(archive.catalog.details, today) ?? '';
+  const inService = driver.vehicles.filter(({ archived }) => !archived);
+  const reportIsLatest =
+    report?.location && report.at >= (entry?.startAt ?? '');
+  return {
+    vehicleId:
+      driver.currentVehicleId ??
+      (inService.length === 1 ? inService[0]!.id : ''),
+    trailer:
+      (report && report.signedUnder.date >= detailsDate && report.trailer) ||
+      log.days[detailsDate]?.details?.trailers ||
+      '',
+    location: (reportIsLatest ? report : entry)?.location ?? '',
   };
 }

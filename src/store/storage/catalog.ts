@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Inspection } from '../../domain/inspection';
 import { unique } from '../../domain/lists';
 import type { LogDate } from '../../domain/time';
-import { datesIn, dateSetSchema, withDate } from './dateSet';
+import { dateSetSchema, datesIn, withDate } from './dateSet';
 import {
   dateIn,
   dayKey,

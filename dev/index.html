@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Fourline</title>
+  </head>
+  <body>
+    <main id="phone">
+      <div id="app"></div>
+      <div id="shade"></div>
+    </main>
+    <aside id="panel" aria-label="Dev panel"></aside>
+    <script type="module" src="/browser/main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,12 @@
+import type { SampleOptions } from './sampleLogbook';
+
+export const SAMPLE_DAYS = { week: 8, sixMonths: 183, fiveYears: 1826 };
+
+/** What `/?scenario=NAME` loads. */
+export const SCENARIOS: Record<string, Omit<SampleOptions, 'now'>> = {
+  week: { days: SAMPLE_DAYS.week },
+  'five-years': { days: SAMPLE_DAYS.fiveYears },
+  'week-inspected': { days: SAMPLE_DAYS.week, inspections: true },
+  'six-months-inspected': { days: SAMPLE_DAYS.sixMonths, inspections: true },
+  'five-years-inspected': { days: SAMPLE_DAYS.fiveYears, inspections: true },
+};

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { CenteredMessage } from '../../../shared/components/CenteredMessage';
+import { JobProgress } from '../../../shared/components/ProgressPill';
+import { Screen } from '../../../shared/components/Screen';
+import { useJob } from '../../../shared/hooks/useJob';
+import type { PickedFile } from '../../../shared/services/files';
+import { useServices } from '../../../shared/services/ServicesContext';
+import type { RouteProps } from '../../../shared/types/navigation';
+import type { OnProgress } from '../../../store/backup/format';
+import type { BackupSummary } from '../../../store/backup/restore';
+import { useActions, useLogbook, useStores } from '../../../store/hooks';
+import { BackupContents } from '../components/BackupContents';
+
+export function RestoreScreen({
+  navigation,
+}: RouteProps<'Restore'>): ReactElement {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const { checkBackup, restoreBackup } = useActions();
+  const { ask, showToast } = useStores().feedback.getState();
+  const phoneIsEmpty = useLogbook(state => state.phase === 'new');
+  const { progress, run } = useJob();
+  const [checked, setChecked] = useState<{
+    file: PickedFile;
+    summary: BackupSummary;
+  } | null>(null);
+
+  async function choose(onProgress: OnProgress): Promise<void> {
+    const file = await files.pick();
+    if (file) {
+      setChecked(null);
+      setChecked({ file, summary: await checkBackup(file, onProgress) });
+    }
+  }
+
+  async function restore(file: PickedFile): Promise<void> {
+    const confirmed =
+      phoneIsEmpty ||
+      (await ask({
+        title: t('restore.confirmTitle'),
+        message: t('restore.replacesAll'),
+        confirmLabel: t('entry.replace'),
+        cancelLabel: t('common.cancel'),
+        destructive: true,
+      }));
+    if (
+      confirmed &&
+      (await run(onProgress => restoreBackup(file, onProgress)))
+    ) {
+      showToast({ message: t('restore.done') });
+      navigation.popTo('Home', { screen: 'Today' });
+    }
+  }
+
+  const chooseButton = (
+    <Button
+      kind={checked ? 'quiet' : 'primary'}
+      label={t(checked ? 'restore.chooseAnother' : 'restore.choose')}
+      onPress={() => run(choose)}
+    />
+  );
+  const mainButton = checked ? (
+    <Button
+      kind={phoneIsEmpty ? 'primary' : 'danger'}
+      label={t('restore.go')}
+      onPress={() => restore(checked.file)}
+    />
+  ) : (
+    chooseButton
+  );
+
+  return (
+    <Screen
+      title={t('restore.title')}
+      footer={
+        progress === null ? (
+          mainButton
+        ) : (
+          <JobProgress
+            label={t(checked ? 'restore.restoring' : 'restore.checking')}
+            fraction={progress}
+          />
+        )
+      }
+    >
+      {checked ? (
+        <>
+          <BackupContents summary={checked.summary} />
+          {chooseButton}
+        </>
+      ) : (
+        <CenteredMessage
+          icon="backup-restore"
+          title={t('restore.introTitle')}
+          message={t('restore.intro')}
+        />
+      )}
+    </Screen>
+  );
+}

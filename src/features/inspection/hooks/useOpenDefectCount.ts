@@ -1,0 +1,6 @@
+import { openDefectsOf } from '../../../domain/inspection';
+import { useLogbook } from '../../../store/hooks';
+
+export function useOpenDefectCount(): number {
+  return useLogbook(state => state.openReports.flatMap(openDefectsOf).length);
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Note } from '../../../shared/components/AppText';
+import {
+  CarrierFields,
+  carrierFormSchema,
+} from '../../../shared/forms/driver/CarrierFields';
+import {
+  IdentityFields,
+  identitySchema,
+  useSuggestedZone,
+} from '../../../shared/forms/driver/IdentityFields';
+import {
+  RulesFields,
+  rulesSchema,
+} from '../../../shared/forms/driver/RulesFields';
+import {
+  typedVehicle,
+  VehicleFields,
+  vehicleSchema,
+} from '../../../shared/forms/driver/VehicleFields';
+import type { Wizard } from '../hooks/useWizard';
+import { WizardStep } from './WizardStep';
+
+export function IdentityStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const homeTz = useSuggestedZone() ?? '';
+  return (
+    <WizardStep
+      wizard={wizard}
+      schema={identitySchema}
+      blank={{ driverName: '', licenseNo: '', licenseState: '', homeTz }}
+      answer={identity => ({ identity })}
+    >
+      <IdentityFields />
+    </WizardStep>
+  );
+}
+
+export function CarrierStep({ wizard }: { wizard: Wizard }): ReactElement {
+  return (
+    <WizardStep
+      wizard={wizard}
+      schema={carrierFormSchema}
+      blank={{ name: '', usdot: '', mainOffice: '', homeTerminal: '' }}
+      answer={carrier => ({ carrier })}
+    >
+      <CarrierFields />
+    </WizardStep>
+  );
+}
+
+export function RulesStep({ wizard }: { wizard: Wizard }): ReactElement {
+  return (
+    <WizardStep
+      wizard={wizard}
+      schema={rulesSchema}
+      blank={{ cycle: '70_8', exemption: '' }}
+      answer={rules => ({ rules })}
+    >
+      <RulesFields />
+    </WizardStep>
+  );
+}
+
+export function VehicleStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WizardStep
+      wizard={wizard}
+      schema={vehicleSchema([])}
+      blank={typedVehicle()}
+      answer={vehicle => ({ vehicle })}
+      skipped={{ vehicle: undefined }}
+    >
+      <Note>{t('onboarding.vehicleHint')}</Note>
+      <VehicleFields />
+    </WizardStep>
+  );
+}

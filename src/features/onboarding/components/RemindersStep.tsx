@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OnboardingInput } from '../../../domain/edits/driver';
+import { Button } from '../../../shared/components/Button';
+import { CenteredMessage } from '../../../shared/components/CenteredMessage';
+import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useServices } from '../../../shared/services/ServicesContext';
+import { useActions } from '../../../store/hooks';
+import type { Wizard } from '../hooks/useWizard';
+import { WizardPage } from './WizardStep';
+
+export function RemindersStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const { t } = useTranslation();
+  const { notifications } = useServices();
+  const { finishOnboarding } = useActions();
+  const { attempt, busy } = useSingleAttempt();
+  const finish = (): Promise<void> =>
+    finishOnboarding(wizard.answers as OnboardingInput);
+  // Whatever the answer, the logbook opens: Today has a banner for a refusal.
+  const askThenFinish = (): Promise<void> =>
+    notifications.requestPermission().then(finish, finish);
+
+  return (
+    <WizardPage
+      wizard={wizard}
+      onSkip={() => attempt(finish)}
+      footer={
+        <Button
+          label={t('onboarding.allowNotifications')}
+          busy={busy}
+          onPress={() => attempt(askThenFinish)}
+        />
+      }
+    >
+      <CenteredMessage
+        icon="bell-ring-outline"
+        title={t('onboarding.remindersTitle')}
+        message={t('onboarding.remindersDetail')}
+      />
+    </WizardPage>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../shared/components/Banner';
+import { useAttempt } from '../../../shared/hooks/useAttempt';
+import { useHasPro, useLogbook, useReminders } from '../../../store/hooks';
+import type { ReminderState } from '../../../store/reminderStore';
+import { ProNotice } from '../../subscription';
+
+type Trouble = 'denied' | 'failed' | 'inexact';
+
+function troubleOf({ access, failed }: ReminderState): Trouble | null {
+  if (access && access.permission !== 'granted') {
+    return 'denied';
+  }
+  if (failed) {
+    return 'failed';
+  }
+  return access?.exactAlarms === false ? 'inexact' : null;
+}
+
+/** Says why reminders won't come as they should, with the button that mends it. */
+export function ReminderNotice(): ReactElement {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const pro = useHasPro();
+  const trouble = useReminders(troubleOf);
+  const mend = useReminders(state =>
+    trouble === 'failed' ? state.recheck : state.mendAccess,
+  );
+  const wanted = useLogbook(state =>
+    Object.values(state.preferences.reminders).includes(true),
+  );
+  return (
+    <>
+      {wanted && trouble && (pro || trouble === 'denied') && (
+        <Banner
+          icon="bell-alert-outline"
+          tone="warning"
+          message={t(`reminders.trouble.${trouble}`)}
+          action={{
+            label: t(trouble === 'failed' ? 'common.retry' : 'reminders.allow'),
+            onPress: () => attempt(mend),
+          }}
+        />
+      )}
+      <ProNotice feature="reminders" />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { ReminderNotice } from './components/ReminderNotice';
+export { ReminderSync } from './components/ReminderSync';
+export { RemindersScreen } from './screens/RemindersScreen';

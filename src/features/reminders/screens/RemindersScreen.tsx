@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RULES, type Rule } from '../../../domain/hours/limits';
+import { minuteOf } from '../../../domain/time';
+import { Note } from '../../../shared/components/AppText';
+import { ListCard } from '../../../shared/components/Card';
+import { ToggleRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { useAttempt } from '../../../shared/hooks/useAttempt';
+import { useWhen } from '../../../shared/hooks/useFormat';
+import {
+  useActions,
+  useLogbook,
+  useNow,
+  useReminders,
+} from '../../../store/hooks';
+import { ReminderNotice } from '../components/ReminderNotice';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const attempt = useAttempt();
+  const now = useNow();
+  const { savePreferences } = useActions();
+  const switchedOn = useLogbook(state => state.preferences.reminders);
+  const scheduled = useReminders(state => state.scheduled);
+
+  function nextOf(rule: Rule): string {
+    const next = scheduled.find(
+      ({ key, firesAt }) => key === rule && minuteOf(firesAt) > now,
+    );
+    return next
+      ? t('reminders.next', { time: when(minuteOf(next.firesAt)) })
+      : t('reminders.noneSet');
+  }
+
+  return (
+    <Screen title={t('reminders.title')}>
+      <Note>{t('reminders.intro')}</Note>
+      <ReminderNotice />
+      <ListCard>
+        {RULES.map(rule => (
+          <ToggleRow
+            key={rule}
+            kind="switch"
+            title={t(`limits.${rule}`)}
+            detail={nextOf(rule)}
+            checked={switchedOn[rule]}
+            onChange={on =>
+              attempt(() =>
+                savePreferences(({ reminders }) => ({
+                  reminders: { ...reminders, [rule]: on },
+                })),
+              )
+            }
+          />
+        ))}
+      </ListCard>
+      <Note>{t('reminders.quietNote')}</Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { CrashBoundary } from './components/CrashBoundary';
+export { CannotOpenScreen } from './screens/CannotOpenScreen';

@@ -1,0 +1,163 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { isDayOff } from '../../../domain/day/daySheet';
+import {
+  carriedOver,
+  MOST_MILES_A_DAY,
+  NO_DETAILS,
+} from '../../../domain/day/details';
+import { obstacleToSigning } from '../../../domain/edits/days';
+import type { DayDetails } from '../../../domain/records';
+import { Section } from '../../../shared/components/Card';
+import { Chip } from '../../../shared/components/Chip';
+import { Row } from '../../../shared/components/Layout';
+import { PendingScreen } from '../../../shared/components/Pending';
+import { CheckField } from '../../../shared/forms/ChoiceFields';
+import { FormScreen } from '../../../shared/forms/FormScreen';
+import {
+  LONGEST,
+  optionalMiles,
+  optionalText,
+} from '../../../shared/forms/schemas';
+import { TextField } from '../../../shared/forms/TextField';
+import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
+import { useDay, type Day } from '../../../shared/hooks/useDay';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import type { RouteProps } from '../../../shared/types/navigation';
+import { formatNumber } from '../../../shared/utils/formatNumber';
+import { useActions } from '../../../store/hooks';
+import { suggestedMiles } from '../../../store/queries/dayQueries';
+import { useQuery } from '../../../store/useQuery';
+
+const detailsSchema = z.object({
+  miles: optionalMiles(MOST_MILES_A_DAY),
+  trucks: optionalText(LONGEST.list),
+  trailers: optionalText(LONGEST.list),
+  shippingDocs: optionalText(LONGEST.list),
+  coDriver: optionalText(LONGEST.name),
+  shortHaul: z.boolean(),
+});
+
+/** A day that may yet be worked starts from what a working day would carry over. */
+function startingDetails({ sheet, log, now }: Day): DayDetails {
+  const { vehicles, currentVehicleId } = log.driver;
+  const stayedOff =
+    isDayOff(sheet) && (sheet.end <= now || sheet.certifiedAt !== null);
+  return sheet.details === NO_DETAILS && !stayedOff
+    ? carriedOver(
+        sheet.earlierDetails,
+        currentVehicleId ? [currentVehicleId] : [],
+        vehicles,
+      )
+    : sheet.details;
+}
+
+function DetailsForm({
+  day,
+  suggested,
+}: {
+  day: Day;
+  suggested: number | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { saveDetails } = useActions();
+  const announce = useAnnounceChange();
+  const { sheet, log, now } = day;
+  const { miles, trucks, trailers, shippingDocs, coDriver } =
+    startingDetails(day);
+  // In mid-shift the miles so far would go stale, so they are only offered.
+  const prefilled = obstacleToSigning(log, sheet, now) ? null : suggested;
+  const form = useZodForm(detailsSchema, {
+    miles: String(miles ?? prefilled ?? ''),
+    trucks,
+    trailers,
+    shippingDocs,
+    coDriver,
+    shortHaul: sheet.shortHaul !== null,
+  });
+  const fromOdometer = form.watch('miles') === String(suggested);
+
+  return (
+    <FormScreen
+      title={t('details.title')}
+      subtitle={format.fullDate(sheet.date)}
+      form={form}
+      onSave={async input =>
+        announce(t('change.detailsSaved'), await saveDetails(sheet.date, input))
+      }
+    >
+      <Section title={t('details.trip')}>
+        <TextField
+          name="miles"
+          label={t('details.miles')}
+          hint={fromOdometer ? t('details.fromOdometer') : undefined}
+          holds="digits"
+        />
+        {suggested !== null && !fromOdometer && (
+          <Row>
+            <Chip
+              icon="counter"
+              label={t('details.useOdometer', {
+                miles: formatNumber(suggested),
+              })}
+              onPress={() =>
+                form.setValue('miles', String(suggested), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          </Row>
+        )}
+        <Row align="flex-start">
+          <TextField
+            name="trucks"
+            label={t('details.trucks')}
+            holds="code"
+            fill
+          />
+          <TextField
+            name="trailers"
+            label={t('details.trailers')}
+            holds="code"
+            fill
+          />
+        </Row>
+        <TextField
+          name="shippingDocs"
+          label={t('details.shippingDocs')}
+          hint={t('details.shippingHint')}
+        />
+        <TextField
+          name="coDriver"
+          label={t('details.coDriver')}
+          placeholder={t('common.optional')}
+          holds="name"
+        />
+      </Section>
+      <Section title={t('details.shortHaul')}>
+        <CheckField
+          name="shortHaul"
+          label={t('details.shortHaulMark')}
+          hint={t('details.shortHaulHint')}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function DayDetailsScreen({
+  route,
+}: RouteProps<'DayDetails'>): ReactElement {
+  const { t } = useTranslation();
+  const day = useDay(route.params.date);
+  const miles = useQuery(suggestedMiles, route.params.date);
+  return day.data && miles.data !== undefined ? (
+    <DetailsForm day={day.data} suggested={miles.data} />
+  ) : (
+    <PendingScreen title={t('details.title')} query={day.data ? miles : day} />
+  );
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Segment } from '../../../domain/day/segments';
+import { entryInForce } from '../../../domain/log';
+import type { Minute } from '../../../domain/time';
+import { Button, IconButton } from '../../../shared/components/Button';
+import { CalendarSheet } from '../../../shared/components/CalendarSheet';
+import { DayNotes } from '../../../shared/components/DayNotes';
+import { Column, Row } from '../../../shared/components/Layout';
+import { PendingScreen } from '../../../shared/components/Pending';
+import { Screen } from '../../../shared/components/Screen';
+import { SPACE } from '../../../shared/constants/tokens';
+import { useChangeDay, useDay } from '../../../shared/hooks/useDay';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import type { RouteProps } from '../../../shared/types/navigation';
+import { useToday } from '../../../store/hooks';
+import { ColumnTotals } from '../components/ColumnTotals';
+import { DayColumns } from '../components/DayColumns';
+import { DaySelector } from '../components/DaySelector';
+
+export function TimelineScreen({
+  route,
+  navigation,
+}: RouteProps<'Timeline'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const changeDay = useChangeDay();
+  const [chosen, setChosen] = useState(route.params.date);
+  const [pickingDate, setPickingDate] = useState(false);
+  const query = useDay(chosen);
+  if (!query.data) {
+    return <PendingScreen title={format.date(chosen)} query={query} />;
+  }
+  const { sheet, log, now } = query.data;
+  const { date } = sheet;
+  const certified = sheet.certifiedAt !== null;
+  const thisYear = date.slice(0, 4) === today.slice(0, 4);
+
+  function add(at?: Minute): void {
+    const before = entryInForce(
+      log.entries,
+      at ?? Math.min(now, sheet.end - 1),
+    );
+    navigation.navigate('AddEntry', {
+      date,
+      at,
+      location: before?.location ?? '',
+    });
+  }
+
+  function open({ entry, from }: Segment): void {
+    changeDay(sheet, () =>
+      entry ? navigation.navigate('EditEntry', { entry }) : add(from),
+    );
+  }
+
+  return (
+    <Screen
+      title={thisYear ? format.date(date) : format.fullDate(date)}
+      subtitle={t(certified ? 'day.certified' : 'day.notCertified')}
+      scrolls={false}
+      headerAction={
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={t('timeline.pickDay')}
+            onPress={() => setPickingDate(true)}
+          />
+          <IconButton
+            icon="plus"
+            label={t('entry.add')}
+            onPress={() => changeDay(sheet, add)}
+          />
+        </>
+      }
+      footer={
+        <>
+          <ColumnTotals sheet={sheet} />
+          <Row align="stretch">
+            <Button
+              fill
+              kind="secondary"
+              label={t('details.title')}
+              onPress={() =>
+                changeDay(sheet, () =>
+                  navigation.navigate('DayDetails', { date }),
+                )
+              }
+            />
+            <Button
+              fill
+              kind={certified ? 'secondary' : 'primary'}
+              label={t(certified ? 'timeline.summary' : 'certify.title')}
+              onPress={() => navigation.navigate('Certify', { date })}
+            />
+          </Row>
+        </>
+      }
+    >
+      <Column gap="sm" style={styles.top}>
+        <DaySelector value={chosen} onChange={setChosen} />
+        <DayNotes sheet={sheet} />
+      </Column>
+      <DayColumns key={date} sheet={sheet} onOpen={open} />
+      {pickingDate && (
+        <CalendarSheet
+          title={t('timeline.pickDay')}
+          value={chosen}
+          latest={today}
+          onPick={setChosen}
+          onClose={() => setPickingDate(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ClockReading } from '../../../domain/hours/clocks';
+import type { Rule } from '../../../domain/hours/limits';
+import { formatDuration } from '../../../domain/time';
+import { AppText } from '../../../shared/components/AppText';
+import { useCardSurface } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { Row } from '../../../shared/components/Layout';
+import { ProgressPill } from '../../../shared/components/ProgressPill';
+import { Tappable } from '../../../shared/components/Tappable';
+import { SPACE } from '../../../shared/constants/tokens';
+import { useColors } from '../../../shared/hooks/useColors';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { URGENCY_LOOK } from '../utils/urgencyLook';
+
+interface ClockCardProps {
+  rule: Rule;
+  reading: ClockReading;
+  onPress?(): void;
+}
+
+export function ClockCard({
+  rule,
+  reading,
+  onPress,
+}: ClockCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { inWords } = useFormat();
+  const { limit, remaining, overBy, urgency } = reading;
+  const look = URGENCY_LOOK[urgency];
+  const dueNow = rule === 'break' && urgency === 'out';
+  const spoken = [
+    dueNow
+      ? t('clocks.breakDueSpoken')
+      : t(`clocks.spoken.${rule}`, { time: inWords(remaining) }),
+    overBy > 0 && t('clocks.overBySpoken', { time: inWords(overBy) }),
+  ];
+  const frame = {
+    testID: `clock-${rule}`,
+    'aria-label': spoken.filter(Boolean).join(', '),
+    style: [
+      useCardSurface(),
+      styles.card,
+      { borderColor: useColors()[look.border] },
+    ],
+  };
+
+  const face = (
+    <>
+      <Row gap="none">
+        <AppText variant="label" color="secondary" room="fixed">
+          {t(`clocks.names.${rule}`)}
+        </AppText>
+        {onPress && <Icon name="chevron-right" size={14} color="accentText" />}
+      </Row>
+      <View style={styles.figure}>
+        <AppText
+          testID="clock-figure"
+          variant={dueNow ? 'strong' : 'figure'}
+          color={look.text}
+          room="fixed"
+          numberOfLines={1}
+        >
+          {dueNow ? t('clocks.dueNow') : formatDuration(remaining)}
+        </AppText>
+      </View>
+      <View style={styles.bar}>
+        <ProgressPill
+          fraction={urgency === 'out' ? 1 : remaining / limit}
+          color={look.bar}
+        />
+      </View>
+      <Row gap="none">
+        {look.icon && overBy === 0 && (
+          <Icon name={look.icon} size={14} color={look.text} />
+        )}
+        <AppText
+          variant="caption"
+          color={overBy > 0 ? look.text : 'secondary'}
+          room="fixed"
+          centered
+        >
+          {overBy > 0
+            ? t('clocks.overBy', { time: formatDuration(overBy) })
+            : t('clocks.of', { limit: formatDuration(limit) })}
+        </AppText>
+      </Row>
+    </>
+  );
+
+  return onPress ? (
+    <Tappable
+      {...frame}
+      accessibilityHint={t('clocks.opensRecap')}
+      onPress={onPress}
+    >
+      {face}
+    </Tappable>
+  ) : (
+    <View {...frame} accessible role="timer">
+      {face}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingVertical: SPACE.sm,
+  },
+  figure: { height: 30, justifyContent: 'center' },
+  bar: {
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+});

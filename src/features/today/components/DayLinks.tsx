@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { daySheet } from '../../../domain/day/daySheet';
+import { AppText } from '../../../shared/components/AppText';
+import { useCardSurface } from '../../../shared/components/Card';
+import { DayGraph } from '../../../shared/components/DayGraph';
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { Row } from '../../../shared/components/Layout';
+import { Tappable } from '../../../shared/components/Tappable';
+import { SPACE } from '../../../shared/constants/tokens';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { useNow, useRecentLog, useToday } from '../../../store/hooks';
+
+function Link({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Tappable onPress={onPress} style={[useCardSurface(), styles.link]}>
+      <Icon name={icon} size={22} color="accentText" />
+      <AppText variant="caption" room="fixed" centered>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function DayLinks(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const date = useToday();
+  return (
+    <Row gap="xs" align="stretch">
+      <Link
+        icon="chart-timeline"
+        label={t('today.timeline')}
+        onPress={() => navigate('Timeline', { date })}
+      />
+      <Link
+        icon="draw-pen"
+        label={t('certify.title')}
+        onPress={() => navigate('Certify', { date })}
+      />
+      <Link
+        icon="clipboard-check-outline"
+        label={t('today.inspect')}
+        onPress={() => navigate('Home', { screen: 'Inspection' })}
+      />
+      <Link
+        icon="file-export-outline"
+        label={t('export.title')}
+        onPress={() => navigate('Export')}
+      />
+    </Row>
+  );
+}
+
+export function TodayGraph(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const log = useRecentLog();
+  const date = useToday();
+  const now = useNow();
+  const sheet = useMemo(() => daySheet(log, date, now), [log, date, now]);
+  return (
+    <Tappable
+      aria-label={t('today.graph', { date: format.date(date) })}
+      onPress={() => navigate('Timeline', { date })}
+      style={[useCardSurface(), styles.graph]}
+    >
+      <AppText variant="label" color="secondary" room="tight">
+        {format.date(date)}
+      </AppText>
+      <DayGraph sheet={sheet} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    alignItems: 'center',
+    minHeight: 54,
+    paddingVertical: SPACE.xs,
+  },
+  graph: { gap: SPACE.xs, padding: SPACE.sm },
+});

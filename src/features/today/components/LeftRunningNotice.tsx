@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dateAt } from '../../../domain/calendar';
+import { clocksOf } from '../../../domain/log';
+import type { DutyEntry } from '../../../domain/records';
+import { minuteOf } from '../../../domain/time';
+import { Note } from '../../../shared/components/AppText';
+import { Banner } from '../../../shared/components/Banner';
+import { DutyField, LocationField } from '../../../shared/forms/EntryFields';
+import { FormSheet } from '../../../shared/forms/FormSheet';
+import { MomentField } from '../../../shared/forms/MomentField';
+import { useWhen } from '../../../shared/hooks/useFormat';
+import { useOnForeground } from '../../../shared/hooks/useOnForeground';
+import {
+  useCurrentEntry,
+  useDriver,
+  useFromNow,
+  useReadNow,
+  useRecentLog,
+  useToday,
+} from '../../../store/hooks';
+import { useStatusForm } from '../hooks/useStatusForm';
+
+function EndedSheet({
+  entry,
+  message,
+  onClose,
+}: {
+  entry: DutyEntry;
+  message: string;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { profile } = useDriver();
+  const today = useToday();
+  const began = dateAt(profile, minuteOf(entry.startAt));
+  const form = useStatusForm('OFF', 'typed', began);
+  return (
+    <FormSheet {...form} title={t('leftRunning.title')} onClose={onClose}>
+      <Note>{`${message} ${t('leftRunning.closeIfRight')}`}</Note>
+      <MomentField
+        name="at"
+        label={t('entry.end')}
+        calendar={profile}
+        earliest={began}
+        latest={today}
+      />
+      <DutyField name="duty" label={t('leftRunning.then')} />
+      <LocationField />
+    </FormSheet>
+  );
+}
+
+/** Asks when a status really ended: by a banner, and outright when the app is opened. */
+export function LeftRunningNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const log = useRecentLog();
+  const entry = useCurrentEntry();
+  const readNow = useReadNow();
+  const since = useFromNow(now => clocksOf(log, now).leftRunningSince);
+  const [askingAbout, setAskingAbout] = useState(since);
+  useOnForeground(() =>
+    setAskingAbout(clocksOf(log, readNow()).leftRunningSince),
+  );
+
+  if (since === null || !entry) {
+    return null;
+  }
+  const message = t('leftRunning.message', {
+    duty: t(`duty.${entry.status}`),
+    time: when(since),
+  });
+  return (
+    <>
+      <Banner
+        icon="timer-alert-outline"
+        tone="warning"
+        message={message}
+        action={{
+          label: t('leftRunning.mend'),
+          onPress: () => setAskingAbout(since),
+        }}
+      />
+      {askingAbout === since && (
+        <EndedSheet
+          entry={entry}
+          message={message}
+          onClose={() => setAskingAbout(null)}
+        />
+      )}
+    </>
+  );
+}

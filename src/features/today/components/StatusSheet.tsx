@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Duty } from '../../../domain/duty';
+import { Banner } from '../../../shared/components/Banner';
+import { Chip } from '../../../shared/components/Chip';
+import { IconDisc } from '../../../shared/components/Icon';
+import { Row } from '../../../shared/components/Layout';
+import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
+import { EntryNotesFields } from '../../../shared/forms/EntryFields';
+import { FormSheet } from '../../../shared/forms/FormSheet';
+import { MomentField } from '../../../shared/forms/MomentField';
+import {
+  useClocks,
+  useCurrentEntry,
+  useDriver,
+  useNow,
+  useToday,
+} from '../../../store/hooks';
+import {
+  earliestChange,
+  MINUTES_AGO,
+  useStatusForm,
+} from '../hooks/useStatusForm';
+
+function WhenField(): ReactElement {
+  const { t } = useTranslation();
+  const { profile } = useDriver();
+  const today = useToday();
+  const { field } = useController({ name: 'when' });
+  const sinceLatest = useNow() - earliestChange(useCurrentEntry());
+  return (
+    <>
+      <Row wrap role="radiogroup" aria-label={t('today.when')}>
+        {MINUTES_AGO.map(minutes => (
+          <Chip
+            key={minutes}
+            label={
+              minutes === 0
+                ? t('today.now')
+                : t('today.minutesAgo', { minutes })
+            }
+            chosen={field.value === minutes}
+            disabled={minutes > sinceLatest}
+            onPress={() => field.onChange(minutes)}
+          />
+        ))}
+        <Chip
+          label={t('today.otherTime')}
+          chosen={field.value === 'typed'}
+          onPress={() => field.onChange('typed')}
+        />
+      </Row>
+      {field.value === 'typed' && (
+        <MomentField
+          name="at"
+          label={t('entry.start')}
+          calendar={profile}
+          latest={today}
+        />
+      )}
+    </>
+  );
+}
+
+function NoHoursWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  return useClocks().canDrive.urgency === 'out' ? (
+    <Banner
+      icon="alert-octagon"
+      tone="danger"
+      message={t('today.drivingWouldViolate')}
+    />
+  ) : null;
+}
+
+export function StatusSheet({
+  duty,
+  onClose,
+}: {
+  duty: Duty;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const form = useStatusForm(duty, 0, useToday());
+  const { icon, color } = DUTY_LOOK[duty];
+  return (
+    <FormSheet
+      {...form}
+      title={t(`duty.${duty}`)}
+      leading={<IconDisc name={icon} color={color} />}
+      onClose={onClose}
+    >
+      {duty === 'D' && <NoHoursWarning />}
+      <WhenField />
+      <EntryNotesFields duty={duty} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { DUTIES, type Duty } from '../../../domain/duty';
+import type { EntryInput } from '../../../domain/edits/entries';
+import type { DutyEntry } from '../../../domain/records';
+import { minuteOf, type LogDate, type Minute } from '../../../domain/time';
+import {
+  entryNotesSchema,
+  typedEntryNotes,
+} from '../../../shared/forms/EntryFields';
+import {
+  blankMoment,
+  pastMoment,
+  problem,
+  reject,
+  type TypedMoment,
+} from '../../../shared/forms/schemas';
+import { useZodForm, type FormProps } from '../../../shared/forms/useZodForm';
+import { useChangeStatus } from '../../../shared/hooks/useChangeStatus';
+import { useWhen } from '../../../shared/hooks/useFormat';
+import { useCurrentEntry, useDriver, useReadNow } from '../../../store/hooks';
+
+export const MINUTES_AGO = [0, 5, 15, 30] as const;
+
+type TypedStatus = z.input<typeof entryNotesSchema> & {
+  duty: Duty;
+  /** Minutes ago, or "typed" for the time in `at`. */
+  when: (typeof MINUTES_AGO)[number] | 'typed';
+  at: TypedMoment;
+};
+
+/** A status change can't go before the latest entry. */
+export function earliestChange(current: DutyEntry | undefined): Minute {
+  return current ? minuteOf(current.startAt) : -Infinity;
+}
+
+export function useStatusForm(
+  duty: Duty,
+  when: TypedStatus['when'],
+  date: LogDate,
+): FormProps<TypedStatus, EntryInput> {
+  const timeText = useWhen();
+  const { profile } = useDriver();
+  const current = useCurrentEntry();
+  const now = useReadNow();
+
+  const common = entryNotesSchema.extend({ duty: z.enum(DUTIES) });
+  const schema: z.ZodType<EntryInput, TypedStatus> = z
+    .discriminatedUnion('when', [
+      common.extend({
+        when: z.literal(MINUTES_AGO),
+        at: z.custom<TypedMoment>(),
+      }),
+      common.extend({ when: z.literal('typed'), at: pastMoment(profile, now) }),
+    ])
+    .transform((values, context) => {
+      if (values.when !== 'typed') {
+        return { ...values, at: now() - values.when };
+      }
+      const earliest = earliestChange(current);
+      return values.at < earliest
+        ? reject(
+            context,
+            problem('beforeLatest', timeText(earliest)),
+            'at',
+            'time',
+          )
+        : values;
+    });
+
+  const form = useZodForm(schema, {
+    ...typedEntryNotes({ location: current?.location }),
+    duty,
+    when,
+    at: blankMoment(date),
+  });
+  return { form, onSave: useChangeStatus() };
+}

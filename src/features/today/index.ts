@@ -1,0 +1,2 @@
+export { RecapScreen } from './screens/RecapScreen';
+export { TodayScreen } from './screens/TodayScreen';

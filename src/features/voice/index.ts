@@ -1,0 +1,2 @@
+export { VoiceLinkScreen } from './screens/VoiceLinkScreen';
+export { VoiceShortcutsScreen } from './screens/VoiceShortcutsScreen';

@@ -1,0 +1,167 @@
+import { NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { AccountScreen, EnterCodeScreen } from '../features/account';
+import {
+  BackupScreen,
+  DamagedRecordsScreen,
+  RestoreScreen,
+} from '../features/backup';
+import {
+  CertifyScreen,
+  SignDaysOffScreen,
+  UnsignedDaysScreen,
+} from '../features/certify';
+import { ExportScreen, RoadsideScreen } from '../features/export';
+import {
+  CorrectionScreen,
+  InspectionReportScreen,
+  NewInspectionScreen,
+} from '../features/inspection';
+import { OnboardingScreen } from '../features/onboarding';
+import { RemindersScreen, ReminderSync } from '../features/reminders';
+import {
+  ArticleScreen,
+  CarrierScreen,
+  DeleteDataScreen,
+  EditVehicleScreen,
+  OpenSourceScreen,
+  ProfileScreen,
+  RulesScreen,
+  StatementScreen,
+  VehiclesScreen,
+} from '../features/settings';
+import { CannotOpenScreen } from '../features/startup';
+import { GoProScreen, SubscriptionScreen } from '../features/subscription';
+import {
+  AddEntryScreen,
+  DayDetailsScreen,
+  EditEntryScreen,
+  TimelineScreen,
+} from '../features/timeline';
+import { RecapScreen } from '../features/today';
+import { VoiceLinkScreen, VoiceShortcutsScreen } from '../features/voice';
+import { FONT, PALETTES, type Colors } from '../shared/constants/tokens';
+import { useColors } from '../shared/hooks/useColors';
+import { useServices } from '../shared/services/ServicesContext';
+import type { StackParams } from '../shared/types/navigation';
+import { useLogbook } from '../store/hooks';
+import { linkingFor } from './linking';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function navigationTheme(colors: Colors): Theme {
+  const font = (fontFamily: string): Theme['fonts']['regular'] => ({
+    fontFamily,
+    fontWeight: 'normal',
+  });
+  return {
+    dark: colors === PALETTES.dark,
+    colors: {
+      primary: colors.accentText,
+      background: colors.page,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.danger,
+    },
+    fonts: {
+      regular: font(FONT.regular),
+      medium: font(FONT.medium),
+      bold: font(FONT.semiBold),
+      heavy: font(FONT.bold),
+    },
+  };
+}
+
+function Home(): ReactElement | null {
+  const phase = useLogbook(state => state.phase);
+  switch (phase) {
+    case 'opening':
+      return null;
+    case 'new':
+      return <OnboardingScreen />;
+    case 'ready':
+      return <Tabs />;
+    default:
+      return <CannotOpenScreen cause={phase} />;
+  }
+}
+
+const LOGBOOK_SCREENS = (
+  <>
+    <Stack.Screen name="Timeline" component={TimelineScreen} />
+    <Stack.Screen name="AddEntry" component={AddEntryScreen} />
+    <Stack.Screen name="EditEntry" component={EditEntryScreen} />
+    <Stack.Screen name="DayDetails" component={DayDetailsScreen} />
+    <Stack.Screen name="UnsignedDays" component={UnsignedDaysScreen} />
+    <Stack.Screen name="Recap" component={RecapScreen} />
+    <Stack.Screen name="Export" component={ExportScreen} />
+    <Stack.Screen name="InspectionReport" component={InspectionReportScreen} />
+    {/* A stroke on a signature pad, or an officer's swipe, must not go back. */}
+    <Stack.Group screenOptions={{ gestureEnabled: false }}>
+      <Stack.Screen name="Certify" component={CertifyScreen} />
+      <Stack.Screen name="SignDaysOff" component={SignDaysOffScreen} />
+      <Stack.Screen name="NewInspection" component={NewInspectionScreen} />
+      <Stack.Screen name="Correction" component={CorrectionScreen} />
+      <Stack.Screen name="Roadside" component={RoadsideScreen} />
+    </Stack.Group>
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="Carrier" component={CarrierScreen} />
+    <Stack.Screen name="Rules" component={RulesScreen} />
+    <Stack.Screen name="Statement" component={StatementScreen} />
+    <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+    <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
+    <Stack.Screen name="VoiceShortcuts" component={VoiceShortcutsScreen} />
+    <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+    <Stack.Screen name="GoPro" component={GoProScreen} />
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+    <Stack.Screen name="Backup" component={BackupScreen} />
+    <Stack.Screen name="DamagedRecords" component={DamagedRecordsScreen} />
+    <Stack.Screen name="Article" component={ArticleScreen} />
+    <Stack.Screen name="OpenSource" component={OpenSourceScreen} />
+    <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+  </>
+);
+
+/** Mounts once storage has answered, so that a link finds the logbook loaded. */
+export function AppNavigator(): ReactElement | null {
+  const { links } = useServices();
+  const colors = useColors();
+  const phase = useLogbook(state => state.phase);
+  const [navigationReady, setNavigationReady] = useState(false);
+  const linking = useMemo(
+    () => linkingFor(links, navigationReady),
+    [links, navigationReady],
+  );
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  if (phase === 'opening') {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setNavigationReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen
+          name="VoiceLink"
+          component={VoiceLinkScreen}
+          options={{
+            presentation: 'containedTransparentModal',
+            animation: 'none',
+          }}
+        />
+        {phase === 'ready' && LOGBOOK_SCREENS}
+      </Stack.Navigator>
+      {phase === 'ready' && <ReminderSync />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { hourMarks } from '../../domain/calendar';
+import type { DaySheet } from '../../domain/day/daySheet';
+import { STATUSES } from '../../domain/records';
+import { DUTY_LOOK } from '../constants/dutyLook';
+import { useColors } from '../hooks/useColors';
+import { gridOf, hourLabel } from '../utils/dayGrid';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+const ROW_HEIGHT = 14;
+const LABEL_HEIGHT = 16;
+const LABEL_WIDTH = 32;
+export const GRAPH_MARGIN = { left: 18, right: 12 };
+export const HOURS_PER_LABEL = 4;
+
+/** The day in miniature, as on a paper log, with its hours across the top. */
+export function DayGraph({ sheet }: { sheet: DaySheet }): ReactElement {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const grid = gridOf(sheet, width, ROW_HEIGHT);
+  const hours = hourMarks(sheet.letterhead.homeTz, sheet.start, sheet.end);
+  const rules = [
+    ...hours.map(({ at }) => `M${grid.x(at)} 0V${grid.height}`),
+    ...[0, 1, 2, 3, 4].map(row => `M0 ${row * ROW_HEIGHT}H${width}`),
+  ].join('');
+
+  return (
+    <Row aria-hidden gap="none" align="flex-start" style={styles.graph}>
+      <View style={styles.legend}>
+        {STATUSES.map(line => (
+          <View key={line} style={styles.legendRow}>
+            <Icon
+              name={DUTY_LOOK[line].icon}
+              color={DUTY_LOOK[line].color}
+              size={ROW_HEIGHT - 1}
+            />
+          </View>
+        ))}
+      </View>
+      <View
+        style={styles.plot}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {hours
+          .filter((_, index) => index % HOURS_PER_LABEL === 0)
+          .map(({ at, hour }) => (
+            <AppText
+              key={at}
+              variant="caption"
+              color="secondary"
+              room="fixed"
+              centered
+              style={[styles.hour, { left: grid.x(at) - LABEL_WIDTH / 2 }]}
+            >
+              {hourLabel(hour)}
+            </AppText>
+          ))}
+        <Svg width="100%" height={grid.height}>
+          <Path d={rules} stroke={colors.hairline} />
+          <Path
+            d={grid.steppedLine(
+              sheet.segments.filter(({ kind }) => kind !== 'notElapsed'),
+            )}
+            stroke={colors.outline}
+            fill="none"
+          />
+          {STATUSES.map(line => (
+            <Path
+              key={line}
+              d={grid.bars(
+                line,
+                sheet.segments.filter(({ entry }) => entry?.status === line),
+              )}
+              stroke={colors[DUTY_LOOK[line].color]}
+              strokeWidth={6}
+            />
+          ))}
+          <Path
+            d={grid.bars('D', sheet.violations)}
+            stroke={colors.over}
+            strokeWidth={ROW_HEIGHT - 2}
+          />
+        </Svg>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  graph: { paddingRight: GRAPH_MARGIN.right },
+  legend: { width: GRAPH_MARGIN.left, paddingTop: LABEL_HEIGHT },
+  legendRow: { height: ROW_HEIGHT, justifyContent: 'center' },
+  plot: { flex: 1, paddingTop: LABEL_HEIGHT },
+  hour: { position: 'absolute', top: -1, width: LABEL_WIDTH },
+});

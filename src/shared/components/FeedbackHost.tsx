@@ -1,0 +1,129 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Snackbar } from 'react-native-paper';
+import { useFeedback } from '../../store/hooks';
+import { RADIUS, SPACE, TARGET } from '../constants/tokens';
+import { themedStyles } from '../hooks/useColors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Layout';
+
+const TOAST_MS = { plain: 4000, withAction: 10_000 };
+
+function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const toast = useFeedback(state => state.toast);
+  const bottom = useFeedback(state => state.toastClearance);
+  const hideToast = useFeedback(state => state.hideToast);
+  if (!toast) {
+    return null;
+  }
+  const { id, message, action } = toast;
+  return (
+    <Snackbar
+      key={id}
+      visible
+      role="status"
+      onDismiss={hideToast}
+      onIconPress={hideToast}
+      icon="close"
+      iconAccessibilityLabel={t('common.dismiss')}
+      duration={action ? TOAST_MS.withAction : TOAST_MS.plain}
+      action={
+        action && {
+          label: action.label,
+          onPress: action.run,
+          contentStyle: styles.toastAction,
+        }
+      }
+      wrapperStyle={{ bottom }}
+      style={styles.toast}
+    >
+      <AppText variant="small" color="onAccent" room="tight">
+        {message}
+      </AppText>
+    </Snackbar>
+  );
+}
+
+function QuestionHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const question = useFeedback(state => state.question);
+  useEffect(() => {
+    if (question) {
+      Keyboard.dismiss();
+    }
+  }, [question]);
+  if (!question) {
+    return null;
+  }
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } =
+    question;
+  return (
+    <Modal
+      visible
+      onDismiss={() => answer(false)}
+      overlayAccessibilityLabel={t('common.dismiss')}
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollView
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        contentContainerStyle={styles.dialogContent}
+      >
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="secondary">{message}</AppText>
+        <Column gap="sm">
+          <Button
+            kind={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+          />
+          {!!cancelLabel && (
+            <Button
+              kind="secondary"
+              label={cancelLabel}
+              onPress={() => answer(false)}
+            />
+          )}
+        </Column>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** Shows toasts and questions above every screen and sheet. */
+export function FeedbackHost(): ReactElement {
+  return (
+    <>
+      <ToastHost />
+      <QuestionHost />
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    toast: {
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      borderColor: colors.outline,
+    },
+    toastAction: { minHeight: TARGET.least },
+    dialog: {
+      flexShrink: 1,
+      margin: SPACE.lg,
+      borderRadius: RADIUS.sheet,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.surface,
+    },
+    dialogContent: { gap: SPACE.md, padding: SPACE.lg },
+  }),
+);

@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { DUTIES, type Duty } from '../../domain/duty';
+import { unique } from '../../domain/lists';
+import type { DutyEntry } from '../../domain/records';
+import { useRecentLog } from '../../store/hooks';
+import { Chip, ChipStrip } from '../components/Chip';
+import { Column, Row } from '../components/Layout';
+import { DUTY_LOOK } from '../constants/dutyLook';
+import { ChipsField, type Choice } from './ChoiceFields';
+import { LONGEST, optionalMiles, optionalText, placeText } from './schemas';
+import { TextField } from './TextField';
+
+export const entryNotesSchema = z.object({
+  location: placeText,
+  odometer: optionalMiles(),
+  remark: optionalText(LONGEST.note),
+});
+
+export function typedEntryNotes({
+  location = '',
+  odometer,
+  remark = '',
+}: Partial<DutyEntry>): z.input<typeof entryNotesSchema> {
+  return { location, odometer: odometer?.toString() ?? '', remark };
+}
+
+const COMMON_REMARKS = {
+  OFF: ['break', 'meal', 'parked', 'home'],
+  SB: ['rest', 'parked'],
+  D: ['loaded', 'empty', 'bobtail'],
+  ON: ['preTrip', 'fuel', 'loading', 'unloading', 'postTrip', 'dropAndHook'],
+  PC: ['toLodging', 'toMeal', 'toParking'],
+  YM: ['toDock', 'dropAndHook'],
+} as const;
+
+const RECENT_PLACES = 6;
+
+function Suggestions({
+  name,
+  choices,
+}: {
+  name: string;
+  choices: Choice[];
+}): ReactElement | null {
+  const { setValue } = useFormContext();
+  if (choices.length === 0) {
+    return null;
+  }
+  return (
+    <ChipStrip>
+      {choices.map(({ value, label, icon }) => (
+        <Chip
+          key={value}
+          label={label}
+          icon={icon}
+          onPress={() =>
+            setValue(name, value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      ))}
+    </ChipStrip>
+  );
+}
+
+export function DutyField({
+  name,
+  label,
+}: {
+  name: string;
+  label?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipsField
+      name={name}
+      label={label ?? t('entry.status')}
+      choices={DUTIES.map(value => ({
+        value,
+        label: t(`duty.${value}`),
+        icon: DUTY_LOOK[value].icon,
+      }))}
+    />
+  );
+}
+
+export function LocationField({
+  name = 'location',
+}: {
+  name?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name={name}
+      label={t('entry.location')}
+      placeholder={t('entry.townAndState')}
+      holds="name"
+      selectTextOnFocus
+    />
+  );
+}
+
+/** Where, the odometer and why, with one-tap chips for the usual answers. */
+export function EntryNotesFields({ duty }: { duty: Duty }): ReactElement {
+  const { t } = useTranslation();
+  const { entries } = useRecentLog();
+  const places = unique(entries.map(({ location }) => location).reverse())
+    .filter(Boolean)
+    .slice(0, RECENT_PLACES);
+  // A remark is read by inspectors, so it goes into the log in English.
+  const remarks = COMMON_REMARKS[duty].map(key => ({
+    value: t(`remarks.${key}`, { lng: 'en' }),
+    label: t(`remarks.${key}`),
+  }));
+  return (
+    <Column gap="sm">
+      <LocationField />
+      <Suggestions
+        name="location"
+        choices={places.map(value => ({
+          value,
+          label: value,
+          icon: 'history',
+        }))}
+      />
+      <Row align="flex-start">
+        <TextField name="remark" label={t('entry.remark')} fill />
+        <TextField
+          name="odometer"
+          label={t('entry.odometer')}
+          placeholder={t('common.optional')}
+          holds="digits"
+          fill
+        />
+      </Row>
+      <Suggestions name="remark" choices={remarks} />
+    </Column>
+  );
+}

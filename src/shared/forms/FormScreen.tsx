@@ -1,0 +1,75 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '../components/Button';
+import { Screen, type ScreenProps } from '../components/Screen';
+import { useSingleAttempt } from '../hooks/useAttempt';
+import { useAskToDiscard, useSaveOnce, type FormProps } from './useZodForm';
+
+type FormScreenProps<Typed extends FieldValues, Clean> = FormProps<
+  Typed,
+  Clean
+> &
+  Pick<ScreenProps, 'title' | 'subtitle'> & {
+    /** Another way to be done, such as deleting. It too may resolve to "stay". */
+    alternative?: Pick<ButtonProps, 'label' | 'icon' | 'kind'> & {
+      run(): Promise<unknown>;
+    };
+  };
+
+/** A form with its button at the foot. It leaves once saved, and asks before losing anything. */
+export function FormScreen<Typed extends FieldValues, Clean>({
+  title,
+  subtitle,
+  alternative,
+  children,
+  ...props
+}: PropsWithChildren<FormScreenProps<Typed, Clean>>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const askToDiscard = useAskToDiscard();
+  const { attempt } = useSingleAttempt();
+  const done = useRef(false);
+
+  function leave(): void {
+    done.current = true;
+    navigation.goBack();
+  }
+  const { save, busy } = useSaveOnce(props, leave);
+
+  usePreventRemove(props.form.formState.isDirty, async ({ data }) => {
+    if (done.current || (await askToDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      footer={
+        <Button
+          label={props.saveLabel ?? t('common.save')}
+          onPress={save}
+          busy={busy}
+        />
+      }
+    >
+      <FormProvider {...props.form}>{children}</FormProvider>
+      {alternative && (
+        <Button
+          {...alternative}
+          onPress={() =>
+            attempt(
+              async () =>
+                !done.current &&
+                (await alternative.run()) !== 'stay' &&
+                leave(),
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}

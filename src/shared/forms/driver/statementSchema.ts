@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import {
+  dateAt,
+  dayEnd,
+  dayStart,
+  type Calendar,
+} from '../../../domain/calendar';
+import type { StatementInput } from '../../../domain/edits/statement';
+import { LONGEST_CYCLE_DAYS } from '../../../domain/hours/limits';
+import { parseHours } from '../../../domain/input/numbers';
+import {
+  addDays,
+  datesThrough,
+  earlierOf,
+  formatDuration,
+  type LogDate,
+  type Minute,
+} from '../../../domain/time';
+import {
+  LONGEST,
+  optionalText,
+  pastMoment,
+  placeText,
+  problem,
+  reject,
+  type TypedMoment,
+} from '../schemas';
+
+export interface TypedStatement {
+  rest: TypedMoment;
+  location: string;
+  hours: Record<LogDate, string | undefined>;
+}
+
+/**
+ * The days to ask about, newest first: those that still count once the rest is
+ * over, and an older one only while it has hours typed in it.
+ */
+export function datesToState(
+  restDate: LogDate,
+  today: LogDate,
+  hours: TypedStatement['hours'],
+): LogDate[] {
+  const oldestOn = (date: LogDate): LogDate =>
+    addDays(date, 1 - LONGEST_CYCLE_DAYS);
+  const countsFrom = oldestOn(earlierOf(today, addDays(restDate, 1)));
+  return datesThrough(oldestOn(restDate), restDate)
+    .filter(date => date >= countsFrom || hours[date])
+    .reverse();
+}
+
+export function statementSchema(
+  calendar: Calendar,
+  now: () => Minute,
+): z.ZodType<StatementInput, TypedStatement> {
+  return z
+    .object({
+      rest: pastMoment(calendar, now),
+      location: placeText,
+      hours: z.record(z.string(), optionalText(LONGEST.code).optional()),
+    })
+    .transform(({ rest, location, hours }, context) => {
+      const minutesWorked: StatementInput['minutesWorked'] = {};
+      for (const date of datesToState(
+        dateAt(calendar, rest),
+        dateAt(calendar, now()),
+        hours,
+      )) {
+        const minutes = parseHours(hours[date] || '0');
+        const room =
+          Math.min(dayEnd(calendar, date), rest) - dayStart(calendar, date);
+        if (minutes === null) {
+          reject(context, problem('notHours'), 'hours', date);
+        } else if (minutes > room) {
+          reject(
+            context,
+            problem('tooManyHours', formatDuration(room)),
+            'hours',
+            date,
+          );
+        } else if (minutes > 0) {
+          minutesWorked[date] = minutes;
+        }
+      }
+      return { restBeganAt: rest, location, minutesWorked };
+    });
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useFeedback } from '../../store/hooks';
+import { useSingleAttempt } from '../hooks/useAttempt';
+
+export type ZodForm<Typed extends FieldValues, Clean> = UseFormReturn<
+  Typed,
+  unknown,
+  Clean
+>;
+
+export function useZodForm<Typed extends FieldValues, Clean>(
+  schema: z.ZodType<Clean, Typed>,
+  defaults: NoInfer<Typed>,
+): ZodForm<Typed, Clean> {
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: defaults as DefaultValues<Typed>,
+    // Focusing would raise the keyboard over the message; it is scrolled to instead.
+    shouldFocusError: false,
+  });
+}
+
+export interface FormProps<Typed extends FieldValues, Clean> {
+  form: ZodForm<Typed, Clean>;
+  /** Resolving to "stay" keeps the form open, as when a question got a no. */
+  onSave(values: Clean): Promise<unknown>;
+  saveLabel?: string;
+}
+
+/** Checks and saves a form once: after a save, further taps do nothing. */
+export function useSaveOnce<Typed extends FieldValues, Clean>(
+  { form, onSave }: FormProps<Typed, Clean>,
+  onSaved: () => void,
+): { save(): void; busy: boolean } {
+  const { attempt, busy } = useSingleAttempt();
+  const saved = useRef(false);
+  const checkAndSave = form.handleSubmit(async values => {
+    if (!saved.current && (await onSave(values)) !== 'stay') {
+      saved.current = true;
+      onSaved();
+    }
+  });
+  return { save: () => attempt(checkAndSave), busy };
+}
+
+export function useAskToDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const ask = useFeedback(state => state.ask);
+  return () =>
+    ask({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
+}

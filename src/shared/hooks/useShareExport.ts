@@ -1,0 +1,25 @@
+import type { OnProgress } from '../../store/backup/format';
+import { useEntitlements } from '../../store/hooks';
+import type { CachedFile } from '../services/files';
+import { useServices } from '../services/ServicesContext';
+import { useJob } from './useJob';
+
+type MakeFiles = (onProgress: OnProgress) => Promise<CachedFile[]>;
+
+/** Makes files and hands them to the share sheet, which needs Pro. */
+export function useShareExport(title: string): {
+  progress: number | null;
+  share(make: MakeFiles): void;
+} {
+  const { sharing } = useServices();
+  const requirePro = useEntitlements(state => state.requirePro);
+  const { progress, run } = useJob();
+  return {
+    progress,
+    share: make =>
+      run(async onProgress => {
+        requirePro('exports');
+        await sharing.share(await make(onProgress), title);
+      }),
+  };
+}

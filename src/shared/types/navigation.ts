@@ -1,0 +1,63 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProFeature } from '../../domain/entitlement';
+import type {
+  Inspection,
+  InspectionRef,
+  ItemCode,
+} from '../../domain/inspection';
+import type { DutyEntry } from '../../domain/records';
+import type { LogDate, Minute } from '../../domain/time';
+
+export type TabParams = {
+  Today: undefined;
+  Inspection: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  VoiceLink: { action?: unknown };
+  Timeline: { date: LogDate };
+  AddEntry: { date: LogDate; at?: Minute; location: string };
+  EditEntry: { entry: DutyEntry };
+  DayDetails: { date: LogDate };
+  Certify: { date: LogDate };
+  UnsignedDays: undefined;
+  SignDaysOff: { dates: LogDate[] };
+  Recap: undefined;
+  Export: undefined;
+  Roadside: undefined;
+  NewInspection: Pick<Inspection, 'kind'>;
+  InspectionReport: InspectionRef;
+  Correction: { report: Inspection; itemCode: ItemCode };
+  Profile: undefined;
+  Carrier: undefined;
+  Rules: undefined;
+  Statement: undefined;
+  Vehicles: undefined;
+  EditVehicle: { id?: string };
+  Reminders: undefined;
+  VoiceShortcuts: undefined;
+  Subscription: undefined;
+  GoPro: { feature?: ProFeature };
+  Account: undefined;
+  EnterCode: { contact: string; isNewAccount: boolean };
+  Backup: undefined;
+  Restore: undefined;
+  DamagedRecords: undefined;
+  Article: { topic: 'help' | 'privacy' | 'terms' };
+  OpenSource: undefined;
+  DeleteData: undefined;
+};
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
