@@ -41,10 +41,10 @@ export type ProFeature = (typeof PRO_FEATURES)[number];
  * to enter again what storage lost.
  */
 export function isOlderDay(
-  day: { date: LogDate; unreadable: number },
+  day: { date: LogDate; damaged: boolean },
   today: LogDate,
 ): boolean {
-  return day.date < addDays(today, -1) && day.unreadable === 0;
+  return day.date < addDays(today, -1) && !day.damaged;
 }
 
 /** Thrown in place of doing what needs Pro. Screens answer with the paywall. */

@@ -62,7 +62,7 @@ export function Tabs(): ReactElement {
           tabBarIcon: ICONS.inspection,
           tabBarBadge: count || undefined,
           tabBarAccessibilityLabel: count
-            ? `${t('tabs.inspection')}, ${t('inspection.openCount', { count })}`
+            ? t('inspection.tabWithBadge', { count })
             : undefined,
         }}
       />

@@ -21,6 +21,7 @@ import {
 } from '../time';
 import { detailsOf } from './details';
 import {
+  isDamaged,
   minutesOfKind,
   segmentsOf,
   totalsOf,
@@ -48,6 +49,7 @@ export interface DaySheet {
   /** These two bring the totals to 24:00. */
   clockChange: number;
   unreadable: number;
+  damaged: boolean;
   /** Work before the first entry, by the driver's statement. */
   stated: number;
   violations: DayViolation[];
@@ -159,6 +161,7 @@ export function daySheets(
       totals: totalsOf(segments),
       clockChange: DAY - (end - start),
       unreadable,
+      damaged: isDamaged(segments, log.gaps),
       stated: statedMinutes(log, date),
       violations: violationsWithin(violations, start, end),
       details: detailsOf(day, earlierDetails, segments, vehicles),

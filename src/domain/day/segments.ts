@@ -1,7 +1,7 @@
 import { countLeading } from '../lists';
 import type { Mark } from '../log';
 import type { DutyEntry, Status } from '../records';
-import type { Minute } from '../time';
+import { DAY, type Minute } from '../time';
 
 export type Segment = { from: Minute; to: Minute } & (
   | { kind: 'logged'; line: Status; entry: DutyEntry }
@@ -67,5 +67,15 @@ export function minutesOfKind(
   return segments.reduce(
     (total, each) => (each.kind === kind ? total + each.to - each.from : total),
     0,
+  );
+}
+
+/** Whether lost entries may have reached a day. It stays so while they are entered again. */
+export function isDamaged(segments: Segment[], gaps: Minute[]): boolean {
+  const [start, end] = [segments[0]!.from, segments.at(-1)!.to];
+  // A lost record held one day's entries, the last of which ran into the next.
+  return (
+    minutesOfKind(segments, 'unreadable') > 0 ||
+    gaps.some(at => at < end && at + 2 * DAY > start)
   );
 }

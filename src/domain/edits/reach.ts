@@ -1,6 +1,6 @@
 import { dayEnd, dayStart } from '../calendar';
 import { changesIn } from '../day/daySheet';
-import { minutesOfKind, segmentsOf, type Segment } from '../day/segments';
+import { isDamaged, segmentsOf, type Segment } from '../day/segments';
 import { dayRecord, marksOf, statedMinutes, withDays, type Log } from '../log';
 import type { DayDetails } from '../records';
 import { datesThrough, type LogDate } from '../time';
@@ -34,13 +34,12 @@ export function signedContent(day: {
 
 export interface ReachedDay {
   date: LogDate;
-  /** Minutes that were unreadable before the change. */
-  unreadable: number;
+  damaged: boolean;
 }
 
 function dayReader(
   log: Log,
-): (date: LogDate) => { content: string; unreadable: number } {
+): (date: LogDate) => { content: string; damaged: boolean } {
   const marks = marksOf(log);
   const { profile } = log.driver;
   return date => {
@@ -49,7 +48,7 @@ function dayReader(
     const stated = statedMinutes(log, date);
     return {
       content: signedContent({ ...dayRecord(log, date), segments, stated }),
-      unreadable: minutesOfKind(segments, 'unreadable'),
+      damaged: isDamaged(segments, log.gaps),
     };
   };
 }
@@ -67,7 +66,7 @@ export function daysReached(
     const old = readBefore(date);
     return old.content === readAfter(date).content
       ? []
-      : [{ date, unreadable: old.unreadable }];
+      : [{ date, damaged: old.damaged }];
   });
 }
 

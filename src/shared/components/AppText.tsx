@@ -9,7 +9,7 @@ import { FONT, TYPE, type ColorName } from '../constants/tokens';
 import { useColors } from '../hooks/useColors';
 
 /** How far the phone's text size may enlarge text, by the room that it has. */
-const MOST_GROWTH = { free: 2, tight: 1.2, fixed: 1 };
+const MOST_GROWTH = { free: 2, row: 1.5, tight: 1.2, fixed: 1 };
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;

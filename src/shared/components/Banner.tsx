@@ -31,7 +31,13 @@ export function Banner({
   return (
     <View style={[useCardSurface(), styles.banner, { borderColor }]}>
       <IconDisc name={icon} size={32} color={TONES[tone].icon} />
-      <AppText variant="small" fill aria-live="polite" style={styles.message}>
+      <AppText
+        variant="small"
+        room="tight"
+        fill
+        aria-live="polite"
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (

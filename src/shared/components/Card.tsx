@@ -85,7 +85,9 @@ export function Fact({
       <AppText variant="label" color="secondary" room="tight">
         {label}
       </AppText>
-      <AppText variant="strong">{value || '—'}</AppText>
+      <AppText variant="strong" room="row">
+        {value || '—'}
+      </AppText>
     </Column>
   );
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Snackbar } from 'react-native-paper';
 import { useFeedback } from '../../store/hooks';
-import { RADIUS, SPACE, TARGET } from '../constants/tokens';
+import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { AppText } from './AppText';
-import { Button } from './Button';
-import { Column } from './Layout';
+import { Button, IconButton } from './Button';
+import { Column, Row } from './Layout';
 
 const TOAST_MS = { plain: 4000, withAction: 10_000 };
 
@@ -27,23 +27,31 @@ function ToastHost(): ReactElement | null {
       visible
       role="status"
       onDismiss={hideToast}
-      onIconPress={hideToast}
-      icon="close"
-      iconAccessibilityLabel={t('common.dismiss')}
       duration={action ? TOAST_MS.withAction : TOAST_MS.plain}
-      action={
-        action && {
-          label: action.label,
-          onPress: action.run,
-          contentStyle: styles.toastAction,
-        }
-      }
       wrapperStyle={{ bottom }}
       style={styles.toast}
     >
-      <AppText variant="small" color="onAccent" room="tight">
-        {message}
-      </AppText>
+      {/* Paper's own action and close buttons are too small for a gloved thumb. */}
+      <Row gap="none" style={styles.toastRow}>
+        <AppText variant="small" room="tight" fill style={styles.toastText}>
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            kind="quiet"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.run();
+            }}
+          />
+        )}
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          onPress={hideToast}
+        />
+      </Row>
     </Snackbar>
   );
 }
@@ -115,7 +123,8 @@ const useStyles = themedStyles(colors =>
       borderWidth: 1,
       borderColor: colors.outline,
     },
-    toastAction: { minHeight: TARGET.least },
+    toastRow: { marginVertical: -14, marginRight: -SPACE.md },
+    toastText: { paddingVertical: SPACE.sm },
     dialog: {
       flexShrink: 1,
       margin: SPACE.lg,

@@ -36,8 +36,10 @@ export function ListRow({
     <>
       {icon && <IconDisc name={icon} color={color} />}
       <Column fill>
-        <AppText variant="strong">{title}</AppText>
-        {!!detail && <Note>{detail}</Note>}
+        <AppText variant="strong" room="row">
+          {title}
+        </AppText>
+        {!!detail && <Note room="row">{detail}</Note>}
       </Column>
       {trailing ?? (onPress && <Icon name="chevron-right" color="secondary" />)}
     </>
@@ -79,7 +81,10 @@ function Mark({
   }
   return (
     <View aria-hidden style={styles.untouchable}>
-      <Checkbox.Android status={checked ? 'checked' : 'unchecked'} />
+      <Checkbox.Android
+        role="none"
+        status={checked ? 'checked' : 'unchecked'}
+      />
     </View>
   );
 }

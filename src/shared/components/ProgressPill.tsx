@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, type ColorName } from '../constants/tokens';
+import { RADIUS, tint, type ColorName } from '../constants/tokens';
 import { themedStyles, useColors } from '../hooks/useColors';
 import { Note } from './AppText';
 import { Column } from './Layout';
@@ -58,7 +58,7 @@ const useStyles = themedStyles(colors =>
       height: 6,
       borderRadius: RADIUS.small,
       overflow: 'hidden',
-      backgroundColor: colors.hairline,
+      backgroundColor: tint(colors.text),
     },
     bar: { height: '100%', borderRadius: RADIUS.small },
   }),

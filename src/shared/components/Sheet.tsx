@@ -1,6 +1,8 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import {
@@ -16,7 +18,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '../../store/hooks';
-import { RADIUS, SPACE } from '../constants/tokens';
+import { RADIUS, SPACE, TARGET } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
@@ -32,6 +34,8 @@ export interface SheetProps {
   onClose(): void;
   /** False while a swipe would throw away what was typed. */
   swipeToClose?: boolean;
+  /** A button that stays in view, however long the content. */
+  footer?: ReactElement;
 }
 
 const SPRING = {
@@ -54,12 +58,27 @@ function Handle(): ReactElement {
   );
 }
 
+// The library remounts a footer that changes, so its content comes by context.
+const FooterContext = createContext<ReactNode>(null);
+
+function Footer(props: BottomSheetFooterProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.sm;
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[useStyles().footer, { paddingBottom }]}>
+        {useContext(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
 /** Open for as long as it is rendered. */
 export function Sheet({
   title,
   leading,
   onClose,
   swipeToClose = true,
+  footer,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement | null {
   const { t } = useTranslation();
@@ -67,6 +86,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const hideToast = useFeedback(state => state.hideToast);
+  const paddingBottom =
+    insets.bottom + SPACE.md + (footer ? TARGET.least + SPACE.xs : 0);
   useHardwareBack(onClose);
   useEffect(() => {
     hideToast();
@@ -91,41 +112,45 @@ export function Sheet({
           onPress={onClose}
           style={styles.scrim}
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={SPRING}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          enablePanDownToClose={swipeToClose}
-          enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACE.sm}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.md }}
+        <FooterContext value={footer}>
+          <BottomSheet
+            footerComponent={footer && Footer}
+            overDragResistanceFactor={0}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SPRING}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            enablePanDownToClose={swipeToClose}
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + SPACE.sm}
+            onClose={onClose}
           >
-            <Row style={styles.header}>
-              {leading}
-              <AppText role="heading" variant="title" room="tight" fill>
-                {title}
-              </AppText>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-            <Column gap="sm" style={styles.content}>
-              <NavigationContext value={navigation}>
-                <InSheetContext value>{children}</InSheetContext>
-              </NavigationContext>
-            </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom }}
+            >
+              <Row style={styles.header}>
+                {leading}
+                <AppText role="heading" variant="title" room="tight" fill>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              <Column gap="sm" style={styles.content}>
+                <NavigationContext value={navigation}>
+                  <InSheetContext value>{children}</InSheetContext>
+                </NavigationContext>
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </View>
     </Portal>
   );
@@ -152,5 +177,10 @@ const useStyles = themedStyles(colors =>
       paddingBottom: SPACE.xs,
     },
     content: { paddingHorizontal: SPACE.md },
+    footer: {
+      paddingHorizontal: SPACE.md,
+      paddingTop: SPACE.sm,
+      backgroundColor: colors.page,
+    },
   }),
 );

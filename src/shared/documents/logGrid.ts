@@ -13,6 +13,7 @@ const WIDTH = 576;
 const ROW = 28;
 const RIGHT_EDGE = PAGE_WIDTH - LEFT - 2;
 const SUM_ROW = 15;
+const LABEL_ROOM = 4;
 const HATCH_GAP = 6;
 
 function text(
@@ -42,8 +43,18 @@ function path(d: string, width: number): Html {
   />`;
 }
 
-function hourName(hour: number): string {
-  return { 0: 'Midnight', 12: 'Noon' }[hour] ?? String(hour % 12);
+function hourHeading(x: number, hour: number): Html {
+  // At either end Midnight is pushed outward. Elsewhere, after a change of zone, it has no room.
+  const outward = Number(x === WIDTH) - Number(x === 0);
+  const name = { 0: outward ? 'Midnight' : 'Mid', 12: 'Noon' }[hour];
+  return text(
+    x + (name ? outward * 6 : 0),
+    -4,
+    'middle',
+    9,
+    name ?? String(hour % 12),
+    Boolean(name),
+  );
 }
 
 function quarterHourTicks({ start, end }: DaySheet, grid: DayGrid): string {
@@ -85,14 +96,14 @@ function hatching({ segments }: DaySheet, grid: DayGrid): string {
 
 /** Each label sits under its stretch, unless the last one is in the way. */
 function specialLabels({ segments }: DaySheet, grid: DayGrid): Html[] {
-  const lastX = { PC: -Infinity, YM: -Infinity };
+  let lastX = -Infinity;
   return segments.flatMap(({ entry, from, to }) => {
     const x = (grid.x(from) + grid.x(to)) / 2;
-    if (!entry || entry.special === 'none' || x - lastX[entry.special] < 14) {
+    if (!entry || entry.special === 'none' || x - lastX < 14) {
       return [];
     }
-    lastX[entry.special] = x;
-    return text(x, grid.y(entry.status) + 11, 'middle', 8, entry.special, true);
+    lastX = x;
+    return text(x, grid.height + 8, 'middle', 8, entry.special, true);
   });
 }
 
@@ -112,24 +123,13 @@ export function logGrid(sheet: DaySheet): Html {
   const grid = gridOf(sheet, WIDTH, ROW);
   const hours = hourMarks(sheet.letterhead.homeTz, sheet.start, sheet.end);
   const sums = sumRows(sheet);
-  const height = TOP + grid.height + sums.length * SUM_ROW + 4;
+  const height = TOP + grid.height + LABEL_ROOM + sums.length * SUM_ROW + 2;
   const rules = [
     ...hours.map(({ at }) => `M${grid.x(at)} 0V${grid.height}`),
     ...[0, 1, 2, 3, 4].map(row => `M0 ${row * ROW}H${RIGHT_EDGE}`),
   ];
   const parts = [
-    hours.map(({ at, hour }) => {
-      // Midnight is pushed outward, clear of the hour beside it.
-      const nudge = hour === 0 ? Math.sign(grid.x(at) - WIDTH / 2) * 6 : 0;
-      return text(
-        grid.x(at) + nudge,
-        -4,
-        'middle',
-        9,
-        hourName(hour),
-        hour % 12 === 0,
-      );
-    }),
+    hours.map(({ at, hour }) => hourHeading(grid.x(at), hour)),
     STATUSES.map((line, index) => [
       text(
         -LEFT,
@@ -150,7 +150,7 @@ export function logGrid(sheet: DaySheet): Html {
     ]),
     text(11 - LEFT, grid.y('ON') + 10, 'start', 9, '(not driving)'),
     sums.map(([label, value], index) => {
-      const y = grid.height + (index + 1) * SUM_ROW;
+      const y = grid.height + LABEL_ROOM + (index + 1) * SUM_ROW;
       return [
         text(WIDTH, y, 'end', 10, label),
         text(RIGHT_EDGE, y, 'end', 13, value, true),

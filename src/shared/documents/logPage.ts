@@ -139,10 +139,9 @@ function violations(sheet: DaySheet): Html {
       ${withoutPairing && WITHOUT_PAIRING}
     </p>`;
   });
-  return block(
-    'Violations',
-    lines.length > 0 ? lines : html`<p>None recorded.</p>`,
-  );
+  return lines.length > 0
+    ? block('Violations', lines)
+    : html`<p><b>Violations:</b> none recorded.</p>`;
 }
 
 function timeRecord({

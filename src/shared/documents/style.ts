@@ -44,7 +44,7 @@ export const STYLE = html`<style>
     font-size: 16px;
   }
   h2 {
-    margin: 9px 0 3px;
+    margin: 8px 0 2px;
     font-size: 12px;
     page-break-after: avoid;
   }
@@ -87,6 +87,9 @@ export const STYLE = html`<style>
     width: 100%;
     margin-top: 8px;
   }
+  svg + h2 {
+    margin-top: -10px;
+  }
   table {
     width: 100%;
     border-collapse: collapse;
@@ -98,7 +101,7 @@ export const STYLE = html`<style>
   }
   th,
   td {
-    padding: 1.5px 6px 1.5px 0;
+    padding: 1px 6px 1px 0;
     vertical-align: top;
   }
   td {

@@ -62,7 +62,7 @@ export function FieldFrame({
       style={[styles.frame, fill && styles.fill]}
     >
       {!!label && (
-        <AppText variant="smallStrong" color="secondary" room="tight">
+        <AppText variant="smallStrong" color="secondary" room="row">
           {label}
         </AppText>
       )}

@@ -30,13 +30,15 @@ export function FormSheet<Typed extends FieldValues, Clean>({
       leading={leading}
       onClose={close}
       swipeToClose={!isDirty}
+      footer={
+        <Button
+          label={props.saveLabel ?? t('common.save')}
+          onPress={save}
+          busy={busy}
+        />
+      }
     >
       <FormProvider {...props.form}>{children}</FormProvider>
-      <Button
-        label={props.saveLabel ?? t('common.save')}
-        onPress={save}
-        busy={busy}
-      />
     </Sheet>
   );
 }

@@ -39,7 +39,7 @@ function Opener({
         style={useFieldBox(invalid)}
       >
         <Row gap="xs">
-          <AppText color={shown ? 'text' : 'secondary'} room="tight" fill>
+          <AppText color={shown ? 'text' : 'secondary'} room="row" fill>
             {text}
           </AppText>
           <Icon name={icon} size={20} color="secondary" />

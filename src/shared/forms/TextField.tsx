@@ -51,7 +51,7 @@ export function TextBox({
   const { field, fieldState } = useController({ name });
   const ink = {
     color: colors.text,
-    fontSize: TYPE.body * useTextScale('tight'),
+    fontSize: TYPE.body * useTextScale('row'),
   };
   return (
     <Input

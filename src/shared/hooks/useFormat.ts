@@ -50,7 +50,8 @@ function createFormat(t: TFunction): Format {
     date: written('date'),
     fullDate: written('fullDate'),
     dates(dates) {
-      const list = dates
+      const list = [...dates]
+        .sort()
         .slice(0, DATES_NAMED)
         .map(written('shortDate'))
         .join(', ');

@@ -12,7 +12,6 @@ export interface FileWriter {
 }
 
 export interface PickedFile {
-  name: string;
   /** In bytes. */
   size: number;
   /** Reads up to `length` bytes, so that a large file is never held whole. */

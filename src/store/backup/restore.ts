@@ -3,20 +3,18 @@ import type { Driver } from '../../domain/records';
 import { minuteOf, type LogDate } from '../../domain/time';
 import type { PickedFile } from '../../shared/services/files';
 import type { Database } from '../../shared/services/storage';
+import type { LogbookExtent } from '../queries/extentQueries';
 import { Archive, saveBatch } from '../storage/archive';
 import { EMPTY_CATALOG } from '../storage/catalog';
 import { isOfKind, type StoredRecord } from '../storage/records';
 import { BadBackup, type OnProgress } from './format';
 import { readBackup } from './readBackup';
 
-export interface BackupSummary {
+export interface BackupSummary extends LogbookExtent {
   madeOn: LogDate;
   driverName: string;
   carrierName: string;
-  /** The dates of the first and last entry. Null with none. */
-  span: [LogDate, LogDate] | null;
   entries: number;
-  signedDays: number;
   reports: number;
 }
 

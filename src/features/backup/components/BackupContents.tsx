@@ -11,7 +11,7 @@ import { useDriver, useLogbook } from '../../../store/hooks';
 import {
   logbookExtent,
   type LogbookExtent,
-} from '../../../store/queries/dayQueries';
+} from '../../../store/queries/extentQueries';
 import { useQuery } from '../../../store/useQuery';
 
 function ExtentFacts({ span, signedDays }: LogbookExtent): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
 import { useToday } from '../../../store/hooks';
-import { countUnsignedDays } from '../../../store/queries/dayQueries';
+import { countUnsignedDays } from '../../../store/queries/signingQueries';
 import { useQuery } from '../../../store/useQuery';
 
 export function UnsignedDaysNotice(): ReactElement | null {

@@ -17,7 +17,7 @@ import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import type { RouteProps } from '../../../shared/types/navigation';
 import { useHasPro, useToday } from '../../../store/hooks';
-import { unsignedSheets } from '../../../store/queries/dayQueries';
+import { unsignedSheets } from '../../../store/queries/signingQueries';
 import { useQuery } from '../../../store/useQuery';
 import { ProNotice } from '../../subscription';
 

@@ -5,6 +5,8 @@ import {
   addDays,
   addMonths,
   countDates,
+  earlierOf,
+  laterOf,
   monthStart,
 } from '../../../domain/time';
 import { Chip } from '../../../shared/components/Chip';
@@ -14,7 +16,9 @@ import { FormSheet } from '../../../shared/forms/FormSheet';
 import { DateField } from '../../../shared/forms/PickerFields';
 import { problem, reject } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useToday } from '../../../store/hooks';
+import { useDriver, useToday } from '../../../store/hooks';
+import { firstLoggedDate } from '../../../store/queries/extentQueries';
+import { useQuery } from '../../../store/useQuery';
 import { LONGEST_EXPORT_DAYS, type ExportRequest } from '../utils/exportFiles';
 
 const rangeSchema = z
@@ -43,6 +47,11 @@ export function RangeSheet({
   const { t } = useTranslation();
   const today = useToday();
   const form = useZodForm(rangeSchema, request);
+  const [firstStated] = Object.keys(
+    useDriver().statement?.minutesWorked ?? {},
+  ).sort();
+  const firstLogged = useQuery(firstLoggedDate).data;
+  const began = firstStated ?? firstLogged ?? today;
   const thisMonth = monthStart(today);
   const presets = [
     { name: 'thisMonth', first: thisMonth, last: today },
@@ -51,7 +60,11 @@ export function RangeSheet({
       first: addMonths(thisMonth, -1),
       last: addDays(thisMonth, -1),
     },
-    { name: 'sixMonths', first: addMonths(today, -6), last: today },
+    {
+      name: 'sixMonths',
+      first: laterOf(addMonths(today, -6), earlierOf(began, today)),
+      last: today,
+    },
   ] as const;
 
   return (

@@ -19,7 +19,7 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import { useShareExport } from '../../../shared/hooks/useShareExport';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useStores, useToday } from '../../../store/hooks';
-import { uncertifiedDates } from '../../../store/queries/dayQueries';
+import { uncertifiedDates } from '../../../store/queries/signingQueries';
 import { useQuery } from '../../../store/useQuery';
 import { LogPreview } from '../components/LogPreview';
 import { RangeSheet } from '../components/RangeSheet';

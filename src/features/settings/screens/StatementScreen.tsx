@@ -19,7 +19,7 @@ import {
   useReadNow,
   useToday,
 } from '../../../store/hooks';
-import { firstEntry } from '../../../store/queries/dayQueries';
+import { firstEntry } from '../../../store/queries/extentQueries';
 import { useQuery } from '../../../store/useQuery';
 
 function StatementForm({ first }: { first: DutyEntry | null }): ReactElement {

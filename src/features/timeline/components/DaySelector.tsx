@@ -10,7 +10,7 @@ import {
 import { Chip, ChipStrip } from '../../../shared/components/Chip';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../store/hooks';
-import { signedDates } from '../../../store/queries/dayQueries';
+import { signedDates } from '../../../store/queries/signingQueries';
 import { useQuery } from '../../../store/useQuery';
 
 /** The last eight days, newest first, with a tick on the signed ones. */

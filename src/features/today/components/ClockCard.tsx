@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { ClockReading } from '../../../domain/hours/clocks';
 import type { Rule } from '../../../domain/hours/limits';
 import { formatDuration } from '../../../domain/time';
@@ -9,9 +9,8 @@ import { useCardSurface } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { ProgressPill } from '../../../shared/components/ProgressPill';
-import { Tappable } from '../../../shared/components/Tappable';
-import { SPACE } from '../../../shared/constants/tokens';
-import { useColors } from '../../../shared/hooks/useColors';
+import { SPACE, tint } from '../../../shared/constants/tokens';
+import { themedStyles, useColors } from '../../../shared/hooks/useColors';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { URGENCY_LOOK } from '../utils/urgencyLook';
 
@@ -27,6 +26,7 @@ export function ClockCard({
   onPress,
 }: ClockCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { inWords } = useFormat();
   const { limit, remaining, overBy, urgency } = reading;
   const look = URGENCY_LOOK[urgency];
@@ -37,85 +37,83 @@ export function ClockCard({
       : t(`clocks.spoken.${rule}`, { time: inWords(remaining) }),
     overBy > 0 && t('clocks.overBySpoken', { time: inWords(overBy) }),
   ];
-  const frame = {
-    testID: `clock-${rule}`,
-    'aria-label': spoken.filter(Boolean).join(', '),
-    style: [
-      useCardSurface(),
-      styles.card,
-      { borderColor: useColors()[look.border] },
-    ],
-  };
+  const borderColor = useColors()[look.border];
 
-  const face = (
-    <>
-      <Row gap="none">
-        <AppText variant="label" color="secondary" room="fixed">
-          {t(`clocks.names.${rule}`)}
-        </AppText>
-        {onPress && <Icon name="chevron-right" size={14} color="accentText" />}
-      </Row>
-      <View style={styles.figure}>
-        <AppText
-          testID="clock-figure"
-          variant={dueNow ? 'strong' : 'figure'}
-          color={look.text}
-          room="fixed"
-          numberOfLines={1}
-        >
-          {dueNow ? t('clocks.dueNow') : formatDuration(remaining)}
-        </AppText>
+  return (
+    <View style={[useCardSurface(), styles.card, { borderColor }]}>
+      <View
+        accessible
+        role="timer"
+        testID={`clock-${rule}`}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        style={styles.face}
+      >
+        <Row gap="none">
+          <AppText variant="label" color="secondary" room="fixed">
+            {t(`clocks.names.${rule}`)}
+          </AppText>
+          {onPress && (
+            <Icon name="chevron-right" size={14} color="accentText" />
+          )}
+        </Row>
+        <View style={styles.figure}>
+          <AppText
+            testID="clock-figure"
+            variant={dueNow ? 'strong' : 'figure'}
+            color={look.text}
+            room="fixed"
+            numberOfLines={1}
+          >
+            {dueNow ? t('clocks.dueNow') : formatDuration(remaining)}
+          </AppText>
+        </View>
+        <View style={styles.bar}>
+          <ProgressPill
+            fraction={urgency === 'out' ? 1 : remaining / limit}
+            color={look.bar}
+          />
+        </View>
+        <Row gap="xs">
+          {look.icon && overBy === 0 && (
+            <Icon name={look.icon} size={14} color={look.text} />
+          )}
+          <AppText
+            variant="caption"
+            color={overBy > 0 ? look.text : 'secondary'}
+            room="fixed"
+            centered
+          >
+            {overBy > 0
+              ? t('clocks.overBy', { time: formatDuration(overBy) })
+              : t('clocks.of', { limit: formatDuration(limit) })}
+          </AppText>
+        </Row>
       </View>
-      <View style={styles.bar}>
-        <ProgressPill
-          fraction={urgency === 'out' ? 1 : remaining / limit}
-          color={look.bar}
+      {onPress && (
+        <Pressable
+          role="button"
+          aria-label={t('recap.title')}
+          onPress={onPress}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            pressed && styles.pressed,
+          ]}
         />
-      </View>
-      <Row gap="none">
-        {look.icon && overBy === 0 && (
-          <Icon name={look.icon} size={14} color={look.text} />
-        )}
-        <AppText
-          variant="caption"
-          color={overBy > 0 ? look.text : 'secondary'}
-          room="fixed"
-          centered
-        >
-          {overBy > 0
-            ? t('clocks.overBy', { time: formatDuration(overBy) })
-            : t('clocks.of', { limit: formatDuration(limit) })}
-        </AppText>
-      </Row>
-    </>
-  );
-
-  return onPress ? (
-    <Tappable
-      {...frame}
-      accessibilityHint={t('clocks.opensRecap')}
-      onPress={onPress}
-    >
-      {face}
-    </Tappable>
-  ) : (
-    <View {...frame} accessible role="timer">
-      {face}
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    paddingVertical: SPACE.sm,
-  },
-  figure: { height: 30, justifyContent: 'center' },
-  bar: {
-    alignSelf: 'stretch',
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-  },
-});
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    card: { flex: 1, overflow: 'hidden' },
+    face: { alignItems: 'center', paddingVertical: SPACE.sm },
+    pressed: { backgroundColor: tint(colors.text) },
+    figure: { height: 30, justifyContent: 'center' },
+    bar: {
+      alignSelf: 'stretch',
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: SPACE.xs,
+    },
+  }),
+);

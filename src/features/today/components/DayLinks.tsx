@@ -63,7 +63,6 @@ export function DayLinks(): ReactElement {
 }
 
 export function TodayGraph(): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useNavigation();
   const log = useRecentLog();
@@ -72,7 +71,6 @@ export function TodayGraph(): ReactElement {
   const sheet = useMemo(() => daySheet(log, date, now), [log, date, now]);
   return (
     <Tappable
-      aria-label={t('today.graph', { date: format.date(date) })}
       onPress={() => navigate('Timeline', { date })}
       style={[useCardSurface(), styles.graph]}
     >

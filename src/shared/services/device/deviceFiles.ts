@@ -34,7 +34,6 @@ async function open(picked: DocumentPickerResponse): Promise<PickedFile> {
   let copy: Promise<string> | undefined;
   const path = (): Promise<string> => (copy ??= copyIntoCache(picked.uri));
   return {
-    name: picked.name ?? '',
     size: picked.size || (await sizeOf(await path())),
     readBytes: async (offset, length) =>
       readRange(await path(), offset, length),

@@ -1,0 +1,76 @@
+import { dateAt } from '../../domain/calendar';
+import { daySheets, hasRecord, type DaySheet } from '../../domain/day/daySheet';
+import { addDays, countDates, type LogDate } from '../../domain/time';
+import {
+  countDatesIn,
+  datesIn,
+  hasDate,
+  withDate,
+  type DateSet,
+} from '../storage/dateSet';
+import { damageReport } from './damageQueries';
+import { sheetsOn } from './dayQueries';
+import { firstLoggedDate } from './extentQueries';
+import { readLog, type Source } from './readLog';
+
+/** A signature doesn't stand for a day with unreadable time. */
+async function standingSignatures(source: Source): Promise<DateSet> {
+  const { entries } = await damageReport(source);
+  return entries.reduce(
+    (set, date) => withDate(set, date, false),
+    source.archive.catalog.signed,
+  );
+}
+
+export async function countUnsignedDays(
+  source: Source,
+  today: LogDate,
+): Promise<number> {
+  const first = (await firstLoggedDate(source)) ?? today;
+  const last = addDays(today, -1);
+  return (
+    countDates(first, last) -
+    countDatesIn(await standingSignatures(source), first, last)
+  );
+}
+
+/** The latest `most` unsigned days before today, newest first. */
+export async function unsignedSheets(
+  source: Source,
+  most: number,
+): Promise<DaySheet[]> {
+  const today = dateAt(source.driver.profile, source.now);
+  const first = (await firstLoggedDate(source)) ?? today;
+  const signed = await standingSignatures(source);
+  const dates: LogDate[] = [];
+  let date = addDays(today, -1);
+  for (; date >= first && dates.length < most; date = addDays(date, -1)) {
+    if (!hasDate(signed, date)) {
+      dates.push(date);
+    }
+  }
+  return sheetsOn(source, ...dates);
+}
+
+export async function signedDates(
+  { archive }: Source,
+  first: LogDate,
+  last: LogDate,
+): Promise<LogDate[]> {
+  return datesIn(archive.catalog.signed, first, last);
+}
+
+/** The days of a range that have something to sign and aren't signed. */
+export async function uncertifiedDates(
+  source: Source,
+  first: LogDate,
+  last: LogDate,
+): Promise<LogDate[]> {
+  const { now } = source;
+  return daySheets(await readLog(source, first, last), first, last, now)
+    .filter(
+      sheet =>
+        sheet.certifiedAt === null && (hasRecord(sheet) || sheet.end > now),
+    )
+    .map(({ date }) => date);
+}
