@@ -16,6 +16,7 @@ export default defineConfig({
     viewport: { width: 360, height: 640 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

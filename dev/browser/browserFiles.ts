@@ -2,9 +2,9 @@ import type {
   CachedFile,
   FileService,
   PdfService,
-  PickedFile,
   ShareService,
 } from '../../src/shared/services/files';
+import { pickedBlob } from '../standIns/pickedBlob';
 
 const cachedUris: string[] = [];
 
@@ -12,15 +12,6 @@ function cache(blob: Blob, name: string): CachedFile {
   const uri = URL.createObjectURL(blob);
   cachedUris.push(uri);
   return { uri, name, mimeType: blob.type };
-}
-
-function readable(file: File): PickedFile {
-  return {
-    name: file.name,
-    size: file.size,
-    readBytes: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-  };
 }
 
 export const browserFiles: FileService = {
@@ -39,7 +30,7 @@ export const browserFiles: FileService = {
         type: 'file',
       });
       picker.onchange = picker.oncancel = () =>
-        resolve(picker.files?.[0] ? readable(picker.files[0]) : null);
+        resolve(picker.files?.[0] ? pickedBlob(picker.files[0]) : null);
       picker.click();
     }),
   clearCache: async () =>

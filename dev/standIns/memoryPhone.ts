@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../src/shared/services/clock';
-import type { FileService, PickedFile } from '../../src/shared/services/files';
+import type { FileService } from '../../src/shared/services/files';
 import type { StoreServices } from '../../src/store/createStores';
 import { createLocalKeychain } from './localKeychain';
 import {
@@ -25,15 +25,6 @@ export interface MemoryPhone extends StoreServices {
   /** The text of each cached file, by name. */
   cache: Map<string, string>;
   setTime(epochMs: number): void;
-}
-
-export function pickedFile(bytes: Uint8Array): PickedFile {
-  return {
-    name: 'backup.json',
-    size: bytes.length,
-    readBytes: async (offset, length) =>
-      bytes.subarray(offset, offset + length),
-  };
 }
 
 function filesIn(cache: Map<string, string>): FileService {

@@ -1,3 +1,4 @@
+import { at, entry } from '../support/logs';
 import { expect, test } from './support/fixtures';
 
 // From FMCSA's Interstate Truck Driver's Guide to Hours of Service, April 2022, pages 18 and 19.
@@ -53,11 +54,31 @@ test('FMCSA’s Richmond-to-Newark day, from onboarding to the PDF', async ({
     /TRACTOR 123 TRAILER 20544 SHIPPING.* 101601 TOTAL MILES DRIVING TODAY 350/,
     /Midnight, home terminal time \(EST\)/,
     /Fredericksburg, VA.*Baltimore, MD.*Philadelphia, PA.*Cherry Hill, NJ.*Newark, NJ/,
-    /Violations None recorded/,
+    /Violations: none recorded/,
     /not from an electronic logging device.*older than model year 2000/,
   ]) {
     expect(page.text).toMatch(expected);
   }
+});
+
+test('a day of 60 changes flows onto a second page with nothing cut', async ({
+  phone,
+  exporting,
+}) => {
+  await phone.switchOn('08 20:00', '/?scenario=week');
+  const stops = Array.from({ length: 60 }, (_, index) =>
+    entry(at('08 03:00') + index * 15, index % 2 ? 'OFF' : 'D', {
+      remark: `Stop ${index + 1}.`,
+    }),
+  );
+  await phone.overwriteStored('entries/2027-01-08', JSON.stringify(stops));
+  await phone.restart();
+  await exporting.open();
+  const pages = await exporting.sharePdf();
+  expect(pages.map(({ signatures }) => signatures)).toEqual([0, 1]);
+  expect(pages.flatMap(({ text }) => text.match(/Stop \d+\./g))).toEqual(
+    stops.map(({ remark }) => remark),
+  );
 });
 
 test('a real week in the cab', async ({
@@ -84,7 +105,7 @@ test('a real week in the cab', async ({
     await phone.tap('Continue');
     await onboarding.finish();
     await expect(today.clocks).toHaveText(['11:00', '14:00', '8:00', '18:00']);
-    await today.clock('cycle').click();
+    await phone.tap('Recap');
     await expect(phone.text('Tonight').locator('../..')).toHaveText(
       /28:00 available after\+10:00/,
     );

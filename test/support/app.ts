@@ -1,9 +1,10 @@
 import { installLogbook } from '../../dev/scenarios/installLogbook';
 import { seededRandom } from '../../dev/scenarios/random';
+import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
 import { sampleLogbook } from '../../dev/scenarios/sampleLogbook';
 import { sampleSignature } from '../../dev/scenarios/sampleSignature';
-import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
-import { createMemoryPhone, pickedFile } from '../../dev/standIns/memoryPhone';
+import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
+import { pickedBlob } from '../../dev/standIns/pickedBlob';
 import { ITEM_CODES } from '../../src/domain/inspection';
 import { clocksOf } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
@@ -18,7 +19,7 @@ export const OTHER_SIGNATURE = sampleSignature(seededRandom(2));
 export const LOGBOOK_DATABASE = 'fourline-log-a';
 
 export const settle = () => new Promise(resolve => setImmediate(resolve));
-export const fileOf = text => pickedFile(Buffer.from(text));
+export const fileOf = text => pickedBlob(new Blob([text]));
 export const phoneAt = (time, storage) =>
   createMemoryPhone(at(time) * MS_PER_MINUTE, storage);
 

@@ -1,16 +1,22 @@
 import { expect } from '@playwright/test';
-import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
 async function readPdf({ name, bytes }) {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes));
-  const { text } = await extractText(pdf);
-  const pages = await Promise.all(
-    text.map(async (words, index) => ({
-      text: words.replace(/\s+/g, ' '),
-      signatures: (await extractImages(pdf, index + 1)).length,
-      size: (await pdf.getPage(index + 1)).view.slice(2),
-    })),
-  );
+  const { getDocument, OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const pdf = await getDocument(new Uint8Array(bytes)).promise;
+  const pages = [];
+  while (pages.length < pdf.numPages) {
+    const page = await pdf.getPage(pages.length + 1);
+    const { items } = await page.getTextContent();
+    const { fnArray } = await page.getOperatorList();
+    pages.push({
+      text: items
+        .map(({ str }) => str)
+        .join(' ')
+        .replace(/\s+/g, ' '),
+      signatures: fnArray.filter(step => step === OPS.paintImageXObject).length,
+      size: page.view.slice(2),
+    });
+  }
   return { name, pages };
 }
 

@@ -1,0 +1,217 @@
+import { expect, test } from './support/fixtures';
+
+test.describe('with a new logbook', () => {
+  test.beforeEach(async ({ phone, onboarding, today }) => {
+    await phone.switchOn('04 05:00');
+    await onboarding.complete();
+    await today.logAt('04 06:00', 'Driving', { Location: 'tulsa ok' });
+  });
+
+  test('a status change is two taps, and a double tap saves once', async ({
+    phone,
+    today,
+    timeline,
+  }) => {
+    await phone.waitUntil('04 07:00');
+    await today.button('On duty').click();
+    await expect(phone.control('textbox', 'Location')).toHaveValue('Tulsa, OK');
+    await expect(phone.control('button', 'Save')).toBeInViewport({ ratio: 1 });
+    await phone
+      .control('button', 'Save')
+      .evaluate(button => [button.click(), button.click()]);
+    await expect(phone.toast).toHaveText(/^On duty from 7:00 AM CST\.Undo/);
+    await timeline.open();
+    await expect(timeline.columns.getByTestId('segment-ON')).toHaveCount(1);
+  });
+
+  test('a second entry in one minute replaces the first, and Undo brings it back', async ({
+    phone,
+    today,
+  }) => {
+    await today.log('Sleeper');
+    await expect(phone.toast).toContainText('It replaced the Driving entry');
+    await phone.tap('Undo');
+    await expect(today.status).toContainText('Driving');
+  });
+
+  test('a forgotten tap goes back in time, but never before the latest entry', async ({
+    phone,
+    today,
+  }) => {
+    await phone.waitUntil('04 06:20');
+    await today.button('Off').click();
+    await expect(phone.control('radio', '30 min ago')).toBeDisabled();
+    await phone.choose('Other time');
+    for (const [time, message] of [
+      ['5:50 am', 'before your latest entry'],
+      ['6:05', 'AM or PM'],
+      ['7 am', 'hasn’t come yet'],
+      ['soon', 'Enter a time like'],
+    ]) {
+      await phone.fill({ 'Start time': time });
+      await phone.tap('Save');
+      await expect(phone.sheet.getByRole('alert')).toContainText(message);
+    }
+    await phone.choose('15 min ago');
+    await phone.tap('Meal');
+    await expect(phone.control('textbox', 'Remark')).toHaveValue('Meal');
+    await phone.save();
+    await expect(today.status).toContainText('OffSince 6:05 AM');
+  });
+
+  test('the clocks are right on return from the background, and a status left running is queried', async ({
+    phone,
+    today,
+  }) => {
+    await phone.returnAt('04 09:00');
+    await expect(today.clocks).toHaveText(['8:00', '11:00', '5:00', '67:00']);
+    await phone.returnAt('05 07:00');
+    await expect(phone.sheet).toContainText('When did it really end?');
+    await phone.fill({ 'End time': '1 pm' });
+    await phone.save();
+    await expect(today.clocks).toHaveText(['11:00', '14:00', '8:00', '63:00']);
+    await expect(phone.text('1 past day is unsigned.')).toBeVisible();
+  });
+
+  test('a one-minute entry can be reached, moved onto another and deleted', async ({
+    phone,
+    today,
+    timeline,
+  }) => {
+    await today.logAt('04 08:00', 'On duty');
+    await today.logAt('04 08:01', 'Sleeper');
+    await timeline.open();
+    await timeline.edit(/^8:00 AM/, { 'Start time': '6 am' });
+    await expect(phone.question).toContainText(
+      'Replace the entry at that time?',
+    );
+    await phone.tap('Cancel');
+    await phone.tap('Save');
+    await phone.tap('Replace');
+    await expect(timeline.totals).toHaveText(['6:00', '15:59', '0:00', '2:01']);
+    await timeline.segment(/^6:00 AM/).click();
+    await phone.tap('Delete entry');
+    await phone.tap('Delete');
+    await expect(timeline.totals).toHaveText(['8:01', '15:59', '0:00', '0:00']);
+  });
+
+  test('signing while driving first ends the shift, and lists what an officer would cite', async ({
+    phone,
+    timeline,
+  }) => {
+    await phone.waitUntil('04 09:00');
+    await phone.tap('Certify');
+    await phone.tap('Sleeper');
+    await phone.tap(/^Same town after an hour’s driving/);
+    await phone.fill({ Location: 'Joplin, MO' });
+    await phone.save();
+    await expect(phone.control('button', /^(No |Same )/)).toHaveText([
+      /No miles/,
+      /No shipping document/,
+    ]);
+    await phone.sign();
+    await phone.waitUntil('05 09:00');
+    await timeline.open();
+    await timeline.showDay('Mon 4');
+    await expect(timeline.totals).toHaveText(['6:00', '15:00', '3:00', '0:00']);
+    await expect(phone.text(/^Certified$/)).toBeVisible();
+  });
+
+  test('days off are signed at once, within the free tier’s limit', async ({
+    phone,
+    today,
+  }) => {
+    await today.logAt('04 09:00', 'Off');
+    await phone.waitUntil('08 09:00');
+    await phone.tap('Review');
+    await expect(phone.control('button', 'Sign 1 day off')).toBeVisible();
+    await phone.setStandIn('Plan', 'monthly');
+    await phone.tap('Sign 3 days off');
+    await phone.sign();
+    await expect(phone.control('button', /, Jan \d/)).toHaveText([
+      /Mon, Jan 4/,
+    ]);
+  });
+
+  test('a full disk says so and keeps the form, and leaving it asks first', async ({
+    phone,
+    today,
+  }) => {
+    await phone.setStandIn('Storage', 'full');
+    await today.button('Off').click();
+    await phone.fill({ Remark: 'Flat tire' });
+    await phone.tap('Save');
+    await expect(phone.question).toContainText('storage may be full');
+    await phone.tap('OK');
+    await expect(today.status).toContainText('Driving');
+    await phone.tap('Close');
+    await phone.tap('Keep editing');
+    await expect(phone.control('textbox', 'Remark')).toHaveValue('Flat tire');
+    await phone.setStandIn('Storage', 'normal');
+    await phone.save();
+    await expect(today.status).toContainText('Off');
+  });
+});
+
+test('with motion on, the sheet springs in and a swipe closes it', async ({
+  page,
+  phone,
+  today,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.switchOn('08 20:00', '/?scenario=week');
+  await today.button('On duty').click();
+  await expect(phone.control('button', 'Fuel')).toBeInViewport({ ratio: 1 });
+  await page.clock.runFor(1000);
+  const { y } = await phone.control('heading', 'On duty').boundingBox();
+  await page.mouse.move(180, y - 22);
+  await page.mouse.down();
+  await page.mouse.move(180, 630, { steps: 10 });
+  await page.mouse.up();
+  await expect(phone.sheet).toBeHidden();
+});
+
+test('the timeline opens at the day’s work, and its miniature jumps', async ({
+  phone,
+  timeline,
+}) => {
+  await phone.switchOn('08 20:00', '/?scenario=five-years');
+  await phone.page.goto('/');
+  await timeline.open();
+  await phone.tap('Pick a day');
+  await phone.tap('Previous year');
+  await phone.tap('Jan 2, 2026');
+  await expect(phone.control('heading', 'Jan 2, 2026')).toBeVisible();
+  await expect(timeline.segment('Pre-trip')).toBeInViewport();
+  await phone.tap('Jump to 8:00 PM');
+  await expect(timeline.columns.getByText('11p')).toBeInViewport();
+});
+
+test('the editor refuses the skipped hour and asks about the repeated one', async ({
+  phone,
+  onboarding,
+  timeline,
+}) => {
+  await phone.switchOn('2027-03-14T09:00-05:00');
+  await onboarding.complete();
+  await timeline.open();
+  await expect(phone.text('Clock change +1:00')).toBeVisible();
+  await phone.tap('Add entry');
+  await phone.choose('Sleeper');
+  await phone.fill({ 'Start time': '2:30 am' });
+  await phone.tap('Save');
+  await expect(phone.text('the clocks jumped past it')).toBeVisible();
+
+  await phone.returnAt('2027-11-07T09:00-06:00');
+  await phone.restart();
+  await timeline.open();
+  await phone.tap('Add entry');
+  await phone.choose('Sleeper');
+  await phone.fill({ 'Start time': '1:30 am' });
+  await phone.tap('Save');
+  await expect(phone.text('That time came twice')).toBeVisible();
+  await phone.choose('The second (CST)');
+  await phone.save();
+  await expect(timeline.totals).toHaveText(['2:30', '22:30', '0:00', '0:00']);
+  await expect(phone.text('Clock change -1:00')).toBeVisible();
+});

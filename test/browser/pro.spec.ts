@@ -1,0 +1,94 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(({ phone }) => phone.switchOn('08 20:00', '/?scenario=week'));
+
+test('without Pro, yesterday can be changed and older days only read', async ({
+  phone,
+  timeline,
+}) => {
+  await phone.setStandIn('Plan', 'none');
+  await timeline.open();
+  await timeline.showDay('Wed 6');
+  await expect(phone.control('heading', 'Wed, Jan 6')).toBeVisible();
+  await timeline.segment('Loading').click();
+  await expect(phone.text('Days before yesterday are read-only')).toBeVisible();
+  await phone.back();
+  await timeline.showDay('Thu 7');
+  await expect(phone.control('heading', 'Thu, Jan 7')).toBeVisible();
+  await timeline.edit('Loading', { Remark: 'Unloading' });
+  await expect(timeline.segment('Unloading')).toBeVisible();
+
+  await timeline.segment('Pre-trip').click();
+  await phone.pickDate('Start time', 'Jan 6, 2027');
+  await phone.fill({ 'Start time': '11:30 pm' });
+  await phone.tap('Save');
+  await phone.tap('Start free trial');
+  await expect(phone.control('textbox', 'Start time')).toHaveValue('11:30 pm');
+  await phone.save();
+  await expect(phone.toast).toContainText('Sign Jan 6 again.');
+});
+
+test('a refused purchase or restore leaves the plan as it was and the paywall open', async ({
+  phone,
+}) => {
+  await phone.setStandIn('Plan', 'none');
+  await phone.tap('Get Pro');
+  await phone.tap('Restore purchase');
+  await expect(phone.text('No active plan was found')).toBeVisible();
+  await phone.setStandIn('App store', 'failing');
+  await phone.tap('Start free trial');
+  await expect(phone.text('Your plan is unchanged.')).toBeVisible();
+  await phone.back();
+  await expect(phone.text('Reminders are off without Pro.')).toBeVisible();
+});
+
+for (const behavior of ['slow', 'failing']) {
+  test(`with a ${behavior} app store, the stored plan serves until it ends`, async ({
+    phone,
+    today,
+  }) => {
+    await phone.setStandIn('Plan', 'trial');
+    await phone.openTab('Settings');
+    await expect(phone.text('Pro trial')).toBeVisible();
+    await phone.setStandIn('App store', behavior);
+    await phone.restart();
+    await today.logAt('15 19:00', 'Driving');
+    await expect(phone.scheduled).toHaveCount(4);
+    await phone.waitUntil('15 20:02');
+    await expect(phone.text('Reminders are off without Pro.')).toBeVisible();
+    await expect(phone.scheduled).toHaveCount(0);
+  });
+}
+
+test('reminders follow the status and the toggles', async ({
+  phone,
+  today,
+}) => {
+  await today.logAt('09 06:00', 'Driving');
+  await expect(phone.scheduled).toHaveText([
+    /^Sat 1:30 PM/,
+    /^Sat 4:30 PM/,
+    /^Sat 7:30 PM/,
+    /cycle/,
+  ]);
+  await today.logAt('09 13:00', 'Off');
+  await expect(phone.scheduled).toHaveText([/^Sat 7:30 PM.*\(silent\)/]);
+  await phone.openSetting('Reminders');
+  await phone.control('switch', '14-hour window Next: 7:30 PM CST').click();
+  await expect(phone.scheduled).toHaveCount(0);
+});
+
+test('Today says when notifications or exact alarms are off, and mends it', async ({
+  phone,
+}) => {
+  await phone.setStandIn('Notifications', 'denied');
+  await phone.setStandIn('Exact alarms', 'false');
+  for (const trouble of [
+    'notifications aren’t allowed',
+    'exact alarms are off',
+  ]) {
+    await expect(phone.text(trouble)).toBeVisible();
+    await phone.tap('Allow');
+    await expect(phone.text(trouble)).toBeHidden();
+  }
+});

@@ -1,0 +1,162 @@
+import { ProRequired } from '../../src/domain/entitlement';
+import { damageReport } from '../../src/store/queries/damageQueries';
+import { countUnsignedDays } from '../../src/store/queries/signingQueries';
+import {
+  inspection,
+  launch,
+  launchWithSample,
+  LOGBOOK_DATABASE,
+  onboarding,
+  phoneAt,
+  settle,
+  SIGNATURE,
+} from '../support/app';
+import { at, input, jan } from '../support/logs';
+
+async function launchDamaged(damage, plan?) {
+  const { phone } = await launchWithSample('08 20:00', 8, plan);
+  const rows = phone.storage.rowsOf(LOGBOOK_DATABASE);
+  Object.entries(damage).forEach(([key, text]) =>
+    text === null ? rows.delete(key) : rows.set(key, text),
+  );
+  return launch(phone);
+}
+const everythingStored = app => JSON.stringify(app.phone.storage.contents());
+
+test.each([
+  ['cut off', '[{"id":"lost-text'],
+  ['of the wrong shape', '[{"id":"lost-text"}]'],
+  ['missing', null],
+])(
+  'entries that are %s make their days unreadable, and the rest opens',
+  async (_, text) => {
+    const app = await launchDamaged({ 'entries/2027-01-06': text });
+    expect((await app.query(damageReport)).entries).toEqual([jan(5), jan(6)]);
+    expect(await app.sheet(jan(6))).toMatchObject({
+      totals: { OFF: 0 },
+      certifiedAt: null,
+    });
+    expect(await app.query(source => countUnsignedDays(source, jan(8)))).toBe(
+      2,
+    );
+    expect(app.clocks().readings.cycle.remaining).toBe(0);
+    expect(await app.sheet(jan(8))).toMatchObject({
+      violations: [],
+      certifiedAt: expect.any(Number),
+    });
+    await expect(app.sign(jan(6))).rejects.toMatchObject({
+      reason: 'unreadableDay',
+    });
+  },
+);
+
+test('unreadable time can be entered again without Pro, and the damaged text is kept for good', async () => {
+  const app = await launchDamaged(
+    { 'entries/2027-01-06': 'lost-text' },
+    'none',
+  );
+  await app.addEntry(input('05 18:00', 'OFF'));
+  await app.addEntry(input('06 07:00', 'D'));
+  await app.addEntry(input('06 12:00', 'OFF'));
+  await app.sign(jan(5), jan(6));
+  const mended = await launch(app.phone);
+  expect(await mended.sheet(jan(6))).toMatchObject({
+    unreadable: 0,
+    totals: { D: 300 },
+    certifiedAt: at('08 20:00'),
+  });
+  expect((await mended.query(damageReport)).entries).toEqual([]);
+  await expect(mended.addEntry(input('03 01:00', 'D'))).rejects.toBeInstanceOf(
+    ProRequired,
+  );
+
+  await mended.restore(
+    await (await launchWithSample('08 20:00', 8)).backupText(),
+  );
+  expect(everythingStored(mended)).toContain('lost-text');
+  expect(mended.state().damaged).toEqual([]);
+});
+
+test('a backup carries the damage, so that a restored phone doesn’t show those days as off duty', async () => {
+  const app = await launchDamaged({ 'entries/2027-01-06': 'lost-text' });
+  const other = await launch(phoneAt('08 20:00'));
+  await other.restore(await app.backupText());
+  expect(await other.pages(jan(1), jan(8))).toEqual(
+    await app.pages(jan(1), jan(8)),
+  );
+});
+
+test.each(['day/2027-01-03', 'signature/2027-01-03'])(
+  'with %s damaged, the day needs signing again',
+  async key => {
+    const app = await launchDamaged({ [key]: '"lost-text"' });
+    expect(await app.isSigned(jan(3))).toBe(false);
+    expect((await app.query(damageReport)).days).toEqual([jan(3)]);
+    await app.sign(jan(3));
+    expect(await (await launch(app.phone)).isSigned(jan(3))).toBe(true);
+    expect(everythingStored(app)).toContain('lost-text');
+  },
+);
+
+test('damaged reports are set aside before a new one is filed with them', async () => {
+  const app = await launchDamaged({ 'reports/2027-01-08': 'lost-text' });
+  app.setTime('08 17:00');
+  await app.signInspection(inspection(), SIGNATURE);
+  expect((await app.query(damageReport)).reports).toEqual([jan(7), jan(8)]);
+  expect(everythingStored(app)).toContain('lost-text');
+});
+
+test.each(['driver', 'driver-copy', 'catalog', 'preferences', 'format'])(
+  'with "%s" damaged, every day opens whole',
+  async key => {
+    const app = await launchDamaged({ [key]: '{"lost' });
+    expect(await app.pages(jan(1), jan(8))).toEqual(
+      await (await launchDamaged({})).pages(jan(1), jan(8)),
+    );
+  },
+);
+
+test('with the pointer damaged, the logbook is still found', async () => {
+  const app = await launchDamaged({});
+  await app.restore(await app.backupText());
+  app.phone.storage.rowsOf('fourline').set('slot', '?');
+  expect((await launch(app.phone)).clocks()).toEqual(app.clocks());
+});
+
+test('with both copies of the driver lost, entering the details again opens the old log', async () => {
+  const app = await launchDamaged({ driver: 'lost-text', 'driver-copy': null });
+  expect(app.state().phase).toBe('driverLost');
+  await app.finishOnboarding(
+    onboarding({
+      statement: {
+        restBeganAt: at('08 10:00'),
+        location: '',
+        minutesWorked: {},
+      },
+      changesSince: [],
+    }),
+  );
+  expect(app.clocks()).toEqual((await launchDamaged({})).clocks());
+  expect(everythingStored(app)).toContain('lost-text');
+});
+
+test('a failed read never leads to onboarding, and trying again opens the log', async () => {
+  const { phone } = await launchDamaged({});
+  phone.storage.failReads = true;
+  const app = await launch(phone);
+  expect(app.state().phase).toBe('readFailed');
+  await expect(app.finishOnboarding(onboarding())).rejects.toThrow('not open');
+  phone.storage.failReads = false;
+  await app.start();
+  expect(app.state().phase).toBe('ready');
+});
+
+test('data from a newer version is left untouched', async () => {
+  const { phone } = await launchDamaged({ format: '2' });
+  const { writes } = phone.storage;
+  const app = await launch(phone);
+  app.returnToForeground();
+  await expect(app.changeStatusByVoice('fuel')).rejects.toThrow('not open');
+  await settle();
+  expect([app.state().phase, phone.storage.writes]).toEqual(['tooNew', writes]);
+});

@@ -1,0 +1,247 @@
+import { ProRequired } from '../../src/domain/entitlement';
+import { isoOf } from '../../src/domain/time';
+import {
+  details,
+  inspection,
+  launch,
+  launchWith,
+  settle,
+  SIGNATURE,
+} from '../support/app';
+import { at, input, jan, totalsText } from '../support/logs';
+
+const TWO_DAYS = [
+  ['04 06:00', 'D'],
+  ['04 12:00', 'OFF'],
+  ['04 22:00', 'SB'],
+  ['06 06:00', 'D'],
+  ['06 10:00', 'OFF'],
+];
+const DATES = [4, 5, 6].map(jan);
+
+async function signedLogbook(plan?) {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  await app.sign(...DATES);
+  await app.phone.subscriptions.setPlan(plan ?? 'annual');
+  await settle();
+  return app;
+}
+const signedDays = app => Promise.all(DATES.map(app.isSigned));
+const entryAt = (app, time) =>
+  app.state().recent.entries.find(({ startAt }) => startAt === isoOf(at(time)));
+
+describe('a change clears the signature of every day it reaches, and Undo brings it back', () => {
+  test.each([
+    [
+      'a remark',
+      app =>
+        app.editEntry(
+          entryAt(app, '04 22:00'),
+          input('04 22:00', 'SB', { remark: 'Rest' }),
+        ),
+      [false, true, true],
+    ],
+    [
+      'a night’s rest moved',
+      app => app.editEntry(entryAt(app, '04 22:00'), input('05 01:00', 'SB')),
+      [false, false, true],
+    ],
+    [
+      'a long entry deleted',
+      app => app.deleteEntry(entryAt(app, '04 22:00')),
+      [false, false, false],
+    ],
+    [
+      'a stretch inside one day',
+      app => app.insertStretch(input('05 10:00', 'PC'), at('05 11:00')),
+      [true, false, true],
+    ],
+    [
+      'a new status',
+      app => app.changeStatus(input('06 20:00', 'SB')),
+      [true, true, false],
+    ],
+    [
+      'a voice link',
+      app => app.changeStatusByVoice('fuel'),
+      [true, true, false],
+    ],
+    [
+      'the day’s details',
+      app => app.saveDetails(jan(4), details()),
+      [false, true, true],
+    ],
+    [
+      'stated hours',
+      app =>
+        app.saveStatement({
+          restBeganAt: at('03 18:00'),
+          location: '',
+          minutesWorked: { [jan(3)]: 600 },
+        }),
+      [false, true, true],
+    ],
+  ])('%s', async (_, change, expected) => {
+    const app = await signedLogbook();
+    const before = await app.pages(jan(3), jan(6));
+    const writes = app.phone.storage.writes;
+    const { undo, unsigned } = await change(app);
+    expect(app.phone.storage.writes).toBe(writes + 1);
+    expect(await signedDays(app)).toEqual(expected);
+    expect(unsigned).toEqual(DATES.filter((_date, index) => !expected[index]));
+    await undo();
+    expect(await (await launch(app.phone)).pages(jan(3), jan(6))).toEqual(
+      before,
+    );
+  });
+});
+
+test('saving what is already there keeps the signature', async () => {
+  const app = await signedLogbook();
+  await app.editEntry(entryAt(app, '04 06:00'), input('04 06:00', 'D'));
+  await app.saveDetails(jan(4), {
+    ...(await app.sheet(jan(4))).details,
+    shortHaul: false,
+  });
+  expect(await signedDays(app)).toEqual([true, true, true]);
+});
+
+test('a violation that an earlier day’s edit causes doesn’t clear a signature', async () => {
+  const app = await signedLogbook();
+  await app.insertStretch(input('05 12:00', 'ON'), at('05 23:00'));
+  expect(await app.sheet(jan(6))).toMatchObject({
+    violations: [{ rule: 'window14' }],
+    certifiedAt: at('06 20:00'),
+  });
+});
+
+test('Undo is refused once something else was saved', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  const { undo } = await app.changeStatus(input('06 20:00', 'SB'));
+  await app.sign(jan(6));
+  await expect(undo()).rejects.toMatchObject({ reason: 'undoExpired' });
+});
+
+test('a stretch asks before replacing entries, and then returns to what the log had', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  const insert = mayReplace =>
+    app.insertStretch(input('06 05:00', 'ON'), at('06 07:00'), mayReplace);
+  await expect(insert(false)).rejects.toMatchObject({
+    reason: 'wouldReplace',
+    count: 1,
+  });
+  await insert(true);
+  expect(totalsText(await app.sheet(jan(6)))).toBe(
+    'OFF 14:00, SB 5:00, D 3:00, ON 2:00',
+  );
+});
+
+test.each([
+  ['inFuture', app => app.addEntry(input('06 20:01', 'D'))],
+  [
+    'inFuture',
+    app => app.insertStretch(input('06 19:00', 'D'), at('06 20:01')),
+  ],
+  ['beforeLatestEntry', app => app.changeStatus(input('06 09:59', 'ON'))],
+  [
+    'endNotAfterStart',
+    app => app.insertStretch(input('06 12:00', 'D'), at('06 12:00')),
+  ],
+])('%s is refused and writes nothing', async (reason, change) => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  const before = app.phone.storage.contents();
+  await expect(change(app)).rejects.toMatchObject({ reason });
+  expect(app.phone.storage.contents()).toEqual(before);
+});
+
+test('a day can’t be signed while working, or if it changed since it was shown', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  const shown = await app.sheet(jan(6));
+  await app.changeStatusByVoice('drive');
+  await expect(app.sign(jan(6))).rejects.toMatchObject({
+    reason: 'stillWorking',
+  });
+  await app.changeStatusByVoice('sleeper');
+  await expect(app.certify([shown], SIGNATURE)).rejects.toMatchObject({
+    reason: 'dayChanged',
+  });
+});
+
+describe('without Pro', () => {
+  test.each([
+    [
+      'editing the day before yesterday',
+      app => app.deleteEntry(entryAt(app, '04 12:00')),
+    ],
+    [
+      'moving an entry into it',
+      app => app.editEntry(entryAt(app, '06 06:00'), input('04 23:59', 'D')),
+    ],
+    ['its details', app => app.saveDetails(jan(4), details())],
+    ['signing it', app => app.sign(jan(4))],
+    ['a voice link', app => app.changeStatusByVoice('fuel')],
+  ])('%s is refused', async (_, change) => {
+    await expect(change(await signedLogbook('none'))).rejects.toBeInstanceOf(
+      ProRequired,
+    );
+  });
+
+  test('yesterday, logging now, the statement and inspections are free', async () => {
+    const app = await signedLogbook('none');
+    await app.addEntry(input('05 00:00', 'OFF'));
+    await app.sign(jan(5));
+    await app.saveStatement({
+      restBeganAt: at('03 18:00'),
+      location: '',
+      minutesWorked: {},
+    });
+    app.setTime('30 08:00');
+    await app.changeStatus(input('30 08:00', 'D'));
+    expect((await app.signInspection(inspection(), SIGNATURE)).status).toBe(
+      'no_defects',
+    );
+  });
+});
+
+test('truck, trailer and shipment carry over a signed day off, and miles don’t', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  await app.saveDetails(
+    jan(4),
+    details({ trucks: 'Rental 9', coDriver: 'Sample Partner' }),
+  );
+  await app.sign(jan(5));
+  expect((await app.sheet(jan(5))).details.trailers).toBe('');
+  const carried = (await app.sheet(jan(6))).details;
+  expect(carried).toMatchObject({
+    trucks: 'Rental 9',
+    trailers: '20544',
+    shippingDocs: '101601',
+    coDriver: '',
+  });
+  expect(carried.miles).toBeUndefined();
+});
+
+test('a double tap, or a voice link during a save, loses and doubles nothing', async () => {
+  const app = await launchWith('04 06:00');
+  let release;
+  const slowDisk = new Promise(resolve => (release = resolve));
+  app.phone.storage.aroundWrite = apply => slowDisk.then(apply);
+  const taps = [1, 2].map(() => app.changeStatus(input('04 06:00', 'D')));
+  await settle();
+  expect(app.state().recent.entries).toEqual([]);
+  app.setTime('04 06:01');
+  const voice = app.changeStatusByVoice('fuel');
+  app.setTime('04 06:05');
+  release();
+  await Promise.all([...taps, voice]);
+  expect((await launch(app.phone)).state().recent.entries).toMatchObject([
+    { status: 'D', startAt: isoOf(at('04 06:00')) },
+    {
+      status: 'ON',
+      startAt: isoOf(at('04 06:01')),
+      remark: 'Fuel',
+      location: 'Dallas, TX',
+      locationCopiedBy: 'voice',
+    },
+  ]);
+});
