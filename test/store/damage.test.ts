@@ -39,6 +39,9 @@ test.each([
     expect(await app.query(source => countUnsignedDays(source, jan(8)))).toBe(
       2,
     );
+    expect(
+      await app.query(source => signedDates(source, jan(4), jan(7))),
+    ).toEqual([jan(4), jan(7)]);
     expect(app.clocks().readings.cycle.remaining).toBe(0);
     expect(await app.sheet(jan(8))).toMatchObject({
       violations: [],

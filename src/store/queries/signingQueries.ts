@@ -53,11 +53,11 @@ export async function unsignedSheets(
 }
 
 export async function signedDates(
-  { archive }: Source,
+  source: Source,
   first: LogDate,
   last: LogDate,
 ): Promise<LogDate[]> {
-  return datesIn(archive.catalog.signed, first, last);
+  return datesIn(await standingSignatures(source), first, last);
 }
 
 /** The days of a range that have something to sign and aren't signed. */

@@ -20,10 +20,9 @@ export class Tour {
   }
 
   tap(key) {
-    return this.phone
-      .control('button', this.label(key, '($|:| [^a-z])'))
-      .first()
-      .click();
+    return this.phone.press(
+      this.phone.control('button', this.label(key, '($|:| [^a-z])')).first(),
+    );
   }
 
   choose(key) {

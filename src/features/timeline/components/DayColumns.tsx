@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../domain/calendar';
@@ -46,7 +46,7 @@ export function DayColumns({
   const styles = useStyles();
   const scroll = useRef<ScrollView>(null);
   const heights = useRef(new Map<string, number>());
-  const opened = useRef(false);
+  const [opened, setOpened] = useState(false);
 
   function scrollTo(at: Minute, animated: boolean): void {
     const above = sheet.segments.map(segment => {
@@ -64,8 +64,8 @@ export function DayColumns({
 
   function measured(segment: Segment, height: number): void {
     heights.current.set(keyOf(segment), height);
-    if (!opened.current && heights.current.size >= sheet.segments.length) {
-      opened.current = true;
+    if (!opened && heights.current.size >= sheet.segments.length) {
+      setOpened(true);
       scrollTo(openingMinute(sheet), false);
     }
   }
@@ -105,7 +105,12 @@ export function DayColumns({
           </AppText>
         ))}
       </Row>
-      <ScrollView ref={scroll} tabIndex={0} testID="day-columns">
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        testID="day-columns"
+        style={!opened && styles.unplaced}
+      >
         {STATUSES.map(line => (
           <View
             key={line}
@@ -136,6 +141,8 @@ const useStyles = themedStyles(colors =>
     miniature: { marginHorizontal: SPACE.sm },
     jumps: { position: 'absolute', top: 0, bottom: 0, ...GRAPH_MARGIN },
     jump: { flex: 1 },
+    // Until it has scrolled to the day's work, a tap would land on the wrong row.
+    unplaced: { opacity: 0, pointerEvents: 'none' },
     headings: {
       paddingLeft: HOUR_GUTTER,
       paddingVertical: SPACE.xs,
