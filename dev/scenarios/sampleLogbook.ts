@@ -184,7 +184,7 @@ export function sampleLogbook({
         trailers: '20544',
         shippingDocs: `BOL ${random.between(100_000, 999_999)}`,
         coDriver: '',
-        vehicleIds: [SAMPLE_TRUCK],
+        units: ['123'],
       },
       certification: {
         certifiedAt: isoOf(Math.max(midnight, minuteOf(last.startAt))),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const CODE_LENGTH = 6;
 /** The longest address that SMTP carries. */
-export const MAX_CONTACT_LENGTH = 254;
+const MAX_CONTACT_LENGTH = 254;
 
 // Address books and mail apps wrap copied text in direction marks.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

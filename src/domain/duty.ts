@@ -25,6 +25,8 @@ export function isRest(status: Status | null | undefined): boolean {
   return status === 'OFF' || status === 'SB';
 }
 
-export function isWork(status: Status | null | undefined): boolean {
+export function isWork(
+  status: Status | null | undefined,
+): status is 'D' | 'ON' {
   return status === 'D' || status === 'ON';
 }

@@ -1,9 +1,10 @@
+import { dateAt } from './calendar';
 import { readClocks, type Clocks } from './hours/clocks';
 import { readHistory, type History } from './hours/history';
 import type { HoursLog } from './hours/tally';
 import { countLeading } from './lists';
 import type { Driver, DutyEntry, LogDay, Status } from './records';
-import { isoOf, minuteOf, type LogDate, type Minute } from './time';
+import { earlierOf, isoOf, minuteOf, type LogDate, type Minute } from './time';
 
 /** A run of days from the logbook, with enough before it to judge them. */
 export interface Log {
@@ -13,6 +14,8 @@ export interface Log {
   days: Record<LogDate, LogDay>;
   /** From each of these until the next entry, the record is unreadable. */
   gaps: Minute[];
+  /** Days whose details or signature were once lost. */
+  damagedDates?: LogDate[];
 }
 
 /** Where the record changes: to an entry or, with none, to unreadable time. */
@@ -39,7 +42,7 @@ export function marksOf({ entries, gaps }: Log): Mark[] {
 export function hoursOf(log: Log, unreadableAs: Status = 'ON'): HoursLog {
   return {
     calendar: log.driver.profile,
-    carriedIn: log.driver.statement?.minutesWorked,
+    carriedIn: statedWork(log.driver),
     changes: marksOf(log).map(({ at, entry }) => ({
       at,
       status: entry?.status ?? unreadableAs,
@@ -109,6 +112,20 @@ export function withDays(log: Log, days: LogDay[]): Log {
   return { ...log, days: { ...log.days, ...changed } };
 }
 
-export function statedMinutes({ driver }: Log, date: LogDate): number {
-  return driver.statement?.minutesWorked[date] ?? 0;
+/** A new zone can move the first entry a day back. Its stated hours go along. */
+export function statedWork({
+  statement,
+  profile,
+}: Driver): Record<LogDate, number> {
+  const work: Record<LogDate, number> = {};
+  const firstDate = statement
+    ? dateAt(profile, minuteOf(statement.restBeganAt))
+    : '';
+  for (const [stated, minutes] of Object.entries(
+    statement?.minutesWorked ?? {},
+  )) {
+    const date = earlierOf(stated, firstDate);
+    work[date] = (work[date] ?? 0) + minutes;
+  }
+  return work;
 }

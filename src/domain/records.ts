@@ -91,8 +91,8 @@ const dayDetailsSchema = z.object({
   trailers: z.string(),
   shippingDocs: z.string(),
   coDriver: z.string(),
-  /** The vehicles that `trucks` already accounts for. */
-  vehicleIds: z.array(idSchema),
+  /** The vehicles' unit numbers that `trucks` already accounts for. */
+  units: z.array(z.string()),
 });
 
 const letterheadSchema = profileSchema

@@ -18,6 +18,7 @@ export function useQuery<Args extends (string | number | boolean)[], T>(
 ): Query<T> {
   const { query } = useStores();
   const revision = useLogbook(state => state.revision);
+  const damageFound = useLogbook(state => state.damaged.length);
   const key = JSON.stringify(args);
   const [answer, setAnswer] = useState<{
     key: string;
@@ -42,7 +43,7 @@ export function useQuery<Args extends (string | number | boolean)[], T>(
     return () => {
       wanted = false;
     };
-  }, [query, read, key, revision, retries]);
+  }, [query, read, key, revision, damageFound, retries]);
 
   return {
     data: answer?.data,

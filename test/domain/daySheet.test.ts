@@ -1,6 +1,7 @@
-import { daySheet, isDayOff } from '../../src/domain/day/daySheet';
+import { daySheet } from '../../src/domain/day/daySheet';
 import { milesBetween } from '../../src/domain/day/details';
 import { findingsOf } from '../../src/domain/day/findings';
+import { isDayOff } from '../../src/domain/day/sheetFacts';
 import { cycleRecap } from '../../src/domain/hours/recap';
 import { countLogDays } from '../../src/domain/hours/shortHaul';
 import { clocksOf, historyOf, hoursOf } from '../../src/domain/log';

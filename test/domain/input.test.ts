@@ -28,6 +28,8 @@ test.each([
   ['0:15', '12:15 AM'],
   ['Mediodía', '12:00 PM'],
   ['6:05', 'ambiguous'],
+  ['1030', '10:30 AM'],
+  ['10:30', 'ambiguous'],
   ['605', 'ambiguous'],
   ['10', 'ambiguous'],
   ['24:00', null],
@@ -58,6 +60,7 @@ test.each([
   ['10h 30m', 630],
   ['8 hrs', 480],
   ['.25', 15],
+  ['10.30', null],
   ['10:5', null],
   ['10:75', null],
   ['ten', null],
@@ -81,6 +84,15 @@ test.each([
   ['I-35 NB', 'I-35 NB', false],
   ['West Virginia', 'West Virginia', false],
   ['Dallas', 'Dallas', false],
+  ['Shreveport LA', 'Shreveport, LA', true],
+  ['100 Main St, Dallas tx', '100 Main St, Dallas, TX', true],
+  ...[
+    '1200 W Washington',
+    'Port of Virginia',
+    'Downtown LA',
+    'Main St NE',
+    'Tijuana, Baja California',
+  ].map(text => [text, text, false]),
   ['Fort Washington', 'Fort Washington', false],
 ])('the place %j becomes %j', (text, expected, complete) => {
   expect([tidyPlace(text), hasTownAndState(tidyPlace(text))]).toEqual([

@@ -1,7 +1,11 @@
 import { ProRequired } from '../../src/domain/entitlement';
 import { damageReport } from '../../src/store/queries/damageQueries';
-import { countUnsignedDays } from '../../src/store/queries/signingQueries';
 import {
+  countUnsignedDays,
+  signedDates,
+} from '../../src/store/queries/signingQueries';
+import {
+  details,
   inspection,
   launch,
   launchWithSample,
@@ -59,6 +63,12 @@ test('unreadable time can be entered again without Pro, and the damaged text is 
     'none',
   );
   await app.addEntry(input('05 18:00', 'OFF'));
+  expect((await app.query(damageReport)).entries).toEqual([jan(6)]);
+  expect(app.clocks().readings.cycle.remaining).toBe(0);
+  await expect(
+    app.insertStretch(input('06 06:00', 'ON'), at('06 06:30')),
+  ).rejects.toMatchObject({ reason: 'endUnreadable' });
+  await app.addEntry(input('06 00:00', 'OFF'));
   await app.addEntry(input('06 07:00', 'D'));
   await app.addEntry(input('06 12:00', 'OFF'));
   await app.sign(jan(5), jan(6));
@@ -90,11 +100,16 @@ test('a backup carries the damage, so that a restored phone doesn’t show those
 });
 
 test.each(['day/2027-01-03', 'signature/2027-01-03'])(
-  'with %s damaged, the day needs signing again',
+  'with %s damaged, the day needs signing again, which is free',
   async key => {
-    const app = await launchDamaged({ [key]: '"lost-text"' });
+    const app = await launchDamaged({ [key]: '"lost-text"' }, 'none');
     expect(await app.isSigned(jan(3))).toBe(false);
     expect((await app.query(damageReport)).days).toEqual([jan(3)]);
+    await app.restore(await app.backupText());
+    expect(await app.query(source => countUnsignedDays(source, jan(8)))).toBe(
+      1,
+    );
+    await app.saveDetails(jan(3), details());
     await app.sign(jan(3));
     expect(await (await launch(app.phone)).isSigned(jan(3))).toBe(true);
     expect(everythingStored(app)).toContain('lost-text');
@@ -162,4 +177,38 @@ test('data from a newer version is left untouched', async () => {
   await expect(app.changeStatusByVoice('fuel')).rejects.toThrow('not open');
   await settle();
   expect([app.state().phase, phone.storage.writes]).toEqual(['tooNew', writes]);
+});
+
+test('a day whose record is lost doesn’t print another day’s load', async () => {
+  const app = await launchDamaged({ 'day/2027-01-03': '' });
+  expect((await app.sheet(jan(3))).details.shippingDocs).toBe('');
+});
+
+test('a record damaged while the app holds it is backed up and written back', async () => {
+  const app = await launchDamaged({ driver: '' });
+  const backup = await app.backupText();
+  const rows = app.phone.storage.rowsOf(LOGBOOK_DATABASE);
+  const sound = rows.get('entries/2027-01-06');
+  rows.set('entries/2027-01-06', '?');
+  expect(await app.backupText()).toBe(backup);
+  await app.changeStatusByVoice('fuel');
+  expect(JSON.parse(rows.get('entries/2027-01-06'))).toEqual(JSON.parse(sound));
+  expect(rows.get('driver')).toBe(rows.get('driver-copy'));
+});
+
+test('a backup restores over a database that can’t be read, and leaves that one be', async () => {
+  const sound = await launchDamaged({});
+  const backup = await sound.backupText();
+  const { storage } = sound.phone;
+  const fail = () =>
+    Promise.reject(new Error('database disk image is malformed'));
+  const open = name => ({
+    ...storage.open(name),
+    ...(name === LOGBOOK_DATABASE && { getMany: fail, getAllKeys: fail }),
+  });
+  const app = await launch({ ...sound.phone, storage: { open } });
+  expect(app.state().phase).toBe('readFailed');
+  await app.restore(backup);
+  expect(app.clocks()).toEqual(sound.clocks());
+  expect(storage.rowsOf(LOGBOOK_DATABASE).has('driver')).toBe(true);
 });

@@ -69,7 +69,7 @@ describe('the first-day statement', () => {
   });
 
   test('keeps its hours when a new zone moves the first entry a day back', async () => {
-    const app = await launch(phoneAt('08 10:00'));
+    const app = await launch(phoneAt('08 12:00'));
     const afterMidnight = {
       ...statement,
       restBeganAt: at('08 01:00'),
@@ -218,3 +218,39 @@ test('deleting everything empties storage, the cache, the keychain and the remin
   expect(await leftovers()).toEqual([0, 0, 0, null]);
   expect(app.state().phase).toBe('new');
 });
+
+test('a signed day keeps its violations through a change of cycle, and a clock set back', async () => {
+  const app = await launchWith('07 23:00', [
+    ['05 00:00', 'ON'],
+    ['07 08:00', 'D'],
+    ['07 20:00', 'OFF'],
+  ]);
+  await app.sign(jan(7));
+  const { violations, recap } = await app.sheet(jan(7));
+  expect(violations.map(({ rule }) => rule)).toEqual([
+    'window14',
+    'break',
+    'drive11',
+  ]);
+  await app.saveRules({ cycle: '60_7', exemption: 'pre2000' });
+  expect(app.clocks().readings.cycle.overBy).toBe(480);
+  app.setTime('07 07:00');
+  expect(await app.sheet(jan(7))).toMatchObject({ violations, recap });
+});
+
+test.each([[[]], [[['08 01:00', 'D']]]])(
+  'a rest of under 10 hours can’t start the log, followed by %j',
+  async changes => {
+    const app = await launchWith(
+      changes.length ? '08 12:00' : '08 05:59',
+      changes,
+    );
+    await expect(
+      app.saveStatement({
+        restBeganAt: at('07 20:00'),
+        location: '',
+        minutesWorked: {},
+      }),
+    ).rejects.toMatchObject({ reason: 'restTooShort' });
+  },
+);

@@ -1,3 +1,5 @@
+import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
+import { NO_DETAILS } from '../../src/domain/day/details';
 import { ProRequired } from '../../src/domain/entitlement';
 import { isoOf } from '../../src/domain/time';
 import {
@@ -244,4 +246,39 @@ test('a double tap, or a voice link during a save, loses and doubles nothing', a
       locationCopiedBy: 'voice',
     },
   ]);
+});
+
+test('a corrected unit number reaches the days that aren’t signed', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  await app.sign(jan(4));
+  await app.saveDetails(jan(6), details());
+  await app.saveVehicle(SAMPLE_TRUCK, { unit: '132', plate: '' });
+  app.setTime('07 06:00');
+  await app.changeStatus(input('07 06:00', 'D'));
+  expect(
+    (await app.pages(jan(4), jan(7))).map(({ sheet }) => sheet.details.trucks),
+  ).toEqual(['123', '', '132', '132']);
+});
+
+test('work after midnight that changes a signed time record asks for that signature again', async () => {
+  const app = await launchWith('04 23:10', [
+    ['04 15:00', 'D'],
+    ['04 23:00', 'OFF'],
+  ]);
+  await app.saveDetails(jan(4), details({ shortHaul: true }));
+  await app.sign(jan(4));
+  app.setTime('05 09:00');
+  expect((await app.changeStatus(input('05 09:00', 'ON'))).unsigned).toEqual(
+    [],
+  );
+  expect(
+    (await app.insertStretch(input('05 01:00', 'ON'), at('05 02:00'))).unsigned,
+  ).toEqual([jan(4)]);
+});
+
+test('without Pro, an older day’s carried-over details can’t be blanked', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS, 'none');
+  await expect(
+    app.saveDetails(jan(4), { ...NO_DETAILS, shortHaul: false }),
+  ).rejects.toBeInstanceOf(ProRequired);
 });

@@ -123,7 +123,7 @@ async function afterRestart(contents) {
     app.state().damaged,
   ];
   return JSON.stringify(shown, (key, value) =>
-    /^(id|vehicleIds?|inspectionId)$/.test(key) ? undefined : value,
+    /^(id|vehicleId|inspectionId)$/.test(key) ? undefined : value,
   );
 }
 

@@ -1,18 +1,17 @@
 import { cycleOn, dayEnd, dayStart, zoneOn } from '../calendar';
-import { isWork } from '../duty';
 import { countedWithoutPairing, type Violation } from '../hours/history';
-import { LONGEST_CYCLE_DAYS, type Rule } from '../hours/limits';
+import type { Rule } from '../hours/limits';
 import { dayRecap, type DayRecap } from '../hours/recap';
 import {
   judgeShortHauls,
   withoutExcusedBreaks,
   type ShortHaul,
 } from '../hours/shortHaul';
-import { countLeading, sum } from '../lists';
-import { dayRecord, historyOf, marksOf, statedMinutes, type Log } from '../log';
+import { carriedInByDay } from '../hours/tally';
+import { countLeading } from '../lists';
+import { dayRecord, historyOf, marksOf, statedWork, type Log } from '../log';
 import type { DayDetails, Driver, DutyEntry, Letterhead } from '../records';
 import {
-  addDays,
   datesThrough,
   DAY,
   minuteOf,
@@ -114,10 +113,29 @@ function detailsBefore(log: Log, date: LogDate): DayDetails | undefined {
   return latest ? log.days[latest]?.details : undefined;
 }
 
-function statedWorkThrough(log: Log, date: LogDate): number[] {
-  return Array.from({ length: LONGEST_CYCLE_DAYS }, (_, daysAgo) =>
-    statedMinutes(log, addDays(date, -daysAgo)),
+/** A day signed before that day's change of cycle is still judged by the old one. */
+function judgedAsSigned(log: Log): Log {
+  const { profile } = log.driver;
+  const exceptions = Object.values(log.days).flatMap(
+    ({ date, certification }) => {
+      const value = certification?.letterhead.cycle;
+      return value && value !== cycleOn(profile, date)
+        ? [{ through: date, value }]
+        : [];
+    },
   );
+  const earlierCycles = [...exceptions, ...profile.earlierCycles].sort(
+    (a, b) => minuteOf(a.through) - minuteOf(b.through),
+  );
+  return {
+    ...log,
+    driver: { ...log.driver, profile: { ...profile, earlierCycles } },
+  };
+}
+
+function signedAtOf(log: Log, date: LogDate): Minute | null {
+  const certification = log.days[date]?.certification;
+  return certification ? minuteOf(certification.certifiedAt) : null;
 }
 
 export function daySheets(
@@ -128,23 +146,26 @@ export function daySheets(
 ): DaySheet[] {
   const { profile, vehicles } = log.driver;
   const marks = marksOf(log);
+  const dates = datesThrough(first, last);
+  const stated = statedWork(log.driver);
+  // What was signed stays on the page even if the phone's clock goes back.
+  const seenAt = (date: LogDate): Minute =>
+    Math.max(now, signedAtOf(log, date) ?? now);
   // Far enough to see how the last shift ended, which may be long before now.
   const horizon = Math.max(dayEnd(profile, last), marks.at(-1)?.at ?? 0);
-  const history = historyOf(log, Math.min(now, horizon + DAY));
+  const history = historyOf(
+    judgedAsSigned(log),
+    Math.min(Math.max(now, ...dates.map(seenAt)), horizon + DAY),
+  );
   const shortHauls = judgeShortHauls(log.days, history.shifts);
   const violations = withoutExcusedBreaks(history.violations, shortHauls);
   let latestDetails = detailsBefore(log, first);
 
-  return datesThrough(first, last).map(date => {
+  return dates.map(date => {
     const day = dayRecord(log, date);
     const start = dayStart(profile, date);
     const end = dayEnd(profile, date);
-    const signedAt = day.certification
-      ? minuteOf(day.certification.certifiedAt)
-      : null;
-    // What was signed stays on the page even if the phone's clock goes back.
-    const seenAt = Math.max(now, signedAt ?? now);
-    const segments = segmentsOf(marks, start, end, seenAt);
+    const segments = segmentsOf(marks, start, end, seenAt(date));
     const unreadable = minutesOfKind(segments, 'unreadable');
     const letterhead =
       day.certification?.letterhead ?? letterheadOn(log.driver, date);
@@ -161,60 +182,23 @@ export function daySheets(
       totals: totalsOf(segments),
       clockChange: DAY - (end - start),
       unreadable,
-      damaged: isDamaged(segments, log.gaps),
-      stated: statedMinutes(log, date),
-      violations: violationsWithin(violations, start, end),
+      damaged: isDamaged(log, date, segments),
+      stated: stated[date] ?? 0,
+      violations: violationsWithin(violations, start, end).filter(
+        ({ from }) => from <= seenAt(date),
+      ),
       details: detailsOf(day, earlierDetails, segments, vehicles),
       earlierDetails,
       shortHaul: shortHauls.get(date) ?? null,
       recap: dayRecap(
-        history.workAtDayEnd.get(date) ?? statedWorkThrough(log, date),
+        history.workAtDayEnd.get(date) ?? carriedInByDay(stated, date),
         letterhead.cycle,
       ),
-      certifiedAt: unreadable > 0 ? null : signedAt,
+      certifiedAt: unreadable > 0 ? null : signedAtOf(log, date),
     };
   });
 }
 
 export function daySheet(log: Log, date: LogDate, now: Minute): DaySheet {
   return daySheets(log, date, date, now)[0]!;
-}
-
-export function minutesWorked({ totals, stated }: DaySheet): number {
-  return totals.D + totals.ON + stated;
-}
-
-/** False for a day before the logbook began, which has nothing to sign. */
-export function hasRecord({ segments, stated, unreadable }: DaySheet): boolean {
-  return stated > 0 || unreadable > 0 || segments.some(({ entry }) => entry);
-}
-
-export function isDayOff(sheet: DaySheet): boolean {
-  return (
-    hasRecord(sheet) &&
-    sheet.stated === 0 &&
-    sheet.unreadable === 0 &&
-    !sheet.segments.some(({ line }) => isWork(line))
-  );
-}
-
-/** The sum of every row under the grid. */
-export function dayTotal({
-  totals,
-  unreadable,
-  clockChange,
-}: DaySheet): number {
-  return sum([...Object.values(totals), unreadable, clockChange]);
-}
-
-export function violationsDuring(
-  { violations }: DaySheet,
-  { line, from, to }: Segment,
-): DayViolation[] {
-  // Driving entered this very minute has no length yet, and is marked at once.
-  const overlaps = (violation: DayViolation): boolean =>
-    from === to
-      ? violation.to === to
-      : violation.from < to && violation.to > from;
-  return line === 'D' ? violations.filter(overlaps) : [];
 }

@@ -9,27 +9,35 @@ export const NO_DETAILS: DayDetails = {
   trailers: '',
   shippingDocs: '',
   coDriver: '',
-  vehicleIds: [],
+  units: [],
 };
 
 /** Above what a team could drive in a 25-hour day. */
 export const MOST_MILES_A_DAY = 2500;
 
-function vehiclesWorked(segments: Segment[]): string[] {
+export function unitsOf(
+  ids: (string | undefined)[],
+  fleet: Vehicle[],
+): string[] {
   return unique(
-    segments.flatMap(({ entry }) =>
-      entry?.vehicleId && (isWork(entry.status) || entry.special === 'PC')
-        ? [entry.vehicleId]
-        : [],
-    ),
+    ids.flatMap(id => fleet.find(each => each.id === id)?.unit ?? []),
   );
 }
 
-function withUnits(trucks: string, ids: string[], fleet: Vehicle[]): string {
-  const units = ids.map(id => fleet.find(each => each.id === id)?.unit);
-  return unique([...trucks.split(', '), ...units])
-    .filter(Boolean)
-    .join(', ');
+/** Follows a change of truck, and leaves alone whatever else the driver typed. */
+function withUnits(details: DayDetails, units: string[]): DayDetails {
+  const known = details.units;
+  const kept = details.trucks
+    .split(', ')
+    .filter(truck => units.includes(truck) || !known.includes(truck));
+  const added = units.filter(unit => !known.includes(unit));
+  return {
+    ...details,
+    trucks: unique([...kept, ...added])
+      .filter(Boolean)
+      .join(', '),
+    units,
+  };
 }
 
 /**
@@ -42,41 +50,35 @@ export function detailsOf(
   segments: Segment[],
   fleet: Vehicle[],
 ): DayDetails {
-  if (day.certification) {
-    return day.details ?? NO_DETAILS;
-  }
-  if (day.details) {
-    const { trucks, vehicleIds: known } = day.details;
-    const vehicleIds = vehiclesWorked(segments);
-    const added = vehicleIds.filter(id => !known.includes(id));
-    return {
-      ...day.details,
-      trucks: withUnits(trucks, added, fleet),
-      vehicleIds,
-    };
-  }
-  const usedTruck = segments.some(
+  const inTruck = segments.filter(
     ({ line, entry }) => isWork(line) || entry?.special === 'PC',
   );
-  return usedTruck
-    ? carriedOver(earlier, vehiclesWorked(segments), fleet)
-    : NO_DETAILS;
+  if (day.certification || inTruck.length === 0) {
+    return day.details ?? NO_DETAILS;
+  }
+  const units = unitsOf(
+    inTruck.map(({ entry }) => entry?.vehicleId),
+    fleet,
+  );
+  if (!day.details) {
+    return carriedOver(earlier, units);
+  }
+  return units.length > 0 ? withUnits(day.details, units) : day.details;
 }
 
 /** A truck typed on the earlier day stands until the entries name another. */
 export function carriedOver(
   earlier: DayDetails = NO_DETAILS,
-  vehicleIds: string[],
-  fleet: Vehicle[],
+  units: string[],
 ): DayDetails {
   const sameTrucks =
-    vehicleIds.length === 0 || vehicleIds.join() === earlier.vehicleIds.join();
+    units.length === 0 || units.join() === earlier.units.join();
   return {
-    trucks: (sameTrucks && earlier.trucks) || withUnits('', vehicleIds, fleet),
+    trucks: (sameTrucks && earlier.trucks) || units.join(', '),
     trailers: earlier.trailers,
     shippingDocs: earlier.shippingDocs,
     coDriver: '',
-    vehicleIds,
+    units,
   };
 }
 

@@ -1,7 +1,7 @@
 import { countLeading } from '../lists';
-import type { Mark } from '../log';
+import type { Log, Mark } from '../log';
 import type { DutyEntry, Status } from '../records';
-import { DAY, type Minute } from '../time';
+import { DAY, type LogDate, type Minute } from '../time';
 
 export type Segment = { from: Minute; to: Minute } & (
   | { kind: 'logged'; line: Status; entry: DutyEntry }
@@ -70,11 +70,16 @@ export function minutesOfKind(
   );
 }
 
-/** Whether lost entries may have reached a day. It stays so while they are entered again. */
-export function isDamaged(segments: Segment[], gaps: Minute[]): boolean {
+/** Whether a lost record may have reached a day. It stays so while that is entered again. */
+export function isDamaged(
+  { gaps, damagedDates = [] }: Log,
+  date: LogDate,
+  segments: Segment[],
+): boolean {
   const [start, end] = [segments[0]!.from, segments.at(-1)!.to];
   // A lost record held one day's entries, the last of which ran into the next.
   return (
+    damagedDates.includes(date) ||
     minutesOfKind(segments, 'unreadable') > 0 ||
     gaps.some(at => at < end && at + 2 * DAY > start)
   );

@@ -1,5 +1,5 @@
 import { daySheet, type DaySheet } from '../day/daySheet';
-import { NO_DETAILS } from '../day/details';
+import { NO_DETAILS, unitsOf } from '../day/details';
 import { isWork } from '../duty';
 import { dayRecord, entriesAfter, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
@@ -7,7 +7,7 @@ import { Refusal, type RefusalReason } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { signedContent } from './reach';
 
-export type DetailsInput = Omit<DayDetails, 'vehicleIds'> & {
+export type DetailsInput = Omit<DayDetails, 'units'> & {
   shortHaul: boolean;
 };
 
@@ -17,15 +17,15 @@ export function setDetails(
   { shortHaul, ...typed }: DetailsInput,
   now: Minute,
 ): Log {
-  const worked = daySheet(log, date, now).details.vehicleIds;
-  const { currentVehicleId } = log.driver;
+  const worked = daySheet(log, date, now).details.units;
+  const { currentVehicleId, vehicles } = log.driver;
   // A truck typed before the day's work stands for the current vehicle.
-  const vehicleIds =
-    worked.length === 0 && typed.trucks && currentVehicleId
-      ? [currentVehicleId]
+  const units =
+    worked.length === 0 && typed.trucks
+      ? unitsOf([currentVehicleId], vehicles)
       : worked;
   return withDays(log, [
-    { ...dayRecord(log, date), shortHaul, details: { ...typed, vehicleIds } },
+    { ...dayRecord(log, date), shortHaul, details: { ...typed, units } },
   ]);
 }
 

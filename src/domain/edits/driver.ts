@@ -1,14 +1,7 @@
 import { dateAt, plainCalendar, valueOn, type Era } from '../calendar';
 import type { Log } from '../log';
-import type {
-  Carrier,
-  Cycle,
-  Driver,
-  Profile,
-  Statement,
-  Vehicle,
-} from '../records';
-import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import type { Carrier, Cycle, Driver, Profile, Vehicle } from '../records';
+import { addDays, isoOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext, type EntryInput } from './entries';
 import { setStatement, type StatementInput } from './statement';
 
@@ -63,17 +56,6 @@ function closeEras<T>(
   ];
 }
 
-/** A new zone can move the first entry a day back; its stated hours go along. */
-function restated(statement: Statement, profile: Profile): Statement {
-  const firstDate = dateAt(profile, minuteOf(statement.restBeganAt));
-  const minutesWorked: Record<LogDate, number> = {};
-  for (const [stated, minutes] of Object.entries(statement.minutesWorked)) {
-    const date = stated > firstDate ? firstDate : stated;
-    minutesWorked[date] = (minutesWorked[date] ?? 0) + minutes;
-  }
-  return { ...statement, minutesWorked };
-}
-
 /** A new zone applies after the last signed day. */
 export function setIdentity(
   driver: Driver,
@@ -88,8 +70,7 @@ export function setIdentity(
   profile.earlierZones = lastSigned
     ? closeEras(earlierZones, homeTz, lastSigned)
     : [];
-  const statement = driver.statement && restated(driver.statement, profile);
-  return { ...driver, profile, statement };
+  return { ...driver, profile };
 }
 
 /** A new cycle applies from today. */

@@ -1,5 +1,11 @@
 import { dutyFields, dutyOf, type Duty } from '../duty';
-import { entriesThrough, entryInForce, inOrder, type Log } from '../log';
+import {
+  currentEntry,
+  entriesThrough,
+  entryInForce,
+  inOrder,
+  type Log,
+} from '../log';
 import type { DutyEntry } from '../records';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type Minute } from '../time';
@@ -157,6 +163,9 @@ export function insertStretch(
     throw new Refusal('endNotAfterStart');
   }
   const resumed = entryInForce(log.entries, end);
+  if (resumed !== currentEntry(log, end)) {
+    throw new Refusal('endUnreadable');
+  }
   const replaced = entriesThrough(log.entries, end - 1).filter(
     ({ startAt }) => minuteOf(startAt) >= input.at,
   );

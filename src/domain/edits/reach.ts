@@ -1,9 +1,9 @@
 import { dayEnd, dayStart } from '../calendar';
-import { changesIn } from '../day/daySheet';
+import { changesIn, daySheet } from '../day/daySheet';
 import { isDamaged, segmentsOf, type Segment } from '../day/segments';
-import { dayRecord, marksOf, statedMinutes, withDays, type Log } from '../log';
+import { dayRecord, marksOf, statedWork, withDays, type Log } from '../log';
 import type { DayDetails } from '../records';
-import { datesThrough, type LogDate } from '../time';
+import { datesThrough, type LogDate, type Minute } from '../time';
 import { printedPart } from './entries';
 
 /**
@@ -45,10 +45,10 @@ function dayReader(
   return date => {
     const end = dayEnd(profile, date);
     const segments = segmentsOf(marks, dayStart(profile, date), end, end);
-    const stated = statedMinutes(log, date);
+    const stated = statedWork(log.driver)[date] ?? 0;
     return {
       content: signedContent({ ...dayRecord(log, date), segments, stated }),
-      damaged: isDamaged(segments, log.gaps),
+      damaged: isDamaged(log, date, segments),
     };
   };
 }
@@ -68,6 +68,25 @@ export function daysReached(
       ? []
       : [{ date, damaged: old.damaged }];
   });
+}
+
+/** A signed short-haul day's time record follows its shift, even into the next day. */
+export function timeRecordsReached(
+  before: Log,
+  after: Log,
+  now: Minute,
+): LogDate[] {
+  function timeRecord(log: Log, date: LogDate): string {
+    const { shortHaul } = daySheet(log, date, now);
+    const shifts = shortHaul?.standing === 'met' ? shortHaul.shifts : [];
+    return shifts
+      .map(shift => [shift.start, shift.lastWorkEnd, shift.minutesWorked])
+      .join();
+  }
+  return Object.values(before.days)
+    .filter(day => day.shortHaul && day.certification)
+    .map(({ date }) => date)
+    .filter(date => timeRecord(before, date) !== timeRecord(after, date));
 }
 
 export function clearCertifications(log: Log, dates: LogDate[]): Log {

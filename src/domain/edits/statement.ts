@@ -1,13 +1,19 @@
-import { dutyOf, isRest } from '../duty';
+import { dutyOf, isRest, isWork } from '../duty';
+import { DAILY_REST } from '../hours/limits';
 import type { Log } from '../log';
 import { Refusal } from '../refusal';
-import { isoOf, type LogDate, type Minute } from '../time';
+import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { addEntry, editEntry, type EditContext } from './entries';
 
 export interface StatementInput {
   restBeganAt: Minute;
   location: string;
   minutesWorked: Record<LogDate, number>;
+}
+
+/** Only a rest that refilled the daily clocks can start the log, since they start full. */
+export function isFullRest(began: Minute, until: Minute): boolean {
+  return until - began >= DAILY_REST;
 }
 
 /** `log` must start at the first entry, which the statement makes or moves. */
@@ -25,6 +31,10 @@ export function setStatement(
   const next = owned ? second : first;
   if (next && next.startAt <= restBeganAt) {
     throw new Refusal('restAfterFirstEntry');
+  }
+  const work = log.entries.find(({ status }) => isWork(status));
+  if (!isFullRest(at, work ? minuteOf(work.startAt) : context.now)) {
+    throw new Refusal('restTooShort');
   }
   const edited = owned
     ? editEntry(
@@ -52,7 +62,10 @@ export function guardStatement(before: Log, after: Log): void {
     return;
   }
   const holdsFirstEntry = ({ entries }: Log): boolean =>
-    entries.some(({ startAt }) => startAt === statement.restBeganAt);
+    entries.some(
+      ({ startAt, status }) =>
+        startAt === statement.restBeganAt && isRest(status),
+    );
   if (holdsFirstEntry(before) && !holdsFirstEntry(after)) {
     throw new Refusal('belongsToStatement');
   }

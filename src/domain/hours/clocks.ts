@@ -1,5 +1,5 @@
 import { cycleOn } from '../calendar';
-import { isRest } from '../duty';
+import { isRest, isWork } from '../duty';
 import type { Status } from '../records';
 import { DAY, type Minute } from '../time';
 import {
@@ -116,7 +116,7 @@ export function readClocks(log: HoursLog, now: Minute): Clocks {
   const left = minutesLeft(tally);
   const cycle = cycleOn(log.calendar, tally.date);
   const cycleLimit = CYCLE_LIMITS[cycle].minutes;
-  const working = status === 'D' || status === 'ON';
+  const working = isWork(status);
 
   const cycleEnds = cycleRunOuts(tally);
   const drivable = { ...left, cycle: left.cycle > 0 ? cycleEnds[0]! - now : 0 };

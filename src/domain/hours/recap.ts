@@ -62,7 +62,7 @@ export function cycleRecap(log: HoursLog, now: Minute): CycleRecap {
   return {
     days: oldestFirst.map((counted, index) => {
       const date = addDays(today, index + 1 - oldestFirst.length);
-      const stated = Boolean(log.carriedIn?.[date]);
+      const stated = Boolean(log.carriedIn[date]);
       return { date, worked: worked[date] ?? 0, counted, stated };
     }),
     midnights: oldestFirst.map((comesBack, index) => ({

@@ -26,7 +26,7 @@ export interface HoursLog {
   calendar: Calendar;
   /** In order, at most one a minute. */
   changes: StatusChange[];
-  carriedIn?: Record<LogDate, number>;
+  carriedIn: Record<LogDate, number>;
 }
 
 /** Where the driver stands at one minute. */
@@ -148,6 +148,17 @@ export function suppose(tally: Tally, status: Status): Tally {
   return copy;
 }
 
+/** The carried-in hours that count on `date`: that day first. */
+export function carriedInByDay(
+  carriedIn: HoursLog['carriedIn'],
+  date: LogDate,
+): number[] {
+  return Array.from(
+    { length: LONGEST_CYCLE_DAYS },
+    (_, daysAgo) => carriedIn[addDays(date, -daysAgo)] ?? 0,
+  );
+}
+
 function openTally({ calendar, carriedIn }: HoursLog, at: Minute): Tally {
   const date = dateAt(calendar, at);
   return {
@@ -163,10 +174,7 @@ function openTally({ calendar, carriedIn }: HoursLog, at: Minute): Tally {
     drivenSinceBreak: 0,
     rested: 0,
     notDriven: 0,
-    workByDay: Array.from(
-      { length: LONGEST_CYCLE_DAYS },
-      (_, daysAgo) => carriedIn?.[addDays(date, -daysAgo)] ?? 0,
-    ),
+    workByDay: carriedInByDay(carriedIn, date),
   };
 }
 

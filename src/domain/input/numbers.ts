@@ -12,6 +12,11 @@ export function parseMiles(text: string): number | null {
   return match ? Number(match[1]!.replace(/\D/g, '')) : null;
 }
 
+/** "10.30" could be 10.3 hours or 10 hours and 30 minutes. */
+export function isDecimalOrMinutes(text: string): boolean {
+  return /[.,](15|30|45)(?!\d)/.test(text);
+}
+
 /** Minutes from "10", "10.5", "10,5", "10:30" or "10h 30m". */
 export function parseHours(text: string): number | null {
   const clock =
@@ -23,7 +28,7 @@ export function parseHours(text: string): number | null {
     /^(\d{1,3}(?:[.,]\d{0,2})?|[.,]\d{1,2}) ?(?:h|hrs?|hours?|horas?)?$/i.exec(
       text,
     );
-  return decimal
+  return decimal && !isDecimalOrMinutes(text)
     ? Math.round(Number(decimal[1]!.replace(',', '.')) * HOUR)
     : null;
 }

@@ -14,9 +14,9 @@ const ALSO_WORDS = new Set(['co', 'ct', 'in', 'me', 'mi', 'mt', 'on', 'or']);
 /** "I-35 NB" and "5th St NE" give a direction: these need a comma. */
 const ALSO_DIRECTIONS = new Set(['nb', 'ne']);
 
-/** "Fort Washington" is all one name. */
-const NAME_OPENERS =
-  /^(east|fort|ft|lake|mount|mt|new|north|port|south|west)\.?$/i;
+/** No town ends so: "Fort Washington", "Port of Virginia", "Main St NE". */
+const NOT_A_TOWN =
+  /^(east|fort|ft|lake|mount|mt|new|north|port|south|west|downtown)\.?$|\b([nsew]|of|and|st|ave|rd|blvd|hwy)\.?$/i;
 
 const LONGEST_REGION_WORDS = 3;
 
@@ -32,7 +32,8 @@ function splitPlace(place: string): { town: string; code: string } | null {
     const spelling = foldText(region);
     const code = CODE_BY_SPELLING.get(spelling);
     const doubtful =
-      NAME_OPENERS.test(town) ||
+      NOT_A_TOWN.test(town) ||
+      (spelling.length > 2 && /[\d,]/.test(town)) ||
       (ALSO_DIRECTIONS.has(spelling) && /\d/.test(town)) ||
       (ALSO_WORDS.has(spelling) && region !== code);
     if (code && town !== ',' && (town.endsWith(',') || !doubtful)) {

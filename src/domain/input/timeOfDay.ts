@@ -18,8 +18,8 @@ export interface TypedTime {
 }
 
 /**
- * Reads "6:05 pm", "6pm", "605p", "6.05 p. m." and "noon". With no AM or PM, a
- * two-digit hour is 24-hour time, as in "06:05" or "1805".
+ * Reads "6:05 pm", "6pm", "605p", "6.05 p. m." and "noon". With no AM or PM,
+ * only what no 12-hour clock shows is 24-hour time: "06:05", "18:05", "1030".
  */
 export function parseTimeOfDay(text: string): TypedTime | null {
   const folded = foldText(text);
@@ -48,7 +48,6 @@ export function parseTimeOfDay(text: string): TypedTime | null {
       needsAmOrPm: false,
     };
   }
-  const is24Hour =
-    hour === 0 || hour > 12 || (hourText.length === 2 && !!minuteText);
+  const is24Hour = hour > 12 || /^(0|\d{4}$)/.test(folded);
   return { minutes, needsAmOrPm: !is24Hour };
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { dayTotal, type DaySheet } from '../../domain/day/daySheet';
+import type { DaySheet } from '../../domain/day/daySheet';
+import { dayTotal } from '../../domain/day/sheetFacts';
 import { formatDuration, formatSignedDuration } from '../../domain/time';
 import { AppText } from './AppText';
 import { Column } from './Layout';

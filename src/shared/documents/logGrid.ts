@@ -1,5 +1,6 @@
 import { hourMarks } from '../../domain/calendar';
-import { dayTotal, type DaySheet } from '../../domain/day/daySheet';
+import type { DaySheet } from '../../domain/day/daySheet';
+import { dayTotal } from '../../domain/day/sheetFacts';
 import { STATUSES } from '../../domain/records';
 import { formatDuration, formatSignedDuration, HOUR } from '../../domain/time';
 import { gridOf, type DayGrid } from '../utils/dayGrid';

@@ -4,13 +4,9 @@ import {
   timeOfDay,
   zoneAbbreviation,
 } from '../../domain/calendar';
-import {
-  hasRecord,
-  minutesWorked,
-  type DaySheet,
-  type SignedSheet,
-} from '../../domain/day/daySheet';
+import type { DaySheet, SignedSheet } from '../../domain/day/daySheet';
 import type { Segment } from '../../domain/day/segments';
+import { hasRecord, minutesWorked } from '../../domain/day/sheetFacts';
 import { formatDuration, minuteOf, type Minute } from '../../domain/time';
 import { formatNumber } from '../utils/formatNumber';
 import {

@@ -48,8 +48,8 @@ export function createBackupActions(
     restoreBackup: (file, onProgress) =>
       logbook.inTurn(async () => {
         try {
-          await databases.replaceCurrent((spare, current) =>
-            fillFromBackup(file, spare, current, onProgress),
+          await databases.replaceCurrent(spare =>
+            fillFromBackup(file, spare, onProgress),
           );
         } finally {
           // Also after a failure: only the stored pointer knows which logbook stands.

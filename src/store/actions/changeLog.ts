@@ -1,8 +1,13 @@
 import { dateAt } from '../../domain/calendar';
 import type { EditContext, Edited } from '../../domain/edits/entries';
-import { clearCertifications, daysReached } from '../../domain/edits/reach';
+import {
+  clearCertifications,
+  daysReached,
+  timeRecordsReached,
+} from '../../domain/edits/reach';
 import { guardStatement } from '../../domain/edits/statement';
 import { isOlderDay } from '../../domain/entitlement';
+import { unique } from '../../domain/lists';
 import type { Log } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
@@ -76,7 +81,10 @@ export function changeLog(
       throw new Refusal('wouldReplace', replaced.length);
     }
 
-    const dates = reached.map(({ date }) => date);
+    const dates = unique([
+      ...reached.map(({ date }) => date),
+      ...timeRecordsReached(before, edited, now),
+    ]);
     const unsigned = dates.filter(date => before.days[date]?.certification);
     const after = clearCertifications(edited, unsigned);
     const records = changedRecords(before, after);

@@ -1,5 +1,5 @@
 import { dateAt, dayStart } from '../../domain/calendar';
-import type { DaySheet } from '../../domain/day/daySheet';
+import { daySheet, type DaySheet } from '../../domain/day/daySheet';
 import {
   certify,
   setDetails,
@@ -53,10 +53,18 @@ export function createDayActions(deps: ActionDeps): DayActions {
     saveDetails: (date, input) =>
       changeLog(deps, {
         touches: ({ driver }) => [dayStart(driver.profile, date)],
-        apply: (log, { now }) => ({
-          log: setDetails(log, date, input, now),
-          replaced: [],
-        }),
+        apply(log, { now }) {
+          // Saving what was only carried over reaches no day, so it is checked here.
+          if (
+            isOlderDay(
+              daySheet(log, date, now),
+              dateAt(log.driver.profile, now),
+            )
+          ) {
+            requirePro('olderDays');
+          }
+          return { log: setDetails(log, date, input, now), replaced: [] };
+        },
       }),
 
     saveStatement: input =>

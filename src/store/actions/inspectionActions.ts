@@ -10,8 +10,7 @@ import {
 import { signatureSchema } from '../../domain/signature';
 import { minuteOf } from '../../domain/time';
 import type { Source } from '../queries/readLog';
-import { findReport, readReports } from '../queries/reportQueries';
-import { datesIn } from '../storage/dateSet';
+import { findReport, reportsFiledWith } from '../queries/reportQueries';
 import { filingDate, reportSignatureKey, reportsKey } from '../storage/records';
 import { editContext, type ActionDeps } from './context';
 
@@ -37,17 +36,13 @@ export function createInspectionActions({
     signature: string,
     corrected?: ItemCode,
   ): Promise<Inspection> {
-    const date = filingDate(report.at);
-    const filed = await readReports(
-      archive,
-      datesIn(archive.catalog.reports, date, date),
-    );
+    const filed = await reportsFiledWith(archive, report.at);
     const byId = new Map([...filed, report].map(each => [each.id, each]));
     const value = [...byId.values()].sort(
       (a, b) => minuteOf(a.at) - minuteOf(b.at),
     );
     await logbook.save([
-      { key: reportsKey(date), value },
+      { key: reportsKey(filingDate(report.at)), value },
       {
         key: reportSignatureKey(report, corrected),
         value: signatureSchema.parse(signature),

@@ -4,7 +4,7 @@ import { minuteOf, type LogDate } from '../../domain/time';
 import type { PickedFile } from '../../shared/services/files';
 import type { Database } from '../../shared/services/storage';
 import type { LogbookExtent } from '../queries/extentQueries';
-import { Archive, saveBatch } from '../storage/archive';
+import { Archive } from '../storage/archive';
 import { EMPTY_CATALOG } from '../storage/catalog';
 import { isOfKind, type StoredRecord } from '../storage/records';
 import { BadBackup, type OnProgress } from './format';
@@ -62,32 +62,11 @@ export async function summarizeBackup(
   };
 }
 
-/** Damaged records outlive a restore, under names that no longer mark a day. */
-async function carryOverDamage(from: Database, to: Database): Promise<void> {
-  const keys = (await from.getAllKeys()).filter(key =>
-    /^(kept\/)?damaged\//.test(key),
-  );
-  if (keys.length > 0) {
-    const texts = Object.entries(await from.getMany(keys));
-    await saveBatch(
-      to,
-      Object.fromEntries(
-        texts.map(([key, text]) => [
-          key.replace(/^(kept\/)?/, 'kept/'),
-          text ?? '',
-        ]),
-      ),
-    );
-  }
-}
-
 export async function fillFromBackup(
   file: PickedFile,
   spare: Database,
-  current: Database,
   onProgress: OnProgress,
 ): Promise<void> {
   const archive = new Archive(spare, EMPTY_CATALOG);
   await readBackup(file, records => archive.writeUncached(records), onProgress);
-  await carryOverDamage(current, spare);
 }

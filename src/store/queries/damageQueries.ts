@@ -6,21 +6,18 @@ import {
   datesThrough,
   DAY,
   minuteOf,
+  utcDateOf,
   type LogDate,
 } from '../../domain/time';
 import { earliestDate } from '../storage/dateSet';
-import {
-  dateIn,
-  daySignatureKey,
-  kindOf,
-  type RecordKey,
-} from '../storage/records';
-import { readEntries, type Source } from './readLog';
+import { dateIn, isOfLogDay, kindOf, type RecordKey } from '../storage/records';
+import { damagedDates, readDays, readEntries, type Source } from './readLog';
 
 /** The days that damaged records touch, by what was lost. */
 export interface DamageReport {
   /** Time that is still unreadable. Entering it again takes a day off this list. */
   entries: LogDate[];
+  /** Days not yet signed again. */
   days: LogDate[];
   reports: LogDate[];
   settings: boolean;
@@ -36,32 +33,34 @@ async function unreadableDates(
     source,
     next ? [utcDate, next] : [utcDate],
   );
-  const [gap, after] = marksOf({ driver, days: {}, ...timeline });
-  return !gap || gap.entry
-    ? []
-    : datesThrough(
-        dateAt(driver.profile, gap.at),
-        dateAt(driver.profile, Math.min(after ? after.at - 1 : now, now)),
-      );
+  const marks = marksOf({ driver, days: {}, ...timeline });
+  return marks.flatMap(({ at, entry }, index) => {
+    const end = Math.min((marks[index + 1]?.at ?? Infinity) - 1, now);
+    const isOwnGap = !entry && utcDateOf(at) === utcDate;
+    return isOwnGap
+      ? datesThrough(dateAt(driver.profile, at), dateAt(driver.profile, end))
+      : [];
+  });
 }
 
 export async function damageReport(source: Source): Promise<DamageReport> {
   const { damaged } = source.archive.catalog;
-  const isDay = (key: RecordKey): boolean =>
-    kindOf(key) === 'day' || key === daySignatureKey(dateIn(key));
   const localDates = (key: RecordKey): LogDate[] =>
     [0, DAY - 1].map(offset =>
       dateAt(source.driver.profile, minuteOf(dateIn(key)) + offset),
     );
   const ofKind = (...kinds: string[]): RecordKey[] =>
-    damaged.filter(key => kinds.includes(kindOf(key)) && !isDay(key));
+    damaged.filter(key => kinds.includes(kindOf(key)) && !isOfLogDay(key));
 
   const entries = await Promise.all(
     ofKind('entries').map(key => unreadableDates(source, dateIn(key))),
   );
+  const days = await readDays(source.archive, damagedDates(source.archive));
   return {
     entries: unique(entries.flat()),
-    days: unique(damaged.filter(isDay).map(dateIn)).sort(),
+    days: Object.values(days)
+      .filter(day => !day.certification)
+      .map(({ date }) => date),
     reports: unique(ofKind('reports', 'signature').flatMap(localDates)).sort(),
     settings: ofKind('driver', 'preferences').length > 0,
   };

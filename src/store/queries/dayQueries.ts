@@ -1,4 +1,3 @@
-import { dayEnd, dayStart } from '../../domain/calendar';
 import {
   daySheet,
   daySheets,
@@ -63,22 +62,37 @@ export function allowanceLog(source: Source, today: LogDate): Promise<Log> {
   return readLog(source, allowanceStart(today), today);
 }
 
+export interface MilesSuggestion {
+  miles?: number;
+  /** Whether there are readings before and after all of the day's driving. */
+  coversDriving: boolean;
+}
+
 /** From the day's odometer readings, on entries and inspections alike. */
 export async function suggestedMiles(
   source: Source,
   date: LogDate,
-): Promise<number | null> {
-  const { profile } = source.driver;
-  const { entries } = await readLog(source, date, date);
+): Promise<MilesSuggestion> {
+  const log = await readLog(source, date, date);
+  const { start, end, segments } = daySheet(log, date, source.now);
   const reports = await reportsOn(source, date, date);
-  const readings = [...entries.map(e => ({ ...e, at: e.startAt })), ...reports]
+  const readings = [
+    ...log.entries.map(e => ({ ...e, at: e.startAt })),
+    ...reports,
+  ]
     .flatMap(({ at, vehicleId, odometer }) =>
       odometer === undefined
         ? []
         : [{ at: minuteOf(at), vehicleId, miles: odometer }],
     )
-    .filter(
-      ({ at }) => at >= dayStart(profile, date) && at <= dayEnd(profile, date),
-    );
-  return milesBetween(readings) ?? null;
+    .filter(({ at }) => at >= start && at <= end);
+  const times = readings.map(({ at }) => at);
+  return {
+    miles: milesBetween(readings),
+    coversDriving: segments.every(
+      ({ line, from, to }) =>
+        line !== 'D' ||
+        (from >= Math.min(...times) && to <= Math.max(...times)),
+    ),
+  };
 }

@@ -1,11 +1,13 @@
+import { dateAt, dayEnd } from '../../domain/calendar';
+import { NO_DETAILS } from '../../domain/day/details';
 import {
   beginsEarlyEnough,
   cycleLookback,
   endsLateEnough,
 } from '../../domain/hours/excerpt';
 import { unique } from '../../domain/lists';
-import { hoursOf, type Log } from '../../domain/log';
-import type { Driver, LogDay } from '../../domain/records';
+import { entriesThrough, hoursOf, type Log } from '../../domain/log';
+import type { Driver, DutyEntry } from '../../domain/records';
 import {
   addDays,
   minuteOf,
@@ -20,7 +22,13 @@ import {
   FIRST_DATE,
   LAST_DATE,
 } from '../storage/dateSet';
-import { dayKey, daySignatureKey, entriesKey } from '../storage/records';
+import {
+  dateIn,
+  dayKey,
+  daySignatureKey,
+  entriesKey,
+  isOfLogDay,
+} from '../storage/records';
 
 /** The open logbook, as queries and actions see it during their turn. */
 export interface Source {
@@ -31,24 +39,50 @@ export interface Source {
 
 type Timeline = Pick<Log, 'entries' | 'gaps'>;
 
+/**
+ * A lost UTC date spans two log days, and mending the first says nothing about
+ * the second, unless the driver was already logging again before it began.
+ */
+function gapsOf(
+  { profile, statement }: Driver,
+  utcDate: LogDate,
+  entries: DutyEntry[] = [],
+): Minute[] {
+  const start = Math.max(
+    minuteOf(utcDate),
+    statement ? minuteOf(statement.restBeganAt) : 0,
+  );
+  const midnight = dayEnd(profile, dateAt(profile, start));
+  const resumed = entriesThrough(entries, midnight).some(
+    ({ source }) => source !== 'manual_edit',
+  );
+  return resumed || utcDateOf(midnight) !== utcDate
+    ? [start]
+    : [start, midnight];
+}
+
 export async function readEntries(
   { archive, driver }: Source,
   utcDates: LogDate[],
 ): Promise<Timeline> {
   const filed = await archive.read(utcDates.map(entriesKey));
-  const logBegan = driver.statement
-    ? minuteOf(driver.statement.restBeganAt)
-    : 0;
   return {
     entries: filed.flatMap(entries => entries ?? []),
-    gaps: utcDates
-      .filter(date => archive.catalog.damaged.includes(entriesKey(date)))
-      .map(date => Math.max(minuteOf(date), logBegan)),
+    gaps: utcDates.flatMap((date, index) =>
+      archive.catalog.damaged.includes(entriesKey(date))
+        ? gapsOf(driver, date, filed[index])
+        : [],
+    ),
   };
 }
 
-/** A day whose signature can't be read isn't certified. */
-async function readDays(
+/** The log days whose own record or signature has been found damaged. */
+export function damagedDates({ catalog }: Archive): LogDate[] {
+  return unique(catalog.damaged.filter(isOfLogDay).map(dateIn)).sort();
+}
+
+/** A lost day carries no details over, and a lost signature certifies nothing. */
+export async function readDays(
   archive: Archive,
   dates: LogDate[],
 ): Promise<Log['days']> {
@@ -60,10 +94,18 @@ async function readDays(
     archive.read(doubtful.map(daySignatureKey)),
   ]);
   const unsigned = doubtful.filter((_, index) => !signatures[index]);
-  const checked = (day: LogDay): LogDay =>
-    unsigned.includes(day.date) ? { ...day, certification: undefined } : day;
   return Object.fromEntries(
-    days.flatMap(day => (day ? [[day.date, checked(day)]] : [])),
+    dates.map((date, index) => {
+      const day = days[index] ?? {
+        date,
+        shortHaul: false,
+        details: NO_DETAILS,
+      };
+      return [
+        date,
+        unsigned.includes(date) ? { ...day, certification: undefined } : day,
+      ];
+    }),
   );
 }
 
@@ -99,7 +141,12 @@ export async function readLog(
     ),
   ]);
 
-  let log: Log = { driver, days, ...timeline };
+  let log: Log = {
+    driver,
+    days,
+    damagedDates: damagedDates(archive),
+    ...timeline,
+  };
   while (earlier[0] && !beginsEarlyEnough(hoursOf(log), first)) {
     earlier = filedBefore(earlier[0], earlier.length * 2);
     dates = [...earlier, ...dates];

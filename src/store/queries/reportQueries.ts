@@ -21,7 +21,7 @@ import {
 import { readLog, type Source } from './readLog';
 
 /** Oldest first. */
-export async function readReports(
+async function readReports(
   archive: Archive,
   utcDates: LogDate[],
 ): Promise<Inspection[]> {
@@ -73,15 +73,20 @@ export async function reportsOn(
   );
 }
 
+/** The reports that share a record with one made at `at`. */
+export function reportsFiledWith(
+  archive: Archive,
+  at: string,
+): Promise<Inspection[]> {
+  const date = filingDate(at);
+  return readReports(archive, datesIn(archive.catalog.reports, date, date));
+}
+
 export async function findReport(
   { archive }: Source,
   { id, at }: InspectionRef,
 ): Promise<Inspection> {
-  const date = filingDate(at);
-  const filed = await readReports(
-    archive,
-    datesIn(archive.catalog.reports, date, date),
-  );
+  const filed = await reportsFiledWith(archive, at);
   const report = filed.find(each => each.id === id);
   if (!report) {
     throw new Refusal('gone');

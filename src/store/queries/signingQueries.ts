@@ -1,5 +1,6 @@
 import { dateAt } from '../../domain/calendar';
-import { daySheets, hasRecord, type DaySheet } from '../../domain/day/daySheet';
+import { daySheets, type DaySheet } from '../../domain/day/daySheet';
+import { hasRecord } from '../../domain/day/sheetFacts';
 import { addDays, countDates, type LogDate } from '../../domain/time';
 import {
   countDatesIn,
@@ -13,10 +14,10 @@ import { sheetsOn } from './dayQueries';
 import { firstLoggedDate } from './extentQueries';
 import { readLog, type Source } from './readLog';
 
-/** A signature doesn't stand for a day with unreadable time. */
+/** A signature doesn't stand for a day that is still damaged. */
 async function standingSignatures(source: Source): Promise<DateSet> {
-  const { entries } = await damageReport(source);
-  return entries.reduce(
+  const { entries, days } = await damageReport(source);
+  return [...entries, ...days].reduce(
     (set, date) => withDate(set, date, false),
     source.archive.catalog.signed,
   );

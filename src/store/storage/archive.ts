@@ -1,14 +1,11 @@
-import CRC32 from 'crc-32';
 import type { Database } from '../../shared/services/storage';
 import { catalogWith, type Catalog } from './catalog';
-import { withDate } from './dateSet';
 import {
   checkRecord,
-  dateIn,
-  dayKey,
-  daySignatureKey,
+  damagedCopy,
   FORMAT,
   fromJson,
+  isOfKind,
   kindOf,
   type RecordKey,
   type StoredRecord,
@@ -32,8 +29,7 @@ export class SaveFailed extends Error {
 /** Validated reads and atomic writes of one database's records. */
 export class Archive {
   private readonly cache = new Map<RecordKey, unknown>();
-  /** Copies of damaged records. They go out with the next write. */
-  private readonly setAside = new Map<RecordKey, StoredRecord>();
+  private readonly unwritten = new Map<RecordKey, StoredRecord>();
   private savedCatalog: Catalog | null;
 
   constructor(
@@ -72,21 +68,22 @@ export class Archive {
     if (kindOf(key) === 'damaged') {
       return checkRecord(key, text);
     }
-    // Named after its content, so that later damage can't overwrite it.
-    const digest = Math.abs(CRC32.str(text ?? '')).toString(36);
-    const copy: StoredRecord = { key: `damaged/${digest}/${key}`, value: text };
-    this.setAside.set(copy.key, copy);
-    this.catalog = catalogWith(this.catalog, [copy]);
-    const date = dateIn(key);
-    if (key === dayKey(date) || key === daySignatureKey(date)) {
-      const signed = withDate(this.catalog.signed, date, false);
-      this.catalog = { ...this.catalog, signed };
-    }
-    return null;
+    // What was read whole earlier is simply written back.
+    const remembered = checkRecord(key, this.cache.get(key));
+    this.writeLater(remembered ?? damagedCopy(key, text));
+    return remembered;
+  }
+
+  /** Reading never writes, so a repair or a damaged copy goes out with the next batch. */
+  writeLater(record: StoredRecord): void {
+    this.unwritten.set(record.key, record);
+    this.catalog = catalogWith(this.catalog, [record]);
   }
 
   unsavedDamage(): StoredRecord[] {
-    return [...this.setAside.values()];
+    return [...this.unwritten.values()].filter(record =>
+      isOfKind(record, 'damaged'),
+    );
   }
 
   /** One atomic batch. Memory changes only once storage has. */
@@ -99,7 +96,7 @@ export class Archive {
   async writeUncached(records: StoredRecord[]): Promise<void> {
     const catalog = catalogWith(this.catalog, records);
     const batch: Record<string, string> = {};
-    for (const { key, value } of [...this.unsavedDamage(), ...records]) {
+    for (const { key, value } of [...this.unwritten.values(), ...records]) {
       batch[key] = JSON.stringify(value);
     }
     if (batch.driver) {
@@ -111,7 +108,7 @@ export class Archive {
     }
     await saveBatch(this.database, batch);
     this.catalog = this.savedCatalog = catalog;
-    this.setAside.clear();
+    this.unwritten.clear();
   }
 
   private remember(key: RecordKey, value: unknown): void {

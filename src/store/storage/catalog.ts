@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { Inspection } from '../../domain/inspection';
-import { unique } from '../../domain/lists';
 import type { LogDate } from '../../domain/time';
 import { dateSetSchema, datesIn, withDate } from './dateSet';
 import {
@@ -10,6 +9,7 @@ import {
   isOfKind,
   isRecordKey,
   kindOf,
+  originalKeyOf,
   reportsKey,
   type RecordKey,
   type StoredRecord,
@@ -86,9 +86,11 @@ function changesFrom(catalog: Catalog, record: StoredRecord): Partial<Catalog> {
     };
   }
   if (isOfKind(record, 'damaged')) {
-    const original = record.key.split('/').slice(2).join('/') as RecordKey;
+    const original = originalKeyOf(record.key);
     return {
-      damaged: unique([...catalog.damaged, original]).sort(),
+      damaged: catalog.damaged.includes(original)
+        ? catalog.damaged
+        : [...catalog.damaged, original].sort(),
       entries:
         kindOf(original) === 'entries'
           ? withDate(catalog.entries, dateIn(original), true)

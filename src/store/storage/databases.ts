@@ -60,7 +60,7 @@ export class Databases {
 
   /** Makes the logbook that `fill` writes the current one. */
   async replaceCurrent(
-    fill: (spare: Database, current: Database) => Promise<void>,
+    fill: (spare: Database) => Promise<void>,
   ): Promise<void> {
     const current = await this.current();
     const spare = this.slot === 'a' ? 'b' : 'a';
@@ -68,13 +68,20 @@ export class Databases {
     await this.write('slot', this.slot);
     await this.slots[spare].clear();
     try {
-      await fill(this.slots[spare], current);
+      await fill(this.slots[spare]);
     } catch (error) {
       await discard(this.slots[spare]);
       throw error;
     }
+    const wasReadable = await carryOverDamage(current, this.slots[spare]).then(
+      () => true,
+      () => false,
+    );
     await this.write('slot', spare);
-    await discard(current);
+    // A logbook that can't be read may yet be recovered, so it is left as it is.
+    if (wasReadable) {
+      await discard(current);
+    }
   }
 
   /** The logbook goes after the spare, so that no older copy can resurface. */
@@ -88,11 +95,30 @@ export class Databases {
   private async slotInUse(): Promise<Slot> {
     const holdsLogbook = async (slot: Slot): Promise<boolean> =>
       Boolean((await this.slots[slot].getMany([FORMAT_KEY]))[FORMAT_KEY]);
-    return !(await holdsLogbook('a')) && (await holdsLogbook('b')) ? 'b' : 'a';
+    return (await holdsLogbook('b')) && !(await holdsLogbook('a')) ? 'b' : 'a';
   }
 }
 
 /** Only frees space: if it fails, the next restore or deletion clears it. */
 function discard(database: Database): Promise<void> {
   return database.clear().catch(() => {});
+}
+
+/** Damaged records outlive a restore, under names that no longer mark a day. */
+async function carryOverDamage(from: Database, to: Database): Promise<void> {
+  const keys = (await from.getAllKeys()).filter(key =>
+    /^(kept\/)?damaged\//.test(key),
+  );
+  if (keys.length > 0) {
+    const texts = Object.entries(await from.getMany(keys));
+    await saveBatch(
+      to,
+      Object.fromEntries(
+        texts.map(([key, text]) => [
+          key.replace(/^(kept\/)?/, 'kept/'),
+          text ?? '',
+        ]),
+      ),
+    );
+  }
 }

@@ -66,6 +66,9 @@ export async function openArchive(database: Database): Promise<Opened> {
   if (!driver) {
     return { outcome: 'driverLost', archive };
   }
+  if (texts.driver !== texts[DRIVER_COPY_KEY]) {
+    archive.writeLater(driver);
+  }
   const preferences = archive.accept('preferences', texts.preferences ?? null);
   return {
     outcome: 'ready',

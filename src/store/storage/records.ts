@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { z } from 'zod';
 import {
   inspectionSchema,
@@ -101,6 +102,21 @@ export function isOfKind<K extends Kind>(
 /** The date that a record is filed under. Empty for the undated ones. */
 export function dateIn(key: RecordKey): LogDate {
   return key.split('/')[1] ?? '';
+}
+
+/** Whether a key is a log day's record or its signature. */
+export function isOfLogDay(key: RecordKey): boolean {
+  return kindOf(key) === 'day' || key === daySignatureKey(dateIn(key));
+}
+
+/** Named after its content, so that later damage can't overwrite it. */
+export function damagedCopy(key: RecordKey, text: string | null): StoredRecord {
+  const digest = Math.abs(CRC32.str(text ?? '')).toString(36);
+  return { key: `damaged/${digest}/${key}`, value: text };
+}
+
+export function originalKeyOf(copyKey: RecordKey): RecordKey {
+  return copyKey.split('/').slice(2).join('/') as RecordKey;
 }
 
 function isFiledRight(record: StoredRecord): boolean {

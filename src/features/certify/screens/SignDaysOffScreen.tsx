@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isDayOff } from '../../../domain/day/daySheet';
+import { isDayOff } from '../../../domain/day/sheetFacts';
 import type { LogDate } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { ListCard } from '../../../shared/components/Card';

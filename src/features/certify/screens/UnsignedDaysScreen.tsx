@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  isDayOff,
-  minutesWorked,
-  type DaySheet,
-} from '../../../domain/day/daySheet';
+import type { DaySheet } from '../../../domain/day/daySheet';
+import { isDayOff, minutesWorked } from '../../../domain/day/sheetFacts';
 import { isOlderDay } from '../../../domain/entitlement';
 import { formatDuration } from '../../../domain/time';
 import { Button } from '../../../shared/components/Button';

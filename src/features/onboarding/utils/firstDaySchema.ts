@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Calendar } from '../../../domain/calendar';
 import { DUTIES, dutyFields, isWork } from '../../../domain/duty';
 import type { OnboardingInput } from '../../../domain/edits/driver';
-import { DAILY_REST } from '../../../domain/hours/limits';
+import { isFullRest } from '../../../domain/edits/statement';
 import type { Minute } from '../../../domain/time';
 import {
   statementSchema,
@@ -47,7 +47,7 @@ export function firstDaySchema(
           reject(context, problem('notAfterPrevious'), ...path);
         } else if (
           isWork(dutyFields(duty).status) &&
-          at - statement.restBeganAt < DAILY_REST
+          !isFullRest(statement.restBeganAt, at)
         ) {
           reject(context, problem('restTooShort'), ...path);
         }

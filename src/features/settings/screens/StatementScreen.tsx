@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { isRest } from '../../../domain/duty';
 import type { StatementInput } from '../../../domain/edits/statement';
+import { statedWork } from '../../../domain/log';
 import type { DutyEntry } from '../../../domain/records';
 import { formatDuration, minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
@@ -24,14 +25,15 @@ import { useQuery } from '../../../store/useQuery';
 
 function StatementForm({ first }: { first: DutyEntry | null }): ReactElement {
   const { t } = useTranslation();
-  const { profile, statement } = useDriver();
+  const driver = useDriver();
+  const { profile, statement } = driver;
   const today = useToday();
   const { saveStatement } = useActions();
   const announce = useAnnounceChange();
   const began = first
     ? typedMoment(profile, minuteOf(first.startAt))
     : blankMoment(today);
-  const stated = Object.entries(statement?.minutesWorked ?? {});
+  const stated = Object.entries(statedWork(driver));
   const schema = z.object({
     statement: statementSchema(profile, useReadNow()),
   });

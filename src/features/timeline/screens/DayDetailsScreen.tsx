@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { isDayOff } from '../../../domain/day/daySheet';
 import {
   carriedOver,
   MOST_MILES_A_DAY,
   NO_DETAILS,
+  unitsOf,
 } from '../../../domain/day/details';
+import { isDayOff } from '../../../domain/day/sheetFacts';
 import { obstacleToSigning } from '../../../domain/edits/days';
 import type { DayDetails } from '../../../domain/records';
 import { Section } from '../../../shared/components/Card';
@@ -28,7 +29,10 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import type { RouteProps } from '../../../shared/types/navigation';
 import { formatNumber } from '../../../shared/utils/formatNumber';
 import { useActions } from '../../../store/hooks';
-import { suggestedMiles } from '../../../store/queries/dayQueries';
+import {
+  suggestedMiles,
+  type MilesSuggestion,
+} from '../../../store/queries/dayQueries';
 import { useQuery } from '../../../store/useQuery';
 
 const detailsSchema = z.object({
@@ -46,20 +50,16 @@ function startingDetails({ sheet, log, now }: Day): DayDetails {
   const stayedOff =
     isDayOff(sheet) && (sheet.end <= now || sheet.certifiedAt !== null);
   return sheet.details === NO_DETAILS && !stayedOff
-    ? carriedOver(
-        sheet.earlierDetails,
-        currentVehicleId ? [currentVehicleId] : [],
-        vehicles,
-      )
+    ? carriedOver(sheet.earlierDetails, unitsOf([currentVehicleId], vehicles))
     : sheet.details;
 }
 
 function DetailsForm({
   day,
-  suggested,
+  odometer,
 }: {
   day: Day;
-  suggested: number | null;
+  odometer: MilesSuggestion;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -68,8 +68,12 @@ function DetailsForm({
   const { sheet, log, now } = day;
   const { miles, trucks, trailers, shippingDocs, coDriver } =
     startingDetails(day);
-  // In mid-shift the miles so far would go stale, so they are only offered.
-  const prefilled = obstacleToSigning(log, sheet, now) ? null : suggested;
+  const suggested = odometer.miles;
+  // Miles that leave out some driving, done or still to come, are only offered.
+  const prefilled =
+    odometer.coversDriving && !obstacleToSigning(log, sheet, now)
+      ? suggested
+      : undefined;
   const form = useZodForm(detailsSchema, {
     miles: String(miles ?? prefilled ?? ''),
     trucks,
@@ -96,7 +100,7 @@ function DetailsForm({
           hint={fromOdometer ? t('details.fromOdometer') : undefined}
           holds="digits"
         />
-        {suggested !== null && !fromOdometer && (
+        {suggested !== undefined && !fromOdometer && (
           <Row>
             <Chip
               icon="counter"
@@ -155,8 +159,8 @@ export function DayDetailsScreen({
   const { t } = useTranslation();
   const day = useDay(route.params.date);
   const miles = useQuery(suggestedMiles, route.params.date);
-  return day.data && miles.data !== undefined ? (
-    <DetailsForm day={day.data} suggested={miles.data} />
+  return day.data && miles.data ? (
+    <DetailsForm day={day.data} odometer={miles.data} />
   ) : (
     <PendingScreen title={t('details.title')} query={day.data ? miles : day} />
   );

@@ -5,9 +5,12 @@ import {
   dayStart,
   type Calendar,
 } from '../../../domain/calendar';
-import type { StatementInput } from '../../../domain/edits/statement';
+import {
+  isFullRest,
+  type StatementInput,
+} from '../../../domain/edits/statement';
 import { LONGEST_CYCLE_DAYS } from '../../../domain/hours/limits';
-import { parseHours } from '../../../domain/input/numbers';
+import { isDecimalOrMinutes, parseHours } from '../../../domain/input/numbers';
 import {
   addDays,
   datesThrough,
@@ -60,6 +63,9 @@ export function statementSchema(
       hours: z.record(z.string(), optionalText(LONGEST.code).optional()),
     })
     .transform(({ rest, location, hours }, context) => {
+      if (!isFullRest(rest, now())) {
+        return reject(context, problem('restUnfinished'), 'rest', 'time');
+      }
       const minutesWorked: StatementInput['minutesWorked'] = {};
       for (const date of datesToState(
         dateAt(calendar, rest),
@@ -70,7 +76,16 @@ export function statementSchema(
         const room =
           Math.min(dayEnd(calendar, date), rest) - dayStart(calendar, date);
         if (minutes === null) {
-          reject(context, problem('notHours'), 'hours', date);
+          reject(
+            context,
+            problem(
+              isDecimalOrMinutes(hours[date] ?? '')
+                ? 'decimalOrMinutes'
+                : 'notHours',
+            ),
+            'hours',
+            date,
+          );
         } else if (minutes > room) {
           reject(
             context,
