@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/features/startup';
 import { LanguageProvider } from './src/i18n/LanguageProvider';
@@ -36,10 +35,9 @@ export default function App({
             <LanguageProvider>
               <ThemeProvider>
                 <CrashBoundary>
-                  <Portal.Host>
+                  <FeedbackHost>
                     <AppNavigator />
-                  </Portal.Host>
-                  <FeedbackHost />
+                  </FeedbackHost>
                 </CrashBoundary>
               </ThemeProvider>
             </LanguageProvider>

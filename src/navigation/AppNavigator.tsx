@@ -148,14 +148,18 @@ export function AppNavigator(): ReactElement | null {
       documentTitle={{ enabled: false }}
       onReady={() => setNavigationReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen
           name="VoiceLink"
           component={VoiceLinkScreen}
           options={{
-            presentation: 'containedTransparentModal',
             animation: 'none',
           }}
         />

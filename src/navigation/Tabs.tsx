@@ -37,6 +37,14 @@ export function Tabs(): ReactElement {
   const colors = useColors();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   const count = useOpenDefectCount();
+  const optionsFor = (
+    name: keyof typeof ICONS,
+  ): BottomTabNavigationOptions => ({
+    title: t(`tabs.${name}`),
+    // The default label on iOS is partly English.
+    tabBarAccessibilityLabel: t(`tabs.${name}`),
+    tabBarIcon: ICONS[name],
+  });
   return (
     <Tab.Navigator
       screenOptions={{
@@ -52,24 +60,23 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Today"
         component={TodayScreen}
-        options={{ title: t('tabs.today'), tabBarIcon: ICONS.today }}
+        options={optionsFor('today')}
       />
       <Tab.Screen
         name="Inspection"
         component={InspectionsScreen}
         options={{
-          title: t('tabs.inspection'),
-          tabBarIcon: ICONS.inspection,
+          ...optionsFor('inspection'),
           tabBarBadge: count || undefined,
           tabBarAccessibilityLabel: count
             ? t('inspection.tabWithBadge', { count })
-            : undefined,
+            : t('tabs.inspection'),
         }}
       />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={{ title: t('tabs.settings'), tabBarIcon: ICONS.settings }}
+        options={optionsFor('settings')}
       />
     </Tab.Navigator>
   );

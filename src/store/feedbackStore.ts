@@ -19,8 +19,11 @@ export interface FeedbackState {
   question: (Question & { answer(confirmed: boolean): void }) | null;
   /** How far above the screen's foot a toast floats, to leave buttons clear. */
   toastClearance: number;
+  openSheets: number;
   showToast(toast: Toast): void;
   hideToast(): void;
+  /** A toast would cover the sheet, so it goes. Returns what to call on closing. */
+  sheetOpened(): () => void;
   ask(question: Question): Promise<boolean>;
 }
 
@@ -30,8 +33,13 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
     toast: null,
     question: null,
     toastClearance: 0,
+    openSheets: 0,
     showToast: toast => set({ toast: { ...toast, id: ++toastsShown } }),
     hideToast: () => set({ toast: null }),
+    sheetOpened() {
+      set({ toast: null, openSheets: get().openSheets + 1 });
+      return () => set({ openSheets: get().openSheets - 1 });
+    },
     ask: question =>
       new Promise(resolve => {
         get().question?.answer(false);

@@ -96,9 +96,10 @@ test('it asks for time-sensitive reminders and nothing else', () => {
   expect(readPlist(`${IOS}/Fourline.entitlements`)).toEqual({
     'com.apple.developer.usernotifications.time-sensitive': true,
   });
+  // Never shown: Apple wants it of any app that links the share library.
   expect(
     Object.keys(info).filter(key => key.endsWith('UsageDescription')),
-  ).toEqual([]);
+  ).toEqual(['NSPhotoLibraryUsageDescription']);
   expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 

@@ -14,3 +14,10 @@ test("printing on Android keeps the driver's record out of the system log", () =
   );
   expect(source).not.toMatch(/Log\.\w\(.*\$(options|htmlString)/);
 });
+
+test('on Android the share sheet hears which app was chosen, so a sent backup counts', () => {
+  const source = read(
+    'node_modules/react-native-share/android/src/main/java/cl/json/social/TargetChosenReceiver.java',
+  );
+  expect(source).not.toContain('intent.setClass');
+});

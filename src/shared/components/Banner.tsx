@@ -31,13 +31,7 @@ export function Banner({
   return (
     <View style={[useCardSurface(), styles.banner, { borderColor }]}>
       <IconDisc name={icon} size={32} color={TONES[tone].icon} />
-      <AppText
-        variant="small"
-        room="tight"
-        fill
-        aria-live="polite"
-        style={styles.message}
-      >
+      <AppText variant="small" room="tight" fill style={styles.message}>
         {message}
       </AppText>
       {action && (

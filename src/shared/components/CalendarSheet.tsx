@@ -12,6 +12,7 @@ import {
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { useFormat } from '../hooks/useFormat';
+import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
@@ -45,6 +46,7 @@ export function CalendarSheet({
   const format = useFormat();
   const styles = useStyles();
   const [first, setFirst] = useState(monthStart(value));
+  useSpokenOnChange(format.month(first));
 
   function pageButton(
     months: number,
@@ -68,7 +70,7 @@ export function CalendarSheet({
       <Row gap="none" style={styles.wide}>
         {pageButton(-12, 'chevron-double-left', t('calendar.previousYear'))}
         {pageButton(-1, 'chevron-left', t('calendar.previousMonth'))}
-        <AppText variant="strong" room="tight" centered fill aria-live="polite">
+        <AppText variant="strong" room="tight" centered fill>
           {format.month(first)}
         </AppText>
         {pageButton(1, 'chevron-right', t('calendar.nextMonth'))}

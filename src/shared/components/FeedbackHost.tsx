@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Modal, Snackbar } from 'react-native-paper';
+import { Modal, Portal, Snackbar } from 'react-native-paper';
 import { useFeedback } from '../../store/hooks';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
+import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { Column, Row } from './Layout';
@@ -17,6 +18,7 @@ function ToastHost(): ReactElement | null {
   const toast = useFeedback(state => state.toast);
   const bottom = useFeedback(state => state.toastClearance);
   const hideToast = useFeedback(state => state.hideToast);
+  useSpokenOnChange(toast?.message);
   if (!toast) {
     return null;
   }
@@ -106,10 +108,33 @@ function QuestionHost(): ReactElement | null {
   );
 }
 
-/** Shows toasts and questions above every screen and sheet. */
-export function FeedbackHost(): ReactElement {
+function Layer({
+  covered,
+  children,
+}: PropsWithChildren<{ covered: boolean }>): ReactElement {
+  return (
+    <Column
+      fill
+      collapsable={false}
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+    >
+      {children}
+    </Column>
+  );
+}
+
+/** Screens, then sheets, then toasts and questions. Screen readers stay on the top one. */
+export function FeedbackHost({ children }: PropsWithChildren): ReactElement {
+  const asking = useFeedback(state => state.question !== null);
+  const sheetIsOpen = useFeedback(state => state.openSheets > 0);
   return (
     <>
+      <Layer covered={asking}>
+        <Portal.Host>
+          <Layer covered={sheetIsOpen}>{children}</Layer>
+        </Portal.Host>
+      </Layer>
       <ToastHost />
       <QuestionHost />
     </>

@@ -3,13 +3,17 @@ import {
   useMemo,
   useRef,
   useState,
+  type ComponentType,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
+  type Ref,
 } from 'react';
 import {
   ScrollView,
   StyleSheet,
   View,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -17,18 +21,26 @@ import { SPACE } from '../constants/tokens';
 
 interface ScrollControls {
   /** Of the views that ask at one time, the topmost is scrolled into view. */
-  reveal(view: View): void;
+  reveal(view: Pick<View, 'measureLayout'>): void;
   holdStill(held: boolean): void;
 }
 
 export const ScrollContext = createContext<ScrollControls | null>(null);
+
+interface ScrollAreaProps {
+  style?: StyleProp<ViewStyle>;
+  Scroller?: ComponentType<
+    ScrollViewProps & { ref: Ref<ScrollView>; children: ReactNode }
+  >;
+}
 
 const GATHERING_MS = 30;
 
 export function ScrollArea({
   children,
   style,
-}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement {
+  Scroller = ScrollView,
+}: PropsWithChildren<ScrollAreaProps>): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const [held, setHeld] = useState(false);
@@ -51,17 +63,17 @@ export function ScrollArea({
   }, []);
 
   return (
-    <ScrollView
+    <Scroller
       ref={scroll}
       tabIndex={0}
       scrollEnabled={!held}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grow}
+      contentContainerStyle={Scroller === ScrollView && styles.grow}
     >
       <View ref={content} collapsable={false} style={[styles.grow, style]}>
         <ScrollContext value={controls}>{children}</ScrollContext>
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }
 

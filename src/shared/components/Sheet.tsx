@@ -24,6 +24,7 @@ import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { ScrollArea } from './ScrollArea';
 
 /** Text fields in a sheet need its own input, to stay above the keyboard. */
 export const InSheetContext = createContext(false);
@@ -85,14 +86,14 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  const hideToast = useFeedback(state => state.hideToast);
+  const sheetOpened = useFeedback(state => state.sheetOpened);
   const paddingBottom =
     insets.bottom + SPACE.md + (footer ? TARGET.least + SPACE.xs : 0);
   useHardwareBack(onClose);
   useEffect(() => {
-    hideToast();
     Keyboard.dismiss();
-  }, [hideToast]);
+    return sheetOpened();
+  }, [sheetOpened]);
 
   // A sheet floats above every screen, so it steps aside when its own is covered.
   if (!useIsFocused()) {
@@ -103,6 +104,7 @@ export function Sheet({
       <View
         role="dialog"
         aria-modal
+        onAccessibilityEscape={onClose}
         aria-label={title}
         style={StyleSheet.absoluteFill}
       >
@@ -128,9 +130,9 @@ export function Sheet({
             topInset={insets.top + SPACE.sm}
             onClose={onClose}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom }}
+            <ScrollArea
+              Scroller={BottomSheetScrollView}
+              style={{ paddingBottom }}
             >
               <Row style={styles.header}>
                 {leading}
@@ -148,7 +150,7 @@ export function Sheet({
                   <InSheetContext value>{children}</InSheetContext>
                 </NavigationContext>
               </Column>
-            </BottomSheetScrollView>
+            </ScrollArea>
           </BottomSheet>
         </FooterContext>
       </View>

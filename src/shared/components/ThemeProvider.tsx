@@ -1,5 +1,4 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -92,9 +91,6 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   );
   return (
     <ColorsContext value={PALETTES[name]}>
-      <StatusBar
-        barStyle={name === 'dark' ? 'light-content' : 'dark-content'}
-      />
       <PaperProvider theme={theme} settings={SETTINGS}>
         {children}
       </PaperProvider>

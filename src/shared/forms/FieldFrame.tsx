@@ -14,6 +14,7 @@ import { Row } from '../components/Layout';
 import { ScrollContext } from '../components/ScrollArea';
 import { RADIUS, SPACE, TARGET } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
+import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
 
 export interface FieldProps {
   name: string;
@@ -46,6 +47,8 @@ export function FieldFrame({
   const { errors, submitCount } = useFormState({ name });
   const error = get(errors, name) as FieldError | undefined;
   const [key, figure] = error?.message?.split('|') ?? [];
+  const message = key && t(key as 'errors.overLimit', { figure });
+  useSpokenOnChange(message);
 
   const revealedFor = useRef(submitCount);
   useEffect(() => {
@@ -70,8 +73,8 @@ export function FieldFrame({
       {key ? (
         <Row gap="xs" align="flex-start">
           <Icon name="alert-circle-outline" size={18} color="overText" />
-          <Note role="alert" aria-live="assertive" color="overText" fill>
-            {t(key as 'errors.overLimit', { figure })}
+          <Note role="alert" color="overText" fill>
+            {message}
           </Note>
         </Row>
       ) : (

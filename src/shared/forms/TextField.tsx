@@ -1,13 +1,28 @@
-import { useContext, type ReactElement } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useTextScale } from '../components/AppText';
+import { ScrollContext } from '../components/ScrollArea';
 import { InSheetContext } from '../components/Sheet';
 import { FONT, SPACE, TYPE } from '../constants/tokens';
 import { useColors } from '../hooks/useColors';
 import { useServices } from '../services/ServicesContext';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
+
+const SHEET_RESIZE_MS = 300;
 
 const KEYBOARDS = {
   sentence: { autoCapitalize: 'sentences' },
@@ -37,6 +52,27 @@ type TextBoxProps = Pick<FieldProps, 'name' | 'label'> &
     holds?: keyof typeof KEYBOARDS;
   };
 
+/** A sheet's button rides on the keyboard, so a field is scrolled clear of both. */
+function useClearOfFooter(): Pick<TextInputProps, 'onFocus'> & {
+  ref: Ref<TextInput>;
+} {
+  const scroll = useContext(ScrollContext);
+  const inSheet = useContext(InSheetContext);
+  const ref = useRef<TextInput>(null);
+  const reveal = useCallback(() => {
+    if (inSheet && ref.current?.isFocused()) {
+      scroll?.reveal(ref.current);
+    }
+  }, [inSheet, scroll]);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      setTimeout(reveal, SHEET_RESIZE_MS),
+    );
+    return () => listener.remove();
+  }, [reveal]);
+  return { ref, onFocus: () => Keyboard.isVisible() && reveal() };
+}
+
 /** The input alone, for fields that lay out their own label. */
 export function TextBox({
   name,
@@ -48,6 +84,7 @@ export function TextBox({
   const colors = useColors();
   const { SheetTextInput } = useServices().views;
   const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
+  const clearOfFooter = useClearOfFooter();
   const { field, fieldState } = useController({ name });
   const ink = {
     color: colors.text,
@@ -65,6 +102,7 @@ export function TextBox({
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accentText}
       style={[useFieldBox(fieldState.invalid), styles.input, ink, style]}
+      {...clearOfFooter}
       {...KEYBOARDS[holds]}
       {...rest}
     />

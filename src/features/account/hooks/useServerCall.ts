@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
 import { SignInError } from '../../../shared/services/signIn';
 
 interface ServerCall {
@@ -14,6 +15,7 @@ export function useServerCall(ifUnauthorized?: string): ServerCall {
   const { t } = useTranslation();
   const { attempt, busy } = useSingleAttempt();
   const [failure, setFailure] = useState<string | null>(null);
+  useSpokenOnChange(failure);
 
   function explain(error: unknown): void {
     if (!(error instanceof SignInError)) {

@@ -23,14 +23,12 @@ export function HoldToLeave({ onHeld }: { onHeld(): void }): ReactElement {
       duration: HOLD_MS,
       easing: Easing.linear,
       useNativeDriver: false,
-    }).start();
+    }).start(({ finished }) => finished && onHeld());
 
   return (
     <Tappable
-      delayLongPress={HOLD_MS}
       onPressIn={fill}
       onPressOut={() => held.setValue(0)}
-      onLongPress={onHeld}
       accessibilityActions={[{ name: 'leave', label: t('roadside.leave') }]}
       onAccessibilityAction={onHeld}
       style={styles.button}

@@ -6,6 +6,7 @@ import {
   type PaidPlan,
 } from '../../../domain/entitlement';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useEntitlements, useFeedback, useReadNow } from '../../../store/hooks';
 
@@ -27,6 +28,7 @@ export function useAppStore(onPro?: () => void): AppStore {
   const now = useReadNow();
   const { attempt, busy } = useSingleAttempt();
   const [failure, setFailure] = useState<string | null>(null);
+  useSpokenOnChange(failure);
 
   function ask(
     call: () => Promise<Entitlement> | undefined,

@@ -94,6 +94,12 @@ export function SegmentRow({
     <View onLayout={onLayout}>
       <Pressable
         role="button"
+        accessibilityLabel={[
+          formatTime(zone, from),
+          ...lines.map(([text]) => text),
+        ]
+          .filter(Boolean)
+          .join(' ')}
         onPress={onPress}
         style={({ pressed }) => [style, pressed && styles.pressed]}
       >

@@ -14,6 +14,7 @@ import { Column, Row } from '../../../shared/components/Layout';
 import { Screen } from '../../../shared/components/Screen';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
 import { useServices } from '../../../shared/services/ServicesContext';
 import type { ShortcutOutcome } from '../../../shared/services/voice';
 import { useEntitlements } from '../../../store/hooks';
@@ -30,6 +31,8 @@ function ShortcutCard({ action }: { action: VoiceActionKey }): ReactElement {
   const phrase = t(`voice.phrase.${voiceShortcuts.assistant}`, {
     words: t(`voice.words.${action}`),
   });
+  const nextStep = outcome && t(`voice.outcomes.${outcome}`);
+  useSpokenOnChange(nextStep);
 
   async function add(): Promise<void> {
     requirePro('voice');
@@ -51,11 +54,7 @@ function ShortcutCard({ action }: { action: VoiceActionKey }): ReactElement {
         label={t('voice.add')}
         onPress={() => attempt(add)}
       />
-      {outcome && (
-        <Note aria-live="polite" color="accentText">
-          {t(`voice.outcomes.${outcome}`)}
-        </Note>
-      )}
+      {nextStep && <Note color="accentText">{nextStep}</Note>}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 import type { DocumentPreviewProps } from '../nativeViews';
 
@@ -13,8 +13,14 @@ export function DocumentPreview({
   html,
   label,
 }: DocumentPreviewProps): ReactElement {
+  // The system may kill the web process while the phone is locked, leaving the page blank.
+  const [life, setLife] = useState(0);
+  const revive = (): void => setLife(life + 1);
   return (
     <WebView
+      key={life}
+      onContentProcessDidTerminate={revive}
+      onRenderProcessGone={revive}
       accessibilityLabel={label}
       source={{ html }}
       javaScriptEnabled={false}
