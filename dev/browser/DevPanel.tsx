@@ -1,4 +1,4 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 import {
   useEffect,
   useState,
@@ -7,14 +7,11 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 import { entitlementSchema } from '../../src/domain/entitlement';
-import {
-  DAY,
-  HOUR,
-  minuteOf,
-  MS_PER_MINUTE,
-  toMinute,
-} from '../../src/domain/time';
+import { DAY, HOUR, MS_PER_MINUTE, toMinute } from '../../src/domain/time';
 import { VOICE_ACTION_KEYS } from '../../src/domain/voiceActions';
+import { asyncStorage } from '../../src/shared/services/device/asyncStorage';
+import { Databases } from '../../src/store/storage/databases';
+import { openArchive } from '../../src/store/storage/openArchive';
 import { SCENARIOS } from '../scenarios/scenarios';
 import { STORE_BEHAVIORS } from '../standIns/localSubscriptions';
 import { appStore, movableClock } from './browserServices';
@@ -42,8 +39,16 @@ function moveClock(minutes: number): void {
   }));
 }
 
-function setClock(form: FormData): void {
-  moveClock(minuteOf(String(form.get('time'))) - toMinute(movableClock.now()));
+async function homeZone(): Promise<string> {
+  const opened = await openArchive(await new Databases(asyncStorage).current());
+  return opened.outcome === 'ready'
+    ? opened.driver.profile.homeTz
+    : movableClock.phoneZone();
+}
+
+async function setClock(form: FormData): Promise<void> {
+  const wanted = moment.tz(String(form.get('time')), await homeZone());
+  moveClock(toMinute(wanted.valueOf()) - toMinute(movableClock.now()));
 }
 
 function openLink(action: string): void {
@@ -87,14 +92,12 @@ function Setting<K extends keyof DevSettings>({
   ));
 }
 
-function ClockControls(): ReactElement {
+function ClockControls({ zone }: { zone: string }): ReactElement {
   const [now, setNow] = useState(movableClock.now);
   useEffect(() => movableClock.onTick(() => setNow(movableClock.now())), []);
   return (
     <Group title="Clock">
-      <p>{`${moment(now).format(
-        'ddd, MMM D YYYY, h:mm A',
-      )} (${movableClock.phoneZone()})`}</p>
+      <p>{moment.tz(now, zone).format('ddd, MMM D YYYY, h:mm A z')}</p>
       {Object.entries(CLOCK_STEPS).map(([label, minutes]) => (
         <button key={label} onClick={() => moveClock(minutes)}>
           {label}
@@ -118,9 +121,11 @@ function ClockControls(): ReactElement {
 
 export function DevPanel(): ReactElement {
   const { pending, lastSpoken, lastCode } = useStore(devSettings);
+  // The app speaks home terminal time, so the panel looks that up as it is reached for.
+  const [zone, setZone] = useState(movableClock.phoneZone);
   return (
-    <>
-      <ClockControls />
+    <div onPointerEnter={() => homeZone().then(setZone)}>
+      <ClockControls zone={zone} />
       <Group title="Scenario (replaces stored data)">
         {Object.keys(SCENARIOS).map(name => (
           <a key={name} href={`/?scenario=${name}`}>
@@ -151,9 +156,9 @@ export function DevPanel(): ReactElement {
       <Group title="Notifications">
         <Setting name="permission" values={['unasked', 'granted', 'denied']} />
         {pending.map(({ id, firesAt, title, silent }) => (
-          <p key={id}>{`${moment(firesAt).format('ddd h:mm A')}: ${title}${
-            silent ? ' (silent)' : ''
-          }`}</p>
+          <p key={id}>{`${moment
+            .tz(firesAt, zone)
+            .format('ddd h:mm A')}: ${title}${silent ? ' (silent)' : ''}`}</p>
         ))}
       </Group>
       <Group title="Exact alarms">
@@ -169,6 +174,6 @@ export function DevPanel(): ReactElement {
       <Group title="Storage">
         <Setting name="storage" values={STORAGE_MODES} />
       </Group>
-    </>
+    </div>
   );
 }

@@ -175,11 +175,13 @@ export function sampleLogbook({
     const midnight = dayStart(profile, date);
     log.entries.push(...workday(previous, midnight, now, random));
     const last = log.entries.at(-1)!;
+    const miles = last.odometer! - previous.odometer!;
     log.days[date] = {
       date,
       shortHaul: false,
       details: {
-        miles: last.odometer! - previous.odometer!,
+        miles,
+        minutesDriven: Math.round(miles / MILES_PER_MINUTE),
         trucks: '123',
         trailers: '20544',
         shippingDocs: `BOL ${random.between(100_000, 999_999)}`,

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import type { Cycle, Profile } from './records';
 import {
   addDays,
+  datesThrough,
   DAY,
   formatTimeOfDay,
   HOUR,
@@ -118,4 +119,16 @@ export function hourMarks(
     marks.push({ at, hour: Math.floor(timeOfDay(zone, at) / HOUR) });
   }
   return marks;
+}
+
+/** The log day on which the wall clock reads `time` after `from`, and no later than `to`. */
+export function dateWithin(
+  calendar: Calendar,
+  time: number,
+  from: Minute,
+  to: Minute,
+): LogDate | undefined {
+  return datesThrough(dateAt(calendar, from), dateAt(calendar, to)).find(date =>
+    occurrencesOf(calendar, date, time).some(at => at > from && at <= to),
+  );
 }

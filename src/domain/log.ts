@@ -24,7 +24,10 @@ export interface Mark {
   entry: DutyEntry | null;
 }
 
-export function marksOf({ entries, gaps }: Log): Mark[] {
+export function marksOf({
+  entries,
+  gaps,
+}: Pick<Log, 'entries' | 'gaps'>): Mark[] {
   const marks: Mark[] = entries.map(entry => ({
     at: minuteOf(entry.startAt),
     entry,
@@ -128,4 +131,15 @@ export function statedWork({
     work[date] = (work[date] ?? 0) + minutes;
   }
   return work;
+}
+
+export function lastReading(
+  entries: DutyEntry[],
+  vehicleId: string | undefined,
+): DutyEntry | undefined {
+  return entries
+    .filter(
+      entry => entry.vehicleId === vehicleId && entry.odometer !== undefined,
+    )
+    .at(-1);
 }

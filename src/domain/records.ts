@@ -87,6 +87,8 @@ export const dutyEntrySchema = z.object({
 
 const dayDetailsSchema = z.object({
   miles: wholeNumberSchema.optional(),
+  /** The day's driving when `miles` was saved. */
+  minutesDriven: wholeNumberSchema.optional(),
   trucks: z.string(),
   trailers: z.string(),
   shippingDocs: z.string(),

@@ -20,8 +20,10 @@ export interface FeedbackState {
   /** How far above the screen's foot a toast floats, to leave buttons clear. */
   toastClearance: number;
   openSheets: number;
+  screensShown: number;
   showToast(toast: Toast): void;
   hideToast(): void;
+  screenShown(toastClearance: number): void;
   /** A toast would cover the sheet, so it goes. Returns what to call on closing. */
   sheetOpened(): () => void;
   ask(question: Question): Promise<boolean>;
@@ -34,8 +36,11 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
     question: null,
     toastClearance: 0,
     openSheets: 0,
+    screensShown: 0,
     showToast: toast => set({ toast: { ...toast, id: ++toastsShown } }),
     hideToast: () => set({ toast: null }),
+    screenShown: toastClearance =>
+      set({ toastClearance, screensShown: get().screensShown + 1 }),
     sheetOpened() {
       set({ toast: null, openSheets: get().openSheets + 1 });
       return () => set({ openSheets: get().openSheets - 1 });

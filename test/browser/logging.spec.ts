@@ -1,3 +1,4 @@
+import { at } from '../support/logs';
 import { expect, test } from './support/fixtures';
 
 test.describe('with a new logbook', () => {
@@ -22,6 +23,42 @@ test.describe('with a new logbook', () => {
     await expect(phone.toast).toHaveText(/^On duty from 7:00 AM CST\.Undo/);
     await timeline.open();
     await expect(timeline.columns.getByTestId('segment-ON')).toHaveCount(1);
+  });
+
+  test('the second tap of a double tap doesn’t press what comes next', async ({
+    page,
+    phone,
+    timeline,
+  }) => {
+    await phone.waitUntil('04 07:00');
+    await timeline.open();
+    const certify = phone.control('button', 'Certify');
+    await certify.hover();
+    await page.clock.pauseAt(at('04 07:01') * 60000);
+    for (const pause of [100, 1000]) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await expect(phone.control('button', 'Sleeper')).toBeVisible();
+      await page.clock.runFor(pause);
+    }
+    await page.clock.resume();
+    await phone.back();
+    await expect(timeline.totals.nth(1)).toHaveText('0:00');
+  });
+
+  test('a time typed after midnight finds its own date', async ({
+    phone,
+    today,
+  }) => {
+    await phone.waitUntil('04 23:58');
+    await today.button('Off').click();
+    await phone.waitUntil('05 00:10');
+    await phone.choose('Other time');
+    await phone.fill({ 'Start time': '11:50 pm' });
+    await expect(phone.sheet).toContainText('Jan 4, 2027');
+    await phone.fill({ 'Start time': '12:05 am' });
+    await phone.save();
+    await expect(today.status).toContainText('OffSince 12:05 AM');
   });
 
   test('a second entry in one minute replaces the first, and Undo brings it back', async ({
@@ -105,8 +142,8 @@ test.describe('with a new logbook', () => {
     await phone.tap(/^Same town after an hour’s driving/);
     await phone.fill({ Location: 'Joplin, MO' });
     await phone.save();
-    await expect(phone.control('button', /^(No |Same )/)).toHaveText([
-      /No miles/,
+    await expect(phone.control('button', /^(No |Same |Miles )/)).toHaveText([
+      /Miles not entered/,
       /No shipping document/,
     ]);
     await phone.sign();

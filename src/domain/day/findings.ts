@@ -4,12 +4,15 @@ import { HOUR, minuteOf } from '../time';
 import type { DaySheet } from './daySheet';
 
 type EntryFault = 'noTownAndState' | 'voiceLocation' | 'staleTown';
-type DetailsFault = 'noMiles' | 'noTruck' | 'noShippingDocs';
+type DetailsFault = 'noMiles' | 'staleMiles' | 'noTruck' | 'noShippingDocs';
 
 /** Something that an officer would cite under 49 CFR 395.8(c) or (d). */
 export type Finding =
   | { kind: EntryFault; entry: DutyEntry }
   | { kind: DetailsFault; entry?: undefined };
+
+/** A paper log is no finer than this. */
+const GRID_STEP = 15;
 
 /** Entries that still copy a town which lies an hour's driving behind. */
 function staleTowns(entries: DutyEntry[]): Set<string> {
@@ -48,9 +51,16 @@ export function findingsOf(sheet: DaySheet, entries: DutyEntry[]): Finding[] {
     return kind ? [{ kind, entry }] : [];
   });
   if (sheet.totals.D > 0) {
-    const { miles, trucks, shippingDocs } = sheet.details;
+    const {
+      miles,
+      minutesDriven = sheet.totals.D,
+      trucks,
+      shippingDocs,
+    } = sheet.details;
     if (!miles) {
       findings.push({ kind: 'noMiles' });
+    } else if (Math.abs(sheet.totals.D - minutesDriven) > GRID_STEP) {
+      findings.push({ kind: 'staleMiles' });
     }
     if (!trucks) {
       findings.push({ kind: 'noTruck' });

@@ -1,13 +1,15 @@
 import { daySheet, type DaySheet } from '../day/daySheet';
-import { NO_DETAILS, unitsOf } from '../day/details';
+import { carriedOver, NO_DETAILS, unitsOf } from '../day/details';
 import { isWork } from '../duty';
+import type { Inspection } from '../inspection';
+import { unique } from '../lists';
 import { dayRecord, entriesAfter, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
 import { Refusal, type RefusalReason } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { signedContent } from './reach';
 
-export type DetailsInput = Omit<DayDetails, 'units'> & {
+export type DetailsInput = Omit<DayDetails, 'units' | 'minutesDriven'> & {
   shortHaul: boolean;
 };
 
@@ -17,7 +19,10 @@ export function setDetails(
   { shortHaul, ...typed }: DetailsInput,
   now: Minute,
 ): Log {
-  const worked = daySheet(log, date, now).details.units;
+  const {
+    details: { units: worked },
+    totals,
+  } = daySheet(log, date, now);
   const { currentVehicleId, vehicles } = log.driver;
   // A truck typed before the day's work stands for the current vehicle.
   const units =
@@ -25,8 +30,38 @@ export function setDetails(
       ? unitsOf([currentVehicleId], vehicles)
       : worked;
   return withDays(log, [
-    { ...dayRecord(log, date), shortHaul, details: { ...typed, units } },
+    {
+      ...dayRecord(log, date),
+      shortHaul,
+      details: { ...typed, units, minutesDriven: totals.D },
+    },
   ]);
+}
+
+/** Puts an inspected trailer on its day's page. Null if that day is signed or has it. */
+export function dayWithTrailer(
+  log: Log,
+  { trailer, at, signedUnder: { date, unit } }: Inspection,
+): LogDay | null {
+  const day = dayRecord(log, date);
+  const listed = day.details?.trailers.split(', ').filter(Boolean) ?? [];
+  if (
+    !trailer ||
+    day.certification ||
+    trailer.split(', ').every(each => listed.includes(each))
+  ) {
+    return null;
+  }
+  const details =
+    day.details ??
+    carriedOver(daySheet(log, date, minuteOf(at)).earlierDetails, [unit]);
+  return {
+    ...day,
+    details: {
+      ...details,
+      trailers: unique([...listed, ...trailer.split(', ')]).join(', '),
+    },
+  };
 }
 
 export type SigningObstacle = Extract<

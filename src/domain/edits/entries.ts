@@ -1,3 +1,4 @@
+import { dateAt } from '../calendar';
 import { dutyFields, dutyOf, type Duty } from '../duty';
 import {
   currentEntry,
@@ -8,7 +9,7 @@ import {
 } from '../log';
 import type { DutyEntry } from '../records';
 import { Refusal } from '../refusal';
-import { isoOf, minuteOf, type Minute } from '../time';
+import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { VOICE_ACTIONS, type VoiceActionKey } from '../voiceActions';
 
 /** What the driver says about one change of status. */
@@ -115,10 +116,14 @@ export function changeStatus(
   return put(log, newEntry(log, input, 'tap', context));
 }
 
+function movesTruck({ status, special }: DutyEntry): boolean {
+  return status === 'D' || special === 'PC';
+}
+
 /** Whether the truck has moved since the driver last gave a location. */
 function locationIsBehind(entries: DutyEntry[]): boolean {
   for (const entry of [...entries].reverse()) {
-    if (entry.status === 'D' || entry.special === 'PC') {
+    if (movesTruck(entry)) {
       return true;
     }
     if (entry.locationCopiedBy !== 'prefill') {
@@ -189,6 +194,29 @@ export function insertStretch(
   };
 }
 
+/** A town holds for the entries that copied it that day, until the truck moves. */
+function withTownCarried(log: Log, from: DutyEntry, location: string): Log {
+  const dateOf = ({ startAt }: DutyEntry): LogDate =>
+    dateAt(log.driver.profile, minuteOf(startAt));
+  const entries = [...log.entries];
+  for (
+    let index = entries.indexOf(from);
+    !movesTruck(entries[index]!);
+    index++
+  ) {
+    const next = entries[index + 1];
+    if (
+      !next?.locationCopiedBy ||
+      next.location !== from.location ||
+      dateOf(next) !== dateOf(from)
+    ) {
+      break;
+    }
+    entries[index + 1] = { ...next, location, locationCopiedBy: 'prefill' };
+  }
+  return { ...log, entries };
+}
+
 /** Saving an entry, even unchanged, confirms its location. */
 export function editEntry(
   log: Log,
@@ -206,7 +234,7 @@ export function editEntry(
     entry.source = 'manual_edit';
     entry.editedAt = isoOf(now);
   }
-  return put(without(log, [old]), entry);
+  return put(without(withTownCarried(log, old, entry.location), [old]), entry);
 }
 
 export function deleteEntry(log: Log, id: string): Edited {

@@ -8,6 +8,7 @@ import { themedStyles } from '../hooks/useColors';
 import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Column, Row } from './Layout';
 
 const TOAST_MS = { plain: 4000, withAction: 10_000 };
@@ -129,7 +130,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactElement {
   const asking = useFeedback(state => state.question !== null);
   const sheetIsOpen = useFeedback(state => state.openSheets > 0);
   return (
-    <>
+    <DoubleTapGuard>
       <Layer covered={asking}>
         <Portal.Host>
           <Layer covered={sheetIsOpen}>{children}</Layer>
@@ -137,7 +138,7 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactElement {
       </Layer>
       <ToastHost />
       <QuestionHost />
-    </>
+    </DoubleTapGuard>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStores } from '../../store/hooks';
+import { useFeedback } from '../../store/hooks';
 import { SPACE, TAB_BAR_HEIGHT } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { AppText } from './AppText';
@@ -78,14 +78,11 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { feedback } = useStores();
+  const screenShown = useFeedback(state => state.screenShown);
   const [footerHeight, setFooterHeight] = useState(0);
   const footHeight = header.isTab ? TAB_BAR_HEIGHT : footer ? footerHeight : 0;
   useFocusEffect(
-    useCallback(
-      () => feedback.setState({ toastClearance: footHeight }),
-      [feedback, footHeight],
-    ),
+    useCallback(() => screenShown(footHeight), [screenShown, footHeight]),
   );
 
   const safeArea = {

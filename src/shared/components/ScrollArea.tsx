@@ -3,17 +3,14 @@ import {
   useMemo,
   useRef,
   useState,
-  type ComponentType,
+  type ElementType,
   type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
-  type Ref,
 } from 'react';
 import {
   ScrollView,
   StyleSheet,
   View,
-  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -29,9 +26,8 @@ export const ScrollContext = createContext<ScrollControls | null>(null);
 
 interface ScrollAreaProps {
   style?: StyleProp<ViewStyle>;
-  Scroller?: ComponentType<
-    ScrollViewProps & { ref: Ref<ScrollView>; children: ReactNode }
-  >;
+  /** A sheet's own scroll view, which sizes the sheet to its content. */
+  Scroller?: ElementType;
 }
 
 const GATHERING_MS = 30;

@@ -1,10 +1,15 @@
 import Papa from 'papaparse';
-import { formatTime, zoneAbbreviation } from '../../domain/calendar';
+import { zoneAbbreviation } from '../../domain/calendar';
 import type { DaySheet } from '../../domain/day/daySheet';
 import { minutesOfKind } from '../../domain/day/segments';
 import type { DutyEntry } from '../../domain/records';
 import { formatDuration, minuteOf } from '../../domain/time';
-import { DUTY_NAMES, VIOLATION_NAMES, WITHOUT_PAIRING } from './wording';
+import {
+  DUTY_NAMES,
+  timeOn,
+  VIOLATION_NAMES,
+  WITHOUT_PAIRING,
+} from './wording';
 
 const COLUMNS = [
   'Date',
@@ -41,15 +46,12 @@ type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number>>;
 /** Tells a spreadsheet that the file is UTF-8, so that accents survive. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-function entryRow(
-  { letterhead: { homeTz } }: DaySheet,
-  entry: DutyEntry,
-): CsvRow {
+function entryRow(sheet: DaySheet, entry: DutyEntry): CsvRow {
   const at = minuteOf(entry.startAt);
   return {
     Row: 'Entry',
-    Time: formatTime(homeTz, at),
-    Zone: zoneAbbreviation(homeTz, at),
+    Time: timeOn(sheet, at),
+    Zone: zoneAbbreviation(sheet.letterhead.homeTz, at),
     Status: DUTY_NAMES[entry.status],
     'PC or YM': entry.special === 'none' ? '' : entry.special,
     Place: entry.location,

@@ -1,13 +1,8 @@
-import {
-  formatTime,
-  formatZonedTime,
-  timeOfDay,
-  zoneAbbreviation,
-} from '../../domain/calendar';
+import { formatTime, timeOfDay, zoneAbbreviation } from '../../domain/calendar';
 import type { DaySheet, SignedSheet } from '../../domain/day/daySheet';
 import type { Segment } from '../../domain/day/segments';
 import { hasRecord, minutesWorked } from '../../domain/day/sheetFacts';
-import { formatDuration, minuteOf, type Minute } from '../../domain/time';
+import { formatDuration, minuteOf } from '../../domain/time';
 import { formatNumber } from '../utils/formatNumber';
 import {
   block,
@@ -28,6 +23,7 @@ import {
   longDate,
   MANUAL_RECORD,
   shortDate,
+  timeOn,
   VIOLATION_NAMES,
   WITHOUT_PAIRING,
 } from './wording';
@@ -37,16 +33,6 @@ const HATCHED = {
   notElapsed: 'Not yet elapsed',
   unreadable: 'Record unreadable',
 };
-
-/** On a day whose clock changes, the zone tells a repeated hour's passes apart. */
-function timeOn(
-  { letterhead: { homeTz }, clockChange }: DaySheet,
-  at: Minute,
-): string {
-  return clockChange === 0
-    ? formatTime(homeTz, at)
-    : formatZonedTime(homeTz, at);
-}
 
 /** What 49 CFR 395.8(d) requires above the grid. */
 function heading(sheet: DaySheet): Html {
@@ -114,8 +100,10 @@ function changeRow(sheet: DaySheet, segment: Segment): (Html | string)[] {
   ];
 }
 
-function notices({ stated, unreadable }: DaySheet): Html[] {
+function notices(sheet: DaySheet): Html[] {
+  const { stated, unreadable } = sheet;
   return [
+    !hasRecord(sheet) && 'No record: this log had not begun on this date.',
     stated > 0 &&
       `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
         stated,
@@ -213,9 +201,7 @@ export function logPage(signed: SignedSheet): Html {
       ],
       sheet.segments.map(segment => changeRow(sheet, segment)),
     ),
-    violations(sheet),
-    timeRecord(sheet),
-    recapBox(sheet),
+    hasRecord(sheet) && [violations(sheet), timeRecord(sheet), recapBox(sheet)],
     certification(signed),
   ]}`;
 }

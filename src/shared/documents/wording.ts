@@ -1,9 +1,11 @@
 // Documents are read by inspectors, so their words are English in every locale.
-import moment from 'moment';
+import moment from 'moment-timezone';
+import { formatTime, formatZonedTime } from '../../domain/calendar';
+import type { DaySheet } from '../../domain/day/daySheet';
 import type { Duty } from '../../domain/duty';
 import type { Rule } from '../../domain/hours/limits';
 import type { Exemption } from '../../domain/records';
-import type { LogDate } from '../../domain/time';
+import { MS_PER_MINUTE, type LogDate, type Minute } from '../../domain/time';
 import en from '../../i18n/locales/en.json';
 
 export const CYCLE_NAMES = en.cycles;
@@ -52,4 +54,19 @@ export function longDate(date: LogDate): string {
 
 export function shortDate(date: LogDate): string {
   return moment.utc(date).format('MMM D, YYYY');
+}
+
+/** On a day whose clock changes, the zone and date tell a repeated hour's passes apart. */
+export function timeOn(
+  { letterhead: { homeTz }, clockChange, date }: DaySheet,
+  at: Minute,
+): string {
+  if (clockChange === 0) {
+    return formatTime(homeTz, at);
+  }
+  const wallDate = moment.tz(at * MS_PER_MINUTE, homeTz).format('YYYY-MM-DD');
+  return (
+    formatZonedTime(homeTz, at) +
+    (wallDate === date ? '' : `, ${shortDate(wallDate)}`)
+  );
 }

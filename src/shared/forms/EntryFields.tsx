@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DUTIES, type Duty } from '../../domain/duty';
+import { parseMiles } from '../../domain/input/numbers';
 import { unique } from '../../domain/lists';
 import type { DutyEntry } from '../../domain/records';
 import { useRecentLog } from '../../store/hooks';
 import { Chip, ChipStrip } from '../components/Chip';
 import { Column, Row } from '../components/Layout';
 import { DUTY_LOOK } from '../constants/dutyLook';
+import { formatNumber } from '../utils/formatNumber';
 import { ChipsField, type Choice } from './ChoiceFields';
 import { LONGEST, optionalMiles, optionalText, placeText } from './schemas';
 import { TextField } from './TextField';
@@ -104,9 +106,20 @@ export function LocationField({
 }
 
 /** Where, the odometer and why, with one-tap chips for the usual answers. */
-export function EntryNotesFields({ duty }: { duty: Duty }): ReactElement {
+export function EntryNotesFields({
+  duty,
+  lastOdometer = 0,
+}: {
+  duty: Duty;
+  lastOdometer?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { entries } = useRecentLog();
+  const miles = parseMiles(useWatch({ name: 'odometer' })) ?? Infinity;
+  const odometerHint =
+    miles < lastOdometer
+      ? t('entry.belowLast', { miles: formatNumber(lastOdometer) })
+      : undefined;
   const places = unique(entries.map(({ location }) => location).reverse())
     .filter(Boolean)
     .slice(0, RECENT_PLACES);
@@ -132,6 +145,7 @@ export function EntryNotesFields({ duty }: { duty: Duty }): ReactElement {
           name="odometer"
           label={t('entry.odometer')}
           placeholder={t('common.optional')}
+          hint={odometerHint}
           holds="digits"
           fill
         />

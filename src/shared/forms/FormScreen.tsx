@@ -1,7 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../store/hooks';
 import { Button, type ButtonProps } from '../components/Button';
 import { Screen, type ScreenProps } from '../components/Screen';
 import { useSingleAttempt } from '../hooks/useAttempt';
@@ -12,6 +19,8 @@ type FormScreenProps<Typed extends FieldValues, Clean> = FormProps<
   Clean
 > &
   Pick<ScreenProps, 'title' | 'subtitle'> & {
+    /** What saving will do, where that isn't plain from the fields. */
+    aboveButton?: ReactNode;
     /** Another way to be done, such as deleting. It too may resolve to "stay". */
     alternative?: Pick<ButtonProps, 'label' | 'icon' | 'kind'> & {
       run(): Promise<unknown>;
@@ -23,6 +32,7 @@ export function FormScreen<Typed extends FieldValues, Clean>({
   title,
   subtitle,
   alternative,
+  aboveButton,
   children,
   ...props
 }: PropsWithChildren<FormScreenProps<Typed, Clean>>): ReactElement {
@@ -31,6 +41,9 @@ export function FormScreen<Typed extends FieldValues, Clean>({
   const askToDiscard = useAskToDiscard();
   const { attempt } = useSingleAttempt();
   const done = useRef(false);
+  const hideToast = useFeedback(state => state.hideToast);
+  // An earlier screen's toast would cover fields, with its Undo beside Save.
+  useEffect(hideToast, [hideToast]);
 
   function leave(): void {
     done.current = true;
@@ -49,11 +62,14 @@ export function FormScreen<Typed extends FieldValues, Clean>({
       title={title}
       subtitle={subtitle}
       footer={
-        <Button
-          label={props.saveLabel ?? t('common.save')}
-          onPress={save}
-          busy={busy}
-        />
+        <>
+          {aboveButton}
+          <Button
+            label={props.saveLabel ?? t('common.save')}
+            onPress={save}
+            busy={busy}
+          />
+        </>
       }
     >
       <FormProvider {...props.form}>{children}</FormProvider>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +9,7 @@ import {
   type Calendar,
 } from '../../domain/calendar';
 import { NOON, parseTimeOfDay } from '../../domain/input/timeOfDay';
-import { formatTimeOfDay } from '../../domain/time';
+import { formatTimeOfDay, type LogDate } from '../../domain/time';
 import type { DateLimits } from '../components/CalendarSheet';
 import { Chip } from '../components/Chip';
 import { Column, Row } from '../components/Layout';
@@ -24,14 +24,21 @@ const HALVES = [
   { label: 'PM', from: NOON },
 ];
 
+interface MomentFieldProps extends FieldProps, DateLimits {
+  calendar: Calendar;
+  /** Until the driver picks a date, it follows the time typed. */
+  likelyDate?(time: number): LogDate;
+}
+
 /** A date and a typed time at the home terminal. AM and PM show how it was read. */
 export function MomentField({
   name,
   label,
   hint,
   calendar,
+  likelyDate,
   ...limits
-}: FieldProps & DateLimits & { calendar: Calendar }): ReactElement {
+}: MomentFieldProps): ReactElement {
   const { t } = useTranslation();
   const { setValue, trigger, getFieldState } = useFormContext();
   const { date, time }: TypedMoment = useWatch({ name });
@@ -40,6 +47,15 @@ export function MomentField({
   const minutes = typed && !typed.needsAmOrPm ? typed.minutes : null;
   const passes = minutes === null ? [] : occurrencesOf(calendar, date, minutes);
   const zone = zoneOn(calendar, date);
+
+  const [datePicked, setDatePicked] = useState(time !== '');
+  const likely =
+    datePicked || minutes === null ? undefined : likelyDate?.(minutes);
+  useEffect(() => {
+    if (likely) {
+      setValue(`${name}.date`, likely);
+    }
+  }, [likely, name, setValue]);
 
   function recheck(): void {
     if (getFieldState(timeName).invalid) {
@@ -63,7 +79,10 @@ export function MomentField({
           <DateBox
             name={`${name}.date`}
             label={t('moment.dateOf', { label })}
-            onPick={recheck}
+            onPick={() => {
+              setDatePicked(true);
+              recheck();
+            }}
             {...limits}
           />
           <Row>

@@ -9,6 +9,7 @@ import {
 import { useController } from 'react-hook-form';
 import {
   Keyboard,
+  Platform,
   StyleSheet,
   TextInput,
   type TextInputProps,
@@ -105,6 +106,8 @@ export function TextBox({
       {...clearOfFooter}
       {...KEYBOARDS[holds]}
       {...rest}
+      // A browser selects a moment late, which would swallow the first letter typed.
+      selectTextOnFocus={rest.selectTextOnFocus && Platform.OS !== 'web'}
     />
   );
 }

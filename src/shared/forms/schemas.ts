@@ -101,6 +101,14 @@ export function typedMoment(calendar: Calendar, at: Minute): TypedMoment {
   };
 }
 
+/** The minute that is meant so far, for a hint while the driver types. */
+export function minuteMeant(
+  calendar: Calendar,
+  typed: TypedMoment,
+): Minute | undefined {
+  return pastMoment(calendar, () => Infinity).safeParse(typed).data;
+}
+
 /** A date and time at the home terminal that has already come. */
 export function pastMoment(
   calendar: Calendar,

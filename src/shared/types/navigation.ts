@@ -20,7 +20,7 @@ export type StackParams = {
   VoiceLink: { action?: unknown };
   Timeline: { date: LogDate };
   AddEntry: { date: LogDate; at?: Minute; location: string };
-  EditEntry: { entry: DutyEntry };
+  EditEntry: { entry: Pick<DutyEntry, 'id' | 'startAt'> };
   DayDetails: { date: LogDate };
   Certify: { date: LogDate };
   UnsignedDays: undefined;

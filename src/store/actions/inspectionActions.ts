@@ -1,3 +1,4 @@
+import { dayWithTrailer } from '../../domain/edits/days';
 import {
   correctDefect,
   signInspection,
@@ -9,9 +10,15 @@ import {
 } from '../../domain/inspection';
 import { signatureSchema } from '../../domain/signature';
 import { minuteOf } from '../../domain/time';
-import type { Source } from '../queries/readLog';
+import { readLog, type Source } from '../queries/readLog';
 import { findReport, reportsFiledWith } from '../queries/reportQueries';
-import { filingDate, reportSignatureKey, reportsKey } from '../storage/records';
+import {
+  dayKey,
+  filingDate,
+  reportSignatureKey,
+  reportsKey,
+  type StoredRecord,
+} from '../storage/records';
 import { editContext, type ActionDeps } from './context';
 
 export interface InspectionActions {
@@ -26,40 +33,45 @@ export interface InspectionActions {
   ): Promise<Inspection>;
 }
 
+async function recordsOf(
+  { archive }: Source,
+  report: Inspection,
+  signature: string,
+  corrected?: ItemCode,
+): Promise<StoredRecord[]> {
+  const filed = await reportsFiledWith(archive, report.at);
+  const byId = new Map([...filed, report].map(each => [each.id, each]));
+  return [
+    {
+      key: reportsKey(filingDate(report.at)),
+      value: [...byId.values()].sort((a, b) => minuteOf(a.at) - minuteOf(b.at)),
+    },
+    {
+      key: reportSignatureKey(report, corrected),
+      value: signatureSchema.parse(signature),
+    },
+  ];
+}
+
 export function createInspectionActions({
   logbook,
-  now,
 }: ActionDeps): InspectionActions {
-  async function file(
-    { archive }: Source,
-    report: Inspection,
-    signature: string,
-    corrected?: ItemCode,
-  ): Promise<Inspection> {
-    const filed = await reportsFiledWith(archive, report.at);
-    const byId = new Map([...filed, report].map(each => [each.id, each]));
-    const value = [...byId.values()].sort(
-      (a, b) => minuteOf(a.at) - minuteOf(b.at),
-    );
-    await logbook.save([
-      { key: reportsKey(filingDate(report.at)), value },
-      {
-        key: reportSignatureKey(report, corrected),
-        value: signatureSchema.parse(signature),
-      },
-    ]);
-    return report;
-  }
-
   return {
     signInspection: (input, signature) =>
-      logbook.withSource(source =>
-        file(
-          source,
-          signInspection(source.driver, input, editContext(now())),
-          signature,
-        ),
-      ),
+      logbook.withSource(async source => {
+        const report = signInspection(
+          source.driver,
+          input,
+          editContext(source.now),
+        );
+        const { date } = report.signedUnder;
+        const records = await recordsOf(source, report, signature);
+        const day = dayWithTrailer(await readLog(source, date, date), report);
+        await logbook.save(
+          day ? [...records, { key: dayKey(date), value: day }] : records,
+        );
+        return report;
+      }),
 
     correctDefect: (ref, input, signature) =>
       logbook.withSource(async source => {
@@ -67,9 +79,12 @@ export function createInspectionActions({
           source.driver,
           await findReport(source, ref),
           input,
-          now(),
+          source.now,
         );
-        return file(source, report, signature, input.itemCode);
+        await logbook.save(
+          await recordsOf(source, report, signature, input.itemCode),
+        );
+        return report;
       }),
   };
 }

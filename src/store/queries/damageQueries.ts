@@ -33,7 +33,7 @@ async function unreadableDates(
     source,
     next ? [utcDate, next] : [utcDate],
   );
-  const marks = marksOf({ driver, days: {}, ...timeline });
+  const marks = marksOf(timeline);
   return marks.flatMap(({ at, entry }, index) => {
     const end = Math.min((marks[index + 1]?.at ?? Infinity) - 1, now);
     const isOwnGap = !entry && utcDateOf(at) === utcDate;

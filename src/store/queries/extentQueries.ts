@@ -1,5 +1,5 @@
 import { dateAt } from '../../domain/calendar';
-import { marksOf, type Log } from '../../domain/log';
+import { marksOf } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
 import { minuteOf, type LogDate } from '../../domain/time';
 import {
@@ -11,10 +11,9 @@ import {
 } from '../storage/dateSet';
 import { readEntries, type Source } from './readLog';
 
-async function logOpening(source: Source): Promise<Log> {
+function logOpening(source: Source): ReturnType<typeof readEntries> {
   const first = earliestDate(source.archive.catalog.entries);
-  const timeline = await readEntries(source, first ? [first] : []);
-  return { driver: source.driver, days: {}, ...timeline };
+  return readEntries(source, first ? [first] : []);
 }
 
 export async function firstEntry(source: Source): Promise<DutyEntry | null> {

@@ -7,7 +7,7 @@ import {
   type SignedReport,
 } from '../../domain/inspection';
 import { unique } from '../../domain/lists';
-import { entriesThrough } from '../../domain/log';
+import { entriesThrough, lastReading } from '../../domain/log';
 import { Refusal } from '../../domain/refusal';
 import { addDays, type LogDate } from '../../domain/time';
 import type { Archive } from '../storage/archive';
@@ -149,9 +149,10 @@ export async function vehicleHistory(
   const faulty = reports.filter(({ status }) => status !== 'no_defects');
 
   const report = reports.at(-1);
-  const entry = (await readLog(source, today, today)).entries
-    .filter(each => each.vehicleId === vehicleId && each.odometer !== undefined)
-    .at(-1);
+  const entry = lastReading(
+    (await readLog(source, today, today)).entries,
+    vehicleId,
+  );
   const latestReading =
     entry && entry.startAt > (report?.at ?? '') ? entry : report;
   return {

@@ -1,6 +1,5 @@
 import { dateAt } from '../../domain/calendar';
 import { daySheets, type DaySheet } from '../../domain/day/daySheet';
-import { hasRecord } from '../../domain/day/sheetFacts';
 import { addDays, countDates, type LogDate } from '../../domain/time';
 import {
   countDatesIn,
@@ -61,17 +60,15 @@ export async function signedDates(
   return datesIn(await standingSignatures(source), first, last);
 }
 
-/** The days of a range that have something to sign and aren't signed. */
+/** The days of a range that aren't signed, from the day that the log began. */
 export async function uncertifiedDates(
   source: Source,
   first: LogDate,
   last: LogDate,
 ): Promise<LogDate[]> {
-  const { now } = source;
+  const { now, driver } = source;
+  const began = (await firstLoggedDate(source)) ?? dateAt(driver.profile, now);
   return daySheets(await readLog(source, first, last), first, last, now)
-    .filter(
-      sheet =>
-        sheet.certifiedAt === null && (hasRecord(sheet) || sheet.end > now),
-    )
+    .filter(sheet => sheet.certifiedAt === null && sheet.date >= began)
     .map(({ date }) => date);
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useRef, type ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateAt, plainCalendar, type Calendar } from '../../../domain/calendar';
 import type { LogDate } from '../../../domain/time';
@@ -25,9 +25,11 @@ function ChangesSince({
   today: LogDate;
 }): ReactElement {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray<TypedFirstDay>({
+  const { fields, append, remove, replace } = useFieldArray<TypedFirstDay>({
     name: 'changes',
   });
+  const { getValues } = useFormContext<TypedFirstDay>();
+  const putAside = useRef<TypedFirstDay['changes']>([]);
   const addChange = (): void =>
     append(
       { at: blankMoment(today), duty: '', location: '' },
@@ -35,9 +37,13 @@ function ChangesSince({
     );
 
   function answer(workedSince: string): void {
+    const typed = fields.length > 0 ? getValues('changes') : putAside.current;
+    putAside.current = typed;
     if (workedSince === 'no') {
       remove();
-    } else if (fields.length === 0) {
+    } else if (typed.length > 0) {
+      replace(typed);
+    } else {
       addChange();
     }
   }

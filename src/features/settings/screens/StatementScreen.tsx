@@ -47,7 +47,10 @@ function StatementForm({ first }: { first: DutyEntry | null }): ReactElement {
     },
   });
   const save = async (input: StatementInput | null): Promise<void> =>
-    announce(t('statement.saved'), await saveStatement(input));
+    announce(
+      t(input ? 'statement.saved' : 'statement.removed'),
+      await saveStatement(input),
+    );
 
   return (
     <FormScreen

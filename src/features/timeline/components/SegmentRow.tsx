@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { formatTime } from '../../../domain/calendar';
 import type { DaySheet } from '../../../domain/day/daySheet';
@@ -63,6 +68,10 @@ export function SegmentRow({
       'overText',
     ]),
   ];
+  // Left to itself, VoiceOver would also read the hour labels.
+  const spoken = [formatTime(zone, from), ...lines.map(([text]) => text)]
+    .filter(Boolean)
+    .join(', ');
   const style = [
     styles.row,
     { minHeight: Math.max(TARGET.least, (to - from) * HEIGHT_PER_MINUTE) },
@@ -94,12 +103,7 @@ export function SegmentRow({
     <View onLayout={onLayout}>
       <Pressable
         role="button"
-        accessibilityLabel={[
-          formatTime(zone, from),
-          ...lines.map(([text]) => text),
-        ]
-          .filter(Boolean)
-          .join(' ')}
+        accessibilityLabel={Platform.select({ ios: spoken })}
         onPress={onPress}
         style={({ pressed }) => [style, pressed && styles.pressed]}
       >

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { dateWithin } from '../../../domain/calendar';
 import { DUTIES } from '../../../domain/duty';
+import {
+  DAY,
+  formatDuration,
+  type LogDate,
+  type Minute,
+} from '../../../domain/time';
+import { Note } from '../../../shared/components/AppText';
 import { CheckField } from '../../../shared/forms/ChoiceFields';
 import {
   DutyField,
@@ -13,6 +21,7 @@ import { FormScreen } from '../../../shared/forms/FormScreen';
 import { MomentField } from '../../../shared/forms/MomentField';
 import {
   blankMoment,
+  minuteMeant,
   pastMoment,
   problem,
   reject,
@@ -20,14 +29,37 @@ import {
   type TypedMoment,
 } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useWhen } from '../../../shared/hooks/useFormat';
 import type { RouteProps } from '../../../shared/types/navigation';
 import {
   useActions,
   useDriver,
+  useNow,
   useReadNow,
   useToday,
 } from '../../../store/hooks';
+import { nextChangeAfter } from '../../../store/queries/entryQueries';
+import { useQuery } from '../../../store/useQuery';
 import { useSaveEntry } from '../hooks/useSaveEntry';
+
+/** An entry with no end can reach much further than the driver means it to. */
+function RunsUntil({ start }: { start: Minute }): ReactElement | null {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const now = useNow();
+  const { data: next, matchesArgs } = useQuery(nextChangeAfter, start);
+  if (next === undefined || !matchesArgs || start > now) {
+    return null;
+  }
+  const length = formatDuration((next ?? now) - start);
+  return (
+    <Note room="tight">
+      {next === null
+        ? t('entry.runsToNow', { length })
+        : t('entry.runsUntil', { length, time: when(next) })}
+    </Note>
+  );
+}
 
 export function AddEntryScreen({
   route,
@@ -58,9 +90,15 @@ export function AddEntryScreen({
     ends: false,
     end: blankMoment(date),
   });
+  const [typedStart, ends] = form.watch(['at', 'ends']);
+  const start = minuteMeant(profile, typedStart);
+  const likelyEndDate = (time: number): LogDate =>
+    (start && dateWithin(profile, time, start, start + DAY / 2)) ||
+    typedStart.date;
 
   return (
     <FormScreen
+      aboveButton={!ends && start !== undefined && <RunsUntil start={start} />}
       title={t('entry.add')}
       subtitle={t('entry.homeTime')}
       form={form}
@@ -80,9 +118,10 @@ export function AddEntryScreen({
         latest={today}
       />
       <CheckField name="ends" label={t('entry.ends')} />
-      {form.watch('ends') && (
+      {ends && (
         <MomentField
           name="end"
+          likelyDate={likelyEndDate}
           label={t('entry.end')}
           calendar={profile}
           latest={today}

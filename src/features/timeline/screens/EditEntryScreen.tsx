@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DUTIES, dutyOf } from '../../../domain/duty';
+import type { DutyEntry } from '../../../domain/records';
 import { minuteOf } from '../../../domain/time';
+import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
+import { PendingScreen } from '../../../shared/components/Pending';
+import { Screen } from '../../../shared/components/Screen';
 import {
   DutyField,
   EntryNotesFields,
@@ -23,13 +27,17 @@ import {
   useReadNow,
   useToday,
 } from '../../../store/hooks';
+import { storedEntry } from '../../../store/queries/entryQueries';
+import { useQuery } from '../../../store/useQuery';
 import { useSaveEntry } from '../hooks/useSaveEntry';
 
-export function EditEntryScreen({
-  route,
+function EntryForm({
+  entry,
   navigation,
-}: RouteProps<'EditEntry'>): ReactElement {
-  const { entry } = route.params;
+}: { entry: DutyEntry } & Pick<
+  RouteProps<'EditEntry'>,
+  'navigation'
+>): ReactElement {
   const { t } = useTranslation();
   const { profile, statement } = useDriver();
   const today = useToday();
@@ -109,5 +117,29 @@ export function EditEntryScreen({
       )}
       <EntryNotesFields duty={form.watch('duty')} />
     </FormScreen>
+  );
+}
+
+export function EditEntryScreen({
+  route,
+  navigation,
+}: RouteProps<'EditEntry'>): ReactElement {
+  const { t } = useTranslation();
+  const { id, startAt } = route.params.entry;
+  const query = useQuery(storedEntry, id, startAt);
+  // The form keeps the entry that it opened with, while it saves or deletes it.
+  const [entry, setEntry] = useState<DutyEntry>();
+  if (!entry && query.data) {
+    setEntry(query.data);
+  }
+  if (entry) {
+    return <EntryForm entry={entry} navigation={navigation} />;
+  }
+  return query.data === null ? (
+    <Screen title={t('entry.edit')}>
+      <Note>{t('refusals.gone')}</Note>
+    </Screen>
+  ) : (
+    <PendingScreen title={t('entry.edit')} query={query} />
   );
 }

@@ -50,7 +50,11 @@ export function TimelineScreen({
     });
   }
 
-  function open({ entry, from }: Segment): void {
+  function open({ kind, entry, from }: Segment): void {
+    if (kind === 'notRecorded' && log.driver.statement) {
+      navigation.navigate('Statement');
+      return;
+    }
     changeDay(sheet, () =>
       entry ? navigation.navigate('EditEntry', { entry }) : add(from),
     );

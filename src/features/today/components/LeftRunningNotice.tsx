@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dateAt } from '../../../domain/calendar';
+import { dateAt, dateWithin } from '../../../domain/calendar';
 import { clocksOf } from '../../../domain/log';
 import type { DutyEntry } from '../../../domain/records';
-import { minuteOf } from '../../../domain/time';
+import { DAY, minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { DutyField, LocationField } from '../../../shared/forms/EntryFields';
@@ -33,7 +33,8 @@ function EndedSheet({
   const { t } = useTranslation();
   const { profile } = useDriver();
   const today = useToday();
-  const began = dateAt(profile, minuteOf(entry.startAt));
+  const start = minuteOf(entry.startAt);
+  const began = dateAt(profile, start);
   const form = useStatusForm('OFF', 'typed', began);
   return (
     <FormSheet {...form} title={t('leftRunning.title')} onClose={onClose}>
@@ -43,6 +44,9 @@ function EndedSheet({
         label={t('entry.end')}
         calendar={profile}
         earliest={began}
+        likelyDate={time =>
+          dateWithin(profile, time, start, start + DAY) ?? began
+        }
         latest={today}
       />
       <DutyField name="duty" label={t('leftRunning.then')} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { dateWithin } from '../../../domain/calendar';
 import type { Duty } from '../../../domain/duty';
+import { lastReading } from '../../../domain/log';
+import { DAY } from '../../../domain/time';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip } from '../../../shared/components/Chip';
 import { IconDisc } from '../../../shared/components/Icon';
@@ -15,6 +18,7 @@ import {
   useCurrentEntry,
   useDriver,
   useNow,
+  useRecentLog,
   useToday,
 } from '../../../store/hooks';
 import {
@@ -28,7 +32,8 @@ function WhenField(): ReactElement {
   const { profile } = useDriver();
   const today = useToday();
   const { field } = useController({ name: 'when' });
-  const sinceLatest = useNow() - earliestChange(useCurrentEntry());
+  const now = useNow();
+  const sinceLatest = now - earliestChange(useCurrentEntry());
   return (
     <>
       <Row wrap role="radiogroup" aria-label={t('today.when')}>
@@ -57,6 +62,9 @@ function WhenField(): ReactElement {
           label={t('entry.start')}
           calendar={profile}
           latest={today}
+          likelyDate={time =>
+            dateWithin(profile, time, now - DAY / 2, now) ?? today
+          }
         />
       )}
     </>
@@ -83,6 +91,7 @@ export function StatusSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useStatusForm(duty, 0, useToday());
+  const { entries, driver } = useRecentLog();
   const { icon, color } = DUTY_LOOK[duty];
   return (
     <FormSheet
@@ -93,7 +102,10 @@ export function StatusSheet({
     >
       {duty === 'D' && <NoHoursWarning />}
       <WhenField />
-      <EntryNotesFields duty={duty} />
+      <EntryNotesFields
+        duty={duty}
+        lastOdometer={lastReading(entries, driver.currentVehicleId)?.odometer}
+      />
     </FormSheet>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Calendar } from '../../../domain/calendar';
+import { dateWithin, type Calendar } from '../../../domain/calendar';
 import { parseHours } from '../../../domain/input/numbers';
 import { chunk, sum } from '../../../domain/lists';
-import { formatDuration, type LogDate } from '../../../domain/time';
+import { DAY, formatDuration, type LogDate } from '../../../domain/time';
+import { useReadNow } from '../../../store/hooks';
 import { AppText, Note } from '../../components/AppText';
 import { Section } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
@@ -25,6 +26,10 @@ export function StatementFields({
   const { t } = useTranslation();
   const format = useFormat();
   const { rest, hours }: TypedStatement = useWatch({ name: 'statement' });
+  const now = useReadNow();
+  const [startsToday] = useState(rest.date === today);
+  const lastPassed = (time: number): LogDate =>
+    dateWithin(calendar, time, now() - DAY, now()) ?? today;
   const dates = datesToState(rest.date, today, hours);
   const total = sum(
     dates.map(date => parseHours(hours[date]?.trim() ?? '') ?? 0),
@@ -38,6 +43,7 @@ export function StatementFields({
           hint={t('statement.restHint')}
           calendar={calendar}
           latest={today}
+          likelyDate={startsToday ? lastPassed : undefined}
         />
         <LocationField name="statement.location" />
       </Section>

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/edits/statement';
 import { LONGEST_CYCLE_DAYS } from '../../../domain/hours/limits';
 import { isDecimalOrMinutes, parseHours } from '../../../domain/input/numbers';
+import { unique } from '../../../domain/lists';
 import {
   addDays,
   datesThrough,
@@ -37,7 +38,7 @@ export interface TypedStatement {
 
 /**
  * The days to ask about, newest first: those that still count once the rest is
- * over, and an older one only while it has hours typed in it.
+ * over, and any other while it has hours typed in it, so that none is dropped unseen.
  */
 export function datesToState(
   restDate: LogDate,
@@ -47,8 +48,11 @@ export function datesToState(
   const oldestOn = (date: LogDate): LogDate =>
     addDays(date, 1 - LONGEST_CYCLE_DAYS);
   const countsFrom = oldestOn(earlierOf(today, addDays(restDate, 1)));
-  return datesThrough(oldestOn(restDate), restDate)
-    .filter(date => date >= countsFrom || hours[date])
+  const typedIn = Object.keys(hours).filter(
+    date => hours[date] && date >= oldestOn(restDate),
+  );
+  return unique([...datesThrough(countsFrom, restDate), ...typedIn])
+    .sort()
     .reverse();
 }
 
@@ -86,7 +90,9 @@ export function statementSchema(
             'hours',
             date,
           );
-        } else if (minutes > room) {
+        } else if (minutes > 0 && room <= 0) {
+          reject(context, problem('afterRest'), 'hours', date);
+        } else if (minutes > Math.max(0, room)) {
           reject(
             context,
             problem('tooManyHours', formatDuration(room)),
