@@ -1,5 +1,6 @@
 import { dateAt, dayStart } from '../../src/domain/calendar';
 import { letterheadOn } from '../../src/domain/day/daySheet';
+import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
 import {
   correctDefect,
@@ -188,10 +189,12 @@ export function sampleLogbook({
         coDriver: '',
         units: ['123'],
       },
-      certification: {
-        certifiedAt: isoOf(Math.max(midnight, minuteOf(last.startAt))),
-        letterhead: letterheadOn(driver, date),
-      },
+    };
+    const lately = { ...log, entries: log.entries.slice(-2 * WORKDAY.length) };
+    log.days[date].certification = {
+      certifiedAt: isoOf(Math.max(midnight, minuteOf(last.startAt))),
+      digest: digestOf(wholeDaysOf(lately)(date)),
+      letterhead: letterheadOn(driver, date),
     };
   }
 

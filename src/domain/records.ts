@@ -113,7 +113,11 @@ export const logDaySchema = z.object({
   details: dayDetailsSchema.optional(),
   shortHaul: z.boolean(),
   certification: z
-    .object({ certifiedAt: instantSchema, letterhead: letterheadSchema })
+    .object({
+      certifiedAt: instantSchema,
+      digest: z.int(),
+      letterhead: letterheadSchema,
+    })
     .optional(),
 });
 

@@ -73,6 +73,8 @@ test('a day of 60 changes flows onto a second page with nothing cut', async ({
   );
   await phone.overwriteStored('entries/2027-01-08', JSON.stringify(stops));
   await phone.restart();
+  await phone.tap('Certify');
+  await phone.sign();
   await exporting.open();
   const pages = await exporting.sharePdf();
   expect(pages.map(({ signatures }) => signatures)).toEqual([0, 1]);

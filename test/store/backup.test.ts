@@ -15,7 +15,7 @@ import {
   phoneAt,
   SIGNATURE,
 } from '../support/app';
-import { input, jan, totalsText } from '../support/logs';
+import { at, input, jan, totalsText } from '../support/logs';
 
 const printed = app =>
   app.query(source =>
@@ -183,6 +183,7 @@ describe('format 1', () => {
     expect(pages[1]).toMatchObject({
       signature: expect.stringMatching(/^iVBOR/),
       sheet: {
+        certifiedAt: at('07 16:00'),
         details: { miles: 350 },
         shortHaul: { standing: 'met' },
         letterhead: { cycle: '70_8', homeTz: 'America/Chicago' },

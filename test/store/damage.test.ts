@@ -212,3 +212,12 @@ test('a backup restores over a database that can’t be read, and leaves that on
   expect(app.clocks()).toEqual(sound.clocks());
   expect(storage.rowsOf(LOGBOOK_DATABASE).has('driver')).toBe(true);
 });
+
+test('a signature doesn’t stand for a day whose entries were lost without a trace', async () => {
+  const app = await launchDamaged({ catalog: '', 'entries/2027-01-06': null });
+  expect(await Promise.all([4, 6, 8].map(jan).map(app.isSigned))).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});

@@ -20,6 +20,7 @@ import {
 } from '../time';
 import { detailsOf } from './details';
 import {
+  changesIn,
   isDamaged,
   minutesOfKind,
   segmentsOf,
@@ -27,6 +28,7 @@ import {
   type Segment,
   type Totals,
 } from './segments';
+import { digestOf, wholeDaysOf } from './signedContent';
 
 export interface DayViolation {
   rule: Rule;
@@ -78,12 +80,6 @@ export function letterheadOn(
     exemption: profile.exemption,
     carrier,
   };
-}
-
-export function changesIn(segments: Segment[]): DutyEntry[] {
-  return segments.flatMap(({ entry, from }) =>
-    entry && minuteOf(entry.startAt) === from ? [entry] : [],
-  );
 }
 
 function violationsWithin(
@@ -146,6 +142,7 @@ export function daySheets(
 ): DaySheet[] {
   const { profile, vehicles } = log.driver;
   const marks = marksOf(log);
+  const wholeDay = wholeDaysOf(log, marks);
   const dates = datesThrough(first, last);
   const stated = statedWork(log.driver);
   // What was signed stays on the page even if the phone's clock goes back.
@@ -194,7 +191,10 @@ export function daySheets(
         history.workAtDayEnd.get(date) ?? carriedInByDay(stated, date),
         letterhead.cycle,
       ),
-      certifiedAt: unreadable > 0 ? null : signedAtOf(log, date),
+      certifiedAt:
+        day.certification?.digest === digestOf(wholeDay(date))
+          ? signedAtOf(log, date)
+          : null,
     };
   });
 }

@@ -1,7 +1,7 @@
 import { countLeading } from '../lists';
 import type { Log, Mark } from '../log';
 import type { DutyEntry, Status } from '../records';
-import { DAY, type LogDate, type Minute } from '../time';
+import { DAY, minuteOf, type LogDate, type Minute } from '../time';
 
 export type Segment = { from: Minute; to: Minute } & (
   | { kind: 'logged'; line: Status; entry: DutyEntry }
@@ -82,5 +82,11 @@ export function isDamaged(
     damagedDates.includes(date) ||
     minutesOfKind(segments, 'unreadable') > 0 ||
     gaps.some(at => at < end && at + 2 * DAY > start)
+  );
+}
+
+export function changesIn(segments: Segment[]): DutyEntry[] {
+  return segments.flatMap(({ entry, from }) =>
+    entry && minuteOf(entry.startAt) === from ? [entry] : [],
   );
 }

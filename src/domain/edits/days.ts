@@ -1,5 +1,6 @@
 import { daySheet, type DaySheet } from '../day/daySheet';
 import { carriedOver, NO_DETAILS, unitsOf } from '../day/details';
+import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
 import { isWork } from '../duty';
 import type { Inspection } from '../inspection';
 import { unique } from '../lists';
@@ -7,7 +8,6 @@ import { dayRecord, entriesAfter, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
 import { Refusal, type RefusalReason } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
-import { signedContent } from './reach';
 
 export type DetailsInput = Omit<DayDetails, 'units' | 'minutesDriven'> & {
   shortHaul: boolean;
@@ -102,12 +102,16 @@ export function certify(log: Log, seen: DaySheet, now: Minute): LogDay {
   if (signedContent(sheet) !== signedContent(seen)) {
     throw new Refusal('dayChanged');
   }
-  const day = dayRecord(log, sheet.date);
   // A blank day off mustn't stop the trailer and shipment from carrying over.
   const details = sheet.details === NO_DETAILS ? undefined : sheet.details;
+  const day = { ...dayRecord(log, sheet.date), details };
+  const digest = digestOf(wholeDaysOf(withDays(log, [day]))(day.date));
   return {
     ...day,
-    details,
-    certification: { certifiedAt: isoOf(now), letterhead: sheet.letterhead },
+    certification: {
+      certifiedAt: isoOf(now),
+      digest,
+      letterhead: sheet.letterhead,
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { dateAt } from '../calendar';
+import { printedPart } from '../day/signedContent';
 import { dutyFields, dutyOf, type Duty } from '../duty';
 import {
   currentEntry,
@@ -30,12 +31,6 @@ export interface Edited {
   log: Log;
   /** The entries that made way. */
   replaced: DutyEntry[];
-}
-
-/** What an entry says on the page. Two that agree in this read the same. */
-export function printedPart(entry: DutyEntry): string {
-  const { startAt, status, special, location, odometer, remark } = entry;
-  return JSON.stringify([startAt, status, special, location, odometer, remark]);
 }
 
 function fieldsOf(
