@@ -24,14 +24,22 @@ export interface Mark {
   entry: DutyEntry | null;
 }
 
+const parsedEntries = new WeakMap<DutyEntry[], Mark[]>();
+
+/** Parsing times is the dearest step, and a list of entries never changes, so it is done once. */
+function entryMarks(entries: DutyEntry[]): Mark[] {
+  const marks =
+    parsedEntries.get(entries) ??
+    entries.map(entry => ({ at: minuteOf(entry.startAt), entry }));
+  parsedEntries.set(entries, marks);
+  return marks;
+}
+
 export function marksOf({
   entries,
   gaps,
 }: Pick<Log, 'entries' | 'gaps'>): Mark[] {
-  const marks: Mark[] = entries.map(entry => ({
-    at: minuteOf(entry.startAt),
-    entry,
-  }));
+  const marks = [...entryMarks(entries)];
   for (const at of gaps) {
     const index = countLeading(marks, mark => mark.at < at);
     if (marks[index]?.at !== at) {
