@@ -23,7 +23,8 @@ export interface FeedbackState {
   screensShown: number;
   showToast(toast: Toast): void;
   hideToast(): void;
-  screenShown(toastClearance: number): void;
+  keepToastAbove(height: number): void;
+  screenShown(): void;
   /** A toast would cover the sheet, so it goes. Returns what to call on closing. */
   sheetOpened(): () => void;
   ask(question: Question): Promise<boolean>;
@@ -39,8 +40,8 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
     screensShown: 0,
     showToast: toast => set({ toast: { ...toast, id: ++toastsShown } }),
     hideToast: () => set({ toast: null }),
-    screenShown: toastClearance =>
-      set({ toastClearance, screensShown: get().screensShown + 1 }),
+    keepToastAbove: toastClearance => set({ toastClearance }),
+    screenShown: () => set({ screensShown: get().screensShown + 1 }),
     sheetOpened() {
       set({ toast: null, openSheets: get().openSheets + 1 });
       return () => set({ openSheets: get().openSheets - 1 });

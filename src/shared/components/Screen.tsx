@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFeedback } from '../../store/hooks';
+import { useStores } from '../../store/hooks';
 import { SPACE, TAB_BAR_HEIGHT } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { AppText } from './AppText';
@@ -78,11 +78,12 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const screenShown = useFeedback(state => state.screenShown);
+  const { screenShown, keepToastAbove } = useStores().feedback.getState();
   const [footerHeight, setFooterHeight] = useState(0);
   const footHeight = header.isTab ? TAB_BAR_HEIGHT : footer ? footerHeight : 0;
+  useFocusEffect(screenShown);
   useFocusEffect(
-    useCallback(() => screenShown(footHeight), [screenShown, footHeight]),
+    useCallback(() => keepToastAbove(footHeight), [keepToastAbove, footHeight]),
   );
 
   const safeArea = {
