@@ -142,7 +142,7 @@ export function daySheets(
 ): DaySheet[] {
   const { profile, vehicles } = log.driver;
   const marks = marksOf(log);
-  const wholeDay = wholeDaysOf(log, marks);
+  const wholeDay = wholeDaysOf(log);
   const dates = datesThrough(first, last);
   const stated = statedWork(log.driver);
   // What was signed stays on the page even if the phone's clock goes back.
@@ -192,7 +192,8 @@ export function daySheets(
         letterhead.cycle,
       ),
       certifiedAt:
-        day.certification?.digest === digestOf(wholeDay(date))
+        day.certification &&
+        day.certification.digest === digestOf(wholeDay(date))
           ? signedAtOf(log, date)
           : null,
     };

@@ -1,7 +1,7 @@
 // Stored digests are made from this text, so changing it takes a migration.
 import CRC32 from 'crc-32';
 import { dayEnd, dayStart } from '../calendar';
-import { dayRecord, marksOf, statedWork, type Log, type Mark } from '../log';
+import { dayRecord, marksOf, statedWork, type Log } from '../log';
 import type { DayDetails, DutyEntry } from '../records';
 import type { LogDate } from '../time';
 import { changesIn, segmentsOf, type Segment } from './segments';
@@ -44,11 +44,9 @@ export interface WholeDay {
 }
 
 /** Reads a log's days through to their end, whatever the time is now. */
-export function wholeDaysOf(
-  log: Log,
-  marks: Mark[] = marksOf(log),
-): (date: LogDate) => WholeDay {
+export function wholeDaysOf(log: Log): (date: LogDate) => WholeDay {
   const { profile } = log.driver;
+  const marks = marksOf(log);
   const stated = statedWork(log.driver);
   return date => {
     const end = dayEnd(profile, date);
