@@ -8,8 +8,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useFeedback } from '../../store/hooks';
 import { useSingleAttempt } from '../hooks/useAttempt';
+import { useConfirmLoss } from '../hooks/useConfirmLoss';
 
 export type ZodForm<Typed extends FieldValues, Clean> = UseFormReturn<
   Typed,
@@ -54,13 +54,12 @@ export function useSaveOnce<Typed extends FieldValues, Clean>(
 
 export function useAskToDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const ask = useFeedback(state => state.ask);
+  const confirmLoss = useConfirmLoss();
   return () =>
-    ask({
+    confirmLoss({
       title: t('discard.title'),
       message: t('discard.message'),
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
-      destructive: true,
     });
 }

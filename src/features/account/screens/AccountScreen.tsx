@@ -11,6 +11,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useAccount, useStores } from '../../../store/hooks';
 import { CallButton } from '../components/CallButton';
@@ -71,16 +72,15 @@ function SignedIn(): ReactElement {
   const { t } = useTranslation();
   const { account, feedback } = useStores();
   const { signOut, deleteAccount } = account.getState();
-  const { ask, showToast } = feedback.getState();
+  const confirmLoss = useConfirmLoss();
+  const { showToast } = feedback.getState();
   const { call, ...progress } = useServerCall();
 
   async function remove(): Promise<void> {
-    const confirmed = await ask({
+    const confirmed = await confirmLoss({
       title: t('account.deleteTitle'),
       message: t('account.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      destructive: true,
     });
     if (confirmed) {
       showToast({ message: t(`account.${await deleteAccount()}`) });

@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { JobProgress } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
+import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
 import { useJob } from '../../../shared/hooks/useJob';
 import type { PickedFile } from '../../../shared/services/files';
 import { useServices } from '../../../shared/services/ServicesContext';
@@ -19,7 +20,8 @@ export function RestoreScreen({
   const { t } = useTranslation();
   const { files } = useServices();
   const { checkBackup, restoreBackup } = useActions();
-  const { ask, showToast } = useStores().feedback.getState();
+  const confirmLoss = useConfirmLoss();
+  const { showToast } = useStores().feedback.getState();
   const phoneIsEmpty = useLogbook(state => state.phase === 'new');
   const { progress, run } = useJob();
   const [checked, setChecked] = useState<{
@@ -38,12 +40,10 @@ export function RestoreScreen({
   async function restore(file: PickedFile): Promise<void> {
     const confirmed =
       phoneIsEmpty ||
-      (await ask({
+      (await confirmLoss({
         title: t('restore.confirmTitle'),
         message: t('restore.replacesAll'),
         confirmLabel: t('entry.replace'),
-        cancelLabel: t('common.cancel'),
-        destructive: true,
       }));
     if (
       confirmed &&

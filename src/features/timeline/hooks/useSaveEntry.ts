@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../domain/refusal';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
+import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
 import type { SavedChange } from '../../../store/actions/changeLog';
-import { useFeedback } from '../../../store/hooks';
 
 type Save = (mayReplace: boolean) => Promise<SavedChange>;
 
 /** Saves an edit, asking first if it would replace other entries. */
 export function useSaveEntry(): (save: Save) => Promise<'stay' | void> {
   const { t } = useTranslation();
-  const ask = useFeedback(state => state.ask);
+  const confirmLoss = useConfirmLoss();
   const announce = useAnnounceChange();
 
   return async save => {
@@ -17,12 +17,10 @@ export function useSaveEntry(): (save: Save) => Promise<'stay' | void> {
       if (!isRefusal(error, 'wouldReplace')) {
         throw error;
       }
-      const confirmed = await ask({
+      const confirmed = await confirmLoss({
         title: t('entry.replaceTitle', { count: error.count }),
         message: t('entry.replaceMessage', { count: error.count }),
         confirmLabel: t('entry.replace'),
-        cancelLabel: t('common.cancel'),
-        destructive: true,
       });
       return confirmed ? save(true) : null;
     });

@@ -19,11 +19,11 @@ import { MomentField } from '../../../shared/forms/MomentField';
 import { pastMoment, typedMoment } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
+import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
 import type { RouteProps } from '../../../shared/types/navigation';
 import {
   useActions,
   useDriver,
-  useFeedback,
   useReadNow,
   useToday,
 } from '../../../store/hooks';
@@ -42,7 +42,7 @@ function EntryForm({
   const { profile, statement } = useDriver();
   const today = useToday();
   const { editEntry, deleteEntry } = useActions();
-  const ask = useFeedback(state => state.ask);
+  const confirmLoss = useConfirmLoss();
   const announce = useAnnounceChange();
   const saveEntry = useSaveEntry();
   const at = pastMoment(profile, useReadNow());
@@ -57,12 +57,10 @@ function EntryForm({
   const ofStatement = entry.startAt === statement?.restBeganAt;
 
   async function remove(): Promise<'stay' | void> {
-    const confirmed = await ask({
+    const confirmed = await confirmLoss({
       title: t('entry.deleteTitle'),
       message: t('entry.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      destructive: true,
     });
     return confirmed
       ? announce(t('change.entryDeleted'), await deleteEntry(entry))

@@ -1,14 +1,13 @@
 import { AppState } from 'react-native';
+import { MS_PER_MINUTE } from '../../../domain/time';
 import type { Clock } from '../clock';
-
-const MINUTE = 60_000;
 
 function onTick(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
 
   // Aimed afresh each time, so that neither drift nor a moved clock builds up.
   function awaitNextMinute(): void {
-    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    timer = setTimeout(tick, MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
   }
 
   function tick(): void {
