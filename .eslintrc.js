@@ -2,24 +2,30 @@ const { readdirSync } = require('node:fs');
 
 const forbid = (target, from, except) => ({ target, from, except });
 
-// Data goes one way: domain <- store <- shared <- features <- navigation.
+// Each folder imports only from those after it.
+const LAYERS = [
+  'navigation',
+  'features',
+  'shared',
+  'store',
+  'documents',
+  'services',
+  'i18n',
+  'domain',
+];
+
 const zones = [
   forbid(['src', 'backend', 'App.tsx', 'index.js'], ['dev', 'test']),
   forbid('src', 'backend'),
-  forbid('src/domain', 'src', ['./domain']),
-  forbid('src/store', 'src', [
-    './domain',
-    './store',
-    './shared/services',
-    './shared/utils/queue.ts',
-  ]),
-  forbid(['src/shared', 'src/i18n'], ['src/features', 'src/navigation']),
-  forbid(['src/shared/services', 'src/shared/documents'], 'src/store'),
-  forbid('src/features', ['src/navigation', 'src/store/storage']),
-  forbid(
-    ['App.tsx', 'src/!(shared)/**', 'src/shared/!(services)/**'],
-    'src/shared/services/device',
+  ...LAYERS.map((name, index) =>
+    forbid(
+      `src/${name}`,
+      'src',
+      LAYERS.slice(index).map(allowed => `./${allowed}`),
+    ),
   ),
+  forbid(['src/features', 'src/shared'], 'src/store/storage'),
+  forbid(['App.tsx', 'src/!(services)/**'], 'src/services/device'),
   // A feature is reached only through its index.
   ...readdirSync(`${__dirname}/src/features`).map(name =>
     forbid(
@@ -56,7 +62,7 @@ module.exports = {
     },
     {
       files: ['src/**', 'App.tsx'],
-      excludedFiles: ['src/shared/services/device/**'],
+      excludedFiles: ['src/services/device/**'],
       rules: {
         'react-native/no-color-literals': 'error',
         'no-restricted-syntax': [

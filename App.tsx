@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/features/startup';
-import { LanguageProvider } from './src/i18n/LanguageProvider';
+import { LanguageProvider } from './src/shared/components/LanguageProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { FeedbackHost } from './src/shared/components/FeedbackHost';
 import { ThemeProvider } from './src/shared/components/ThemeProvider';
 import { PALETTES } from './src/shared/constants/tokens';
 import { useOnForeground } from './src/shared/hooks/useOnForeground';
-import type { Services } from './src/shared/services/services';
-import { ServicesContext } from './src/shared/services/ServicesContext';
+import type { Services } from './src/services/services';
+import { ServicesContext } from './src/services/ServicesContext';
 import { createStores } from './src/store/createStores';
 import { StoresContext } from './src/store/hooks';
 

@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
-import { createDeviceServices } from './src/shared/services/device/deviceServices';
+import { createDeviceServices } from './src/services/device/deviceServices';
 
 const services = createDeviceServices();
 

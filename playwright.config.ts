@@ -7,8 +7,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/servers.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that needs its retry is still listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A retry would hide a lost tap.
+  retries: 0,
   workers: '100%',
   timeout: 180_000,
   expect: { timeout: 15_000 },

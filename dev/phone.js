@@ -2,7 +2,7 @@
 import { Alert, AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
-import { createDeviceServices } from '../src/shared/services/device/deviceServices';
+import { createDeviceServices } from '../src/services/device/deviceServices';
 import { createLocalSignIn } from './standIns/localSignIn';
 import {
   createLocalSubscriptions,

@@ -28,7 +28,7 @@ async function main(): Promise<void> {
   await tap('Back');
   await tap('Export');
   await page.getByRole('radio', { name: 'Last 8 days' }).click();
-  const sheets = await page
+  const pages = await page
     .locator('iframe[srcdoc*="January 7"]')
     .getAttribute('srcdoc');
   await tap('Back');
@@ -36,7 +36,7 @@ async function main(): Promise<void> {
   await tap('New pre-trip');
   await shoot('inspection');
 
-  await page.setContent(`${sheets}<style>html{zoom:1}</style>`);
+  await page.setContent(`${pages}<style>html{zoom:1}</style>`);
   await page
     .locator('.page', { hasText: 'January 7' })
     .screenshot({ path: 'docs/pictures/log-page.png' });

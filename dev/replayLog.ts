@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { z } from 'zod';
 import { dateAt } from '../src/domain/calendar';
-import { daySheets } from '../src/domain/day/daySheet';
+import { dayPages } from '../src/domain/day/dayPage';
 import { dutyFields, dutyOf } from '../src/domain/duty';
 import { planReminders } from '../src/domain/hours/reminders';
 import { parseHours } from '../src/domain/input/numbers';
@@ -59,15 +59,15 @@ function logOf({
   const began = changes[0]?.at ?? now;
   const driver = sampleDriver(zone, cycle, began);
   const firstDate = dateAt(driver.profile, began);
-  const stated = Object.entries(carriedIn ?? {}).filter(
+  const priorMinutes = Object.entries(carriedIn ?? {}).filter(
     ([date]) => date <= firstDate,
   );
   return {
     driver: {
       ...driver,
-      statement: {
+      priorHours: {
         restBeganAt: isoOf(began),
-        minutesWorked: Object.fromEntries(stated),
+        minutesWorked: Object.fromEntries(priorMinutes),
       },
     },
     entries: changes.map(({ at, status, special }) => ({
@@ -114,7 +114,7 @@ export function replayLog(input: ReplayInput): object {
       to: shortIso(to),
     })),
     totals: Object.fromEntries(
-      daySheets(log, firstDate, today, now).map(({ date, totals }) => [
+      dayPages(log, firstDate, today, now).map(({ date, totals }) => [
         date,
         Object.fromEntries(
           Object.entries(totals).map(([line, total]) => [

@@ -5,7 +5,7 @@ import {
   signInPaths,
   signInRequestSchema,
   signUpRequestSchema,
-} from '../../src/shared/services/signInContract';
+} from '../../src/services/signInContract';
 import type { Codes } from '../services/codes';
 import type { Delivery } from '../services/delivery';
 import { Refusal } from '../services/refusal';

@@ -1,8 +1,5 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
-import type {
-  ErrorCode,
-  ErrorReply,
-} from '../../src/shared/services/signInContract';
+import type { ErrorCode, ErrorReply } from '../../src/services/signInContract';
 import { Refusal } from '../services/refusal';
 
 const STATUS: Record<ErrorCode, number> = {

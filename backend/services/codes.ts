@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '../../src/domain/contact';
-import type { Session } from '../../src/shared/services/signIn';
+import type { Session } from '../../src/services/signIn';
 import {
   CODE_LIFETIME_MS,
   MAX_WRONG_TRIES,
   SEND_LIMITS,
-} from '../../src/shared/services/signInContract';
+} from '../../src/services/signInContract';
 import { interval } from './database';
 import type { Database, Query } from './database';
 import type { Hashes } from './hashes';

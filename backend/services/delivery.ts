@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { isEmail } from '../../src/domain/contact';
-import { CODE_LIFETIME_MS } from '../../src/shared/services/signInContract';
+import { CODE_LIFETIME_MS } from '../../src/services/signInContract';
 import { Refusal } from './refusal';
 import type { Senders } from './senders';
 

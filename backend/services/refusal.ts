@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../../src/shared/services/signInContract';
+import type { ErrorCode } from '../../src/services/signInContract';
 
 /** An expected failure, which the client is told by its code. */
 export class Refusal extends Error {

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { randomBytes } from 'node:crypto';
-import type { Session } from '../../src/shared/services/signIn';
-import { TOKEN_LIFETIME_MS } from '../../src/shared/services/signInContract';
+import type { Session } from '../../src/services/signIn';
+import { TOKEN_LIFETIME_MS } from '../../src/services/signInContract';
 import { interval } from './database';
 import type { Database, Query } from './database';
 import type { Hashes } from './hashes';

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { SEND_LIMITS } from '../../src/shared/services/signInContract';
+import { SEND_LIMITS } from '../../src/services/signInContract';
 import { interval } from './database';
 import type { Database } from './database';
 

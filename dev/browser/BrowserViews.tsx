@@ -10,8 +10,8 @@ import type {
   DocumentPreviewProps,
   NativeViews,
   SignaturePadProps,
-} from '../../src/shared/services/nativeViews';
-import { strokesToPng, type Point } from '../../src/shared/utils/signaturePng';
+} from '../../src/services/nativeViews';
+import { strokesToPng, type Point } from '../../src/services/signaturePng';
 
 const FILL = { width: '100%', height: '100%', border: 0, touchAction: 'none' };
 const PAPER_WIDTH = 752;

@@ -9,9 +9,9 @@ import { useStore } from 'zustand';
 import { entitlementSchema } from '../../src/domain/entitlement';
 import { DAY, HOUR, MS_PER_MINUTE, toMinute } from '../../src/domain/time';
 import { VOICE_ACTION_KEYS } from '../../src/domain/voiceActions';
-import { asyncStorage } from '../../src/shared/services/device/asyncStorage';
+import { asyncStorage } from '../../src/services/device/asyncStorage';
 import { Databases } from '../../src/store/storage/databases';
-import { openArchive } from '../../src/store/storage/openArchive';
+import { openRecordStore } from '../../src/store/storage/openRecordStore';
 import { SCENARIOS } from '../scenarios/scenarios';
 import { STORE_BEHAVIORS } from '../standIns/localSubscriptions';
 import { appStore, movableClock } from './browserServices';
@@ -40,7 +40,10 @@ function moveClock(minutes: number): void {
 }
 
 async function homeZone(): Promise<string> {
-  const opened = await openArchive(await new Databases(asyncStorage).current());
+  const opened = await openRecordStore(
+    await new Databases(asyncStorage).current(),
+    () => {},
+  );
   return opened.outcome === 'ready'
     ? opened.driver.profile.homeTz
     : movableClock.phoneZone();

@@ -3,7 +3,7 @@ import type {
   FileService,
   PdfService,
   ShareService,
-} from '../../src/shared/services/files';
+} from '../../src/services/files';
 import { pickedBlob } from '../standIns/pickedBlob';
 
 const cachedUris: string[] = [];

@@ -1,10 +1,10 @@
-import type { Clock } from '../../src/shared/services/clock';
-import { asyncStorage } from '../../src/shared/services/device/asyncStorage';
-import { systemClock } from '../../src/shared/services/device/systemClock';
-import type { Services } from '../../src/shared/services/services';
-import type { SignInApi } from '../../src/shared/services/signIn';
-import { createSignInClient } from '../../src/shared/services/signInClient';
-import type { StorageService } from '../../src/shared/services/storage';
+import type { Clock } from '../../src/services/clock';
+import { asyncStorage } from '../../src/services/device/asyncStorage';
+import { systemClock } from '../../src/services/device/systemClock';
+import type { Services } from '../../src/services/services';
+import type { SignInApi } from '../../src/services/signIn';
+import { createSignInClient } from '../../src/services/signInClient';
+import type { StorageService } from '../../src/services/storage';
 import { createLocalKeychain } from '../standIns/localKeychain';
 import { createLocalNotifications } from '../standIns/localNotifications';
 import { createLocalSignIn } from '../standIns/localSignIn';

@@ -1,6 +1,6 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import type { VoiceShortcutService } from '../../src/shared/services/voice';
+import type { VoiceShortcutService } from '../../src/services/voice';
 import {
   EMPTY_NOTIFICATION_CENTER,
   type NotificationCenter,

@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 import App from '../../App';
 import { toMinute } from '../../src/domain/time';
-import { asyncStorage } from '../../src/shared/services/device/asyncStorage';
+import { asyncStorage } from '../../src/services/device/asyncStorage';
 import { Databases } from '../../src/store/storage/databases';
 import { installLogbook } from '../scenarios/installLogbook';
 import { sampleLogbook, type SampleOptions } from '../scenarios/sampleLogbook';

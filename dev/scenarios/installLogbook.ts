@@ -1,9 +1,8 @@
 import { chunk } from '../../src/domain/lists';
-import type { StorageService } from '../../src/shared/services/storage';
-import { Archive } from '../../src/store/storage/archive';
-import { EMPTY_CATALOG } from '../../src/store/storage/catalog';
+import type { StorageService } from '../../src/services/storage';
 import { Databases } from '../../src/store/storage/databases';
 import type { StoredRecord } from '../../src/store/storage/records';
+import { RecordStore } from '../../src/store/storage/recordStore';
 
 /** Replaces whatever is stored with `records`. */
 export async function installLogbook(
@@ -12,8 +11,8 @@ export async function installLogbook(
 ): Promise<void> {
   const databases = new Databases(storage);
   await databases.clearAll();
-  const archive = new Archive(await databases.current(), EMPTY_CATALOG);
+  const store = new RecordStore(await databases.current());
   for (const batch of chunk(records, 500)) {
-    await archive.writeUncached(batch);
+    await store.writeUncached(batch);
   }
 }

@@ -1,13 +1,13 @@
 import { dateAt, dayStart } from '../../src/domain/calendar';
-import { letterheadOn } from '../../src/domain/day/daySheet';
+import { letterheadOn } from '../../src/domain/day/dayPage';
 import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
 import {
   correctDefect,
   ITEM_CODES,
-  signInspection,
-  type Inspection,
-} from '../../src/domain/inspection';
+  signReport,
+  type Report,
+} from '../../src/domain/report';
 import { groupBy } from '../../src/domain/lists';
 import type { Log } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
@@ -117,14 +117,10 @@ function workday(
   return entries.slice(1);
 }
 
-function inspectionAt(
-  driver: Driver,
-  entry: DutyEntry,
-  random: Random,
-): Inspection {
+function reportAt(driver: Driver, entry: DutyEntry, random: Random): Report {
   const now = minuteOf(entry.startAt);
   const faulty = random.between(1, 12) === 1 ? random.pick(ITEM_CODES) : null;
-  const report = signInspection(
+  const report = signReport(
     driver,
     {
       kind: entry.remark.startsWith('Pre') ? 'pre' : 'post',
@@ -151,7 +147,7 @@ function inspectionAt(
     : report;
 }
 
-/** A driver's certified days, ending today, as the app would have stored them. */
+/** A driver's signed days, ending today, as the app would have stored them. */
 export function sampleLogbook({
   now,
   days,
@@ -191,8 +187,8 @@ export function sampleLogbook({
       },
     };
     const lately = { ...log, entries: log.entries.slice(-2 * WORKDAY.length) };
-    log.days[date].certification = {
-      certifiedAt: isoOf(Math.max(midnight, minuteOf(last.startAt))),
+    log.days[date].signed = {
+      at: isoOf(Math.max(midnight, minuteOf(last.startAt))),
       digest: digestOf(wholeDaysOf(lately)(date)),
       letterhead: letterheadOn(driver, date),
     };
@@ -200,7 +196,7 @@ export function sampleLogbook({
 
   const reports = log.entries
     .filter(({ remark }) => inspections && remark.endsWith('inspection'))
-    .map(entry => inspectionAt(driver, entry, random));
+    .map(entry => reportAt(driver, entry, random));
   const signatures = Array.from({ length: 8 }, () => sampleSignature(random));
   const signatureKeys = [
     ...dates.map(daySignatureKey),

@@ -1,4 +1,4 @@
-import { strokesToPng, type Point } from '../../src/shared/utils/signaturePng';
+import { strokesToPng, type Point } from '../../src/services/signaturePng';
 import type { Random } from './random';
 
 const POINTS_PER_LOOP = 12;

@@ -1,4 +1,4 @@
-import type { Keychain } from '../../src/shared/services/keychain';
+import type { Keychain } from '../../src/services/keychain';
 
 interface TokenStore {
   getState(): { token: string | null };

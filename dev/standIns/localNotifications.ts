@@ -1,9 +1,9 @@
-import type { Clock } from '../../src/shared/services/clock';
+import type { Clock } from '../../src/services/clock';
 import type {
   NotificationAccess,
   NotificationService,
   ScheduledNotification,
-} from '../../src/shared/services/notifications';
+} from '../../src/services/notifications';
 
 export interface NotificationCenter extends NotificationAccess {
   pending: ScheduledNotification[];

@@ -3,14 +3,14 @@ import {
   codeSchema,
   contactSchema,
 } from '../../src/domain/contact';
-import { SignInError } from '../../src/shared/services/signIn';
-import type { Session, SignInApi } from '../../src/shared/services/signIn';
+import { SignInError } from '../../src/services/signIn';
+import type { Session, SignInApi } from '../../src/services/signIn';
 import {
   CODE_LIFETIME_MS,
   MAX_WRONG_TRIES,
   SEND_LIMITS,
   TOKEN_LIFETIME_MS,
-} from '../../src/shared/services/signInContract';
+} from '../../src/services/signInContract';
 
 export type SignInBehavior = 'normal' | 'timeout' | 'unauthorized';
 

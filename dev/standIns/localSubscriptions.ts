@@ -1,7 +1,7 @@
 import { NO_ENTITLEMENT, type Entitlement } from '../../src/domain/entitlement';
-import type { Clock } from '../../src/shared/services/clock';
-import type { StorageService } from '../../src/shared/services/storage';
-import type { SubscriptionService } from '../../src/shared/services/subscription';
+import type { Clock } from '../../src/services/clock';
+import type { StorageService } from '../../src/services/storage';
+import type { SubscriptionService } from '../../src/services/subscription';
 
 export const STORE_BEHAVIORS = ['normal', 'slow', 'failing'] as const;
 export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Clock } from '../../src/shared/services/clock';
-import type { FileService } from '../../src/shared/services/files';
+import type { Clock } from '../../src/services/clock';
+import type { FileService } from '../../src/services/files';
 import type { StoreServices } from '../../src/store/createStores';
 import { createLocalKeychain } from './localKeychain';
 import {

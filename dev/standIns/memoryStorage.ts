@@ -1,7 +1,4 @@
-import type {
-  Database,
-  StorageService,
-} from '../../src/shared/services/storage';
+import type { Database, StorageService } from '../../src/services/storage';
 
 export type StorageContents = Record<string, Record<string, string>>;
 

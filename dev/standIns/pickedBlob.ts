@@ -1,4 +1,4 @@
-import type { PickedFile } from '../../src/shared/services/files';
+import type { PickedFile } from '../../src/services/files';
 
 export function pickedBlob(
   blob: Pick<Blob, 'size'> & {

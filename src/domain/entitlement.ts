@@ -24,8 +24,8 @@ export function hasPro(entitlement: Entitlement, now: Minute): boolean {
 }
 
 /**
- * All that needs Pro. Reading any day, logging now, inspections, the first-day
- * statement and backups are always free.
+ * All that needs Pro. Reading any day, logging now, reports, prior hours and
+ * backups are always free.
  */
 export const PRO_FEATURES = [
   'olderDays',
@@ -36,15 +36,31 @@ export const PRO_FEATURES = [
 
 export type ProFeature = (typeof PRO_FEATURES)[number];
 
+export interface LockableDay {
+  date: LogDate;
+  damaged: boolean;
+}
+
 /**
- * Changing or signing a day before yesterday is the feature "olderDays", except
- * to enter again what storage lost.
+ * Whether changing or signing a day needs Pro that the driver doesn't have. Today
+ * and yesterday are free, and so is entering again what storage lost.
  */
-export function isOlderDay(
-  day: { date: LogDate; damaged: boolean },
+export function isLocked(
+  day: LockableDay,
   today: LogDate,
+  pro: boolean,
 ): boolean {
-  return day.date < addDays(today, -1) && !day.damaged;
+  return !pro && day.date < addDays(today, -1) && !day.damaged;
+}
+
+export function requireUnlocked(
+  days: LockableDay[],
+  today: LogDate,
+  pro: boolean,
+): void {
+  if (days.some(day => isLocked(day, today, pro))) {
+    throw new ProRequired('olderDays');
+  }
 }
 
 /** Thrown in place of doing what needs Pro. Screens answer with the paywall. */

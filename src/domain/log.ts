@@ -53,7 +53,7 @@ export function marksOf({
 export function hoursOf(log: Log, unreadableAs: Status = 'ON'): HoursLog {
   return {
     calendar: log.driver.profile,
-    carriedIn: statedWork(log.driver),
+    priorMinutes: priorMinutesByDate(log.driver),
     changes: marksOf(log).map(({ at, entry }) => ({
       at,
       status: entry?.status ?? unreadableAs,
@@ -123,19 +123,19 @@ export function withDays(log: Log, days: LogDay[]): Log {
   return { ...log, days: { ...log.days, ...changed } };
 }
 
-/** A new zone can move the first entry a day back. Its stated hours go along. */
-export function statedWork({
-  statement,
+/** A new zone can move the first entry a day back. Its prior hours go along. */
+export function priorMinutesByDate({
+  priorHours,
   profile,
 }: Driver): Record<LogDate, number> {
   const work: Record<LogDate, number> = {};
-  const firstDate = statement
-    ? dateAt(profile, minuteOf(statement.restBeganAt))
+  const firstDate = priorHours
+    ? dateAt(profile, minuteOf(priorHours.restBeganAt))
     : '';
-  for (const [stated, minutes] of Object.entries(
-    statement?.minutesWorked ?? {},
+  for (const [priorMinutes, minutes] of Object.entries(
+    priorHours?.minutesWorked ?? {},
   )) {
-    const date = earlierOf(stated, firstDate);
+    const date = earlierOf(priorMinutes, firstDate);
     work[date] = (work[date] ?? 0) + minutes;
   }
   return work;

@@ -57,7 +57,7 @@ const vehicleSchema = z.object({
 });
 
 /** Work done before the first entry, 49 CFR 395.8(j)(2). */
-const statementSchema = z.object({
+const priorHoursSchema = z.object({
   restBeganAt: instantSchema,
   minutesWorked: z.record(dateSchema, wholeNumberSchema),
 });
@@ -67,7 +67,7 @@ export const driverSchema = z.object({
   carrier: carrierSchema,
   vehicles: z.array(vehicleSchema),
   currentVehicleId: idSchema.optional(),
-  statement: statementSchema.optional(),
+  priorHours: priorHoursSchema.optional(),
 });
 
 export const dutyEntrySchema = z.object({
@@ -112,9 +112,9 @@ export const logDaySchema = z.object({
   date: dateSchema,
   details: dayDetailsSchema.optional(),
   shortHaul: z.boolean(),
-  certification: z
+  signed: z
     .object({
-      certifiedAt: instantSchema,
+      at: instantSchema,
       digest: z.int(),
       letterhead: letterheadSchema,
     })
@@ -124,7 +124,7 @@ export const logDaySchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 export type Carrier = z.infer<typeof carrierSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;
-export type Statement = z.infer<typeof statementSchema>;
+export type PriorHours = z.infer<typeof priorHoursSchema>;
 export type Driver = z.infer<typeof driverSchema>;
 export type DutyEntry = z.infer<typeof dutyEntrySchema>;
 export type DayDetails = z.infer<typeof dayDetailsSchema>;

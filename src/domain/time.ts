@@ -6,6 +6,12 @@ export type Minute = number;
 /** A calendar date, as YYYY-MM-DD. Dates compare as text. */
 export type LogDate = string;
 
+/** The dates from `first` through `last`. */
+export interface DateRange {
+  first: LogDate;
+  last: LogDate;
+}
+
 export const HOUR = 60;
 export const DAY = 24 * HOUR;
 export const MS_PER_MINUTE = 60_000;

@@ -7,16 +7,11 @@ import {
   DamagedRecordsScreen,
   RestoreScreen,
 } from '../features/backup';
-import {
-  CertifyScreen,
-  SignDaysOffScreen,
-  UnsignedDaysScreen,
-} from '../features/certify';
 import { ExportScreen, RoadsideScreen } from '../features/export';
 import {
   CorrectionScreen,
-  InspectionReportScreen,
-  NewInspectionScreen,
+  NewReportScreen,
+  ReportScreen,
 } from '../features/inspection';
 import { OnboardingScreen } from '../features/onboarding';
 import { RemindersScreen, ReminderSync } from '../features/reminders';
@@ -26,12 +21,17 @@ import {
   DeleteDataScreen,
   EditVehicleScreen,
   OpenSourceScreen,
+  PriorHoursScreen,
   ProfileScreen,
   RulesScreen,
-  StatementScreen,
   VehiclesScreen,
 } from '../features/settings';
-import { CannotOpenScreen } from '../features/startup';
+import {
+  SignDayScreen,
+  SignDaysOffScreen,
+  UnsignedDaysScreen,
+} from '../features/signing';
+import { CannotOpenScreen, OpeningScreen } from '../features/startup';
 import { GoProScreen, SubscriptionScreen } from '../features/subscription';
 import {
   AddEntryScreen,
@@ -41,10 +41,10 @@ import {
 } from '../features/timeline';
 import { RecapScreen } from '../features/today';
 import { VoiceLinkScreen, VoiceShortcutsScreen } from '../features/voice';
+import { useServices } from '../services/ServicesContext';
+import type { StackParams } from '../shared/constants/routes';
 import { FONT, PALETTES, type Colors } from '../shared/constants/tokens';
 import { useColors } from '../shared/hooks/useColors';
-import { useServices } from '../shared/services/ServicesContext';
-import type { StackParams } from '../shared/types/navigation';
 import { useLogbook } from '../store/hooks';
 import { linkingFor } from './linking';
 import { Tabs } from './Tabs';
@@ -98,19 +98,19 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="UnsignedDays" component={UnsignedDaysScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />
-    <Stack.Screen name="InspectionReport" component={InspectionReportScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
     {/* A stroke on a signature pad, or an officer's swipe, must not go back. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
-      <Stack.Screen name="Certify" component={CertifyScreen} />
+      <Stack.Screen name="SignDay" component={SignDayScreen} />
       <Stack.Screen name="SignDaysOff" component={SignDaysOffScreen} />
-      <Stack.Screen name="NewInspection" component={NewInspectionScreen} />
+      <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen name="Roadside" component={RoadsideScreen} />
     </Stack.Group>
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="Carrier" component={CarrierScreen} />
     <Stack.Screen name="Rules" component={RulesScreen} />
-    <Stack.Screen name="Statement" component={StatementScreen} />
+    <Stack.Screen name="PriorHours" component={PriorHoursScreen} />
     <Stack.Screen name="Vehicles" component={VehiclesScreen} />
     <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
     <Stack.Screen name="Reminders" component={RemindersScreen} />
@@ -128,7 +128,7 @@ const LOGBOOK_SCREENS = (
 );
 
 /** Mounts once storage has answered, so that a link finds the logbook loaded. */
-export function AppNavigator(): ReactElement | null {
+export function AppNavigator(): ReactElement {
   const { links } = useServices();
   const colors = useColors();
   const phase = useLogbook(state => state.phase);
@@ -139,7 +139,7 @@ export function AppNavigator(): ReactElement | null {
   );
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   if (phase === 'opening') {
-    return null;
+    return <OpeningScreen />;
   }
   return (
     <NavigationContainer

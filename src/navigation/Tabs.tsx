@@ -6,13 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { InspectionsScreen, useOpenDefectCount } from '../features/inspection';
+import { ReportListScreen, useOpenDefectCount } from '../features/inspection';
 import { SettingsScreen } from '../features/settings';
 import { TodayScreen } from '../features/today';
 import { Glyph, type IconName } from '../shared/components/Icon';
 import { TAB_BAR_HEIGHT, TYPE } from '../shared/constants/tokens';
 import { themedStyles, useColors } from '../shared/hooks/useColors';
-import type { TabParams } from '../shared/types/navigation';
+import type { TabParams } from '../shared/constants/routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -64,7 +64,7 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen
         name="Inspection"
-        component={InspectionsScreen}
+        component={ReportListScreen}
         options={{
           ...optionsFor('inspection'),
           tabBarBadge: count || undefined,

@@ -2,8 +2,8 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import type { LinkSource } from '../shared/services/voice';
-import type { StackParams } from '../shared/types/navigation';
+import type { LinkSource } from '../services/voice';
+import type { StackParams } from '../shared/constants/routes';
 
 const CONFIG = { screens: { VoiceLink: 'log' } };
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from '../shared/services/services';
-import { SignInError, type SignInApi } from '../shared/services/signIn';
+import type { Services } from '../services/services';
+import { SignInError, type SignInApi } from '../services/signIn';
 import type { EntitlementState } from './entitlementStore';
 
 export interface AccountState {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toMinute, type Minute } from '../domain/time';
-import type { Clock } from '../shared/services/clock';
+import type { Clock } from '../services/clock';
 
 export interface ClockState {
   now: Minute;

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { dayStart } from '../domain/calendar';
-import type { Services } from '../shared/services/services';
+import { hasPro } from '../domain/entitlement';
+import type { Services } from '../services/services';
 import { createAccountStore, type AccountState } from './accountStore';
 import {
   createBackupActions,
@@ -13,16 +14,20 @@ import {
 } from './actions/driverActions';
 import { createEntryActions, type EntryActions } from './actions/entryActions';
 import {
-  createInspectionActions,
-  type InspectionActions,
-} from './actions/inspectionActions';
+  createReportActions,
+  type ReportActions,
+} from './actions/reportActions';
 import { createClockStore, type ClockState } from './clockStore';
 import {
   createEntitlementStore,
   type EntitlementState,
 } from './entitlementStore';
 import { createFeedbackStore, type FeedbackState } from './feedbackStore';
-import { createLogbook, type Logbook, type LogbookState } from './logbookStore';
+import {
+  createLogbookKeeper,
+  type LogbookKeeper,
+  type LogbookState,
+} from './logbookStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
 import { Databases } from './storage/databases';
 
@@ -39,7 +44,7 @@ export type Actions = AppActions &
   EntryActions &
   DayActions &
   DriverActions &
-  InspectionActions &
+  ReportActions &
   BackupActions;
 
 export interface Stores {
@@ -51,7 +56,7 @@ export interface Stores {
   feedback: StoreApi<FeedbackState>;
   actions: Actions;
   /** Runs one of the functions in `queries/`. */
-  query: Logbook['withSource'];
+  query: LogbookKeeper['withLogbook'];
 }
 
 export type StoreServices = Pick<
@@ -69,7 +74,7 @@ export function createStores(services: StoreServices): Stores {
   const databases = new Databases(services.storage);
   const clock = createClockStore(services.clock);
   const now = clock.getState().sync;
-  const logbook = createLogbook(databases, now);
+  const keeper = createLogbookKeeper(databases, now);
   const entitlements = createEntitlementStore(
     services.subscriptions,
     databases,
@@ -77,8 +82,13 @@ export function createStores(services: StoreServices): Stores {
   );
   const account = createAccountStore(services, entitlements);
   const reminders = createReminderStore(services.notifications, databases, now);
-  const deps = { logbook, now, requirePro: entitlements.getState().requirePro };
-  const isReady = (): boolean => logbook.store.getState().phase === 'ready';
+  const deps = {
+    keeper,
+    now,
+    hasPro: () => hasPro(entitlements.getState().entitlement, now()),
+    requirePro: entitlements.getState().requirePro,
+  };
+  const isReady = (): boolean => keeper.store.getState().phase === 'ready';
 
   function checkOutside(): void {
     if (isReady()) {
@@ -88,7 +98,7 @@ export function createStores(services: StoreServices): Stores {
   }
 
   function open(): Promise<void> {
-    return logbook.open(() =>
+    return keeper.open(() =>
       Promise.all([
         entitlements.getState().load(),
         reminders.getState().load(),
@@ -97,18 +107,18 @@ export function createStores(services: StoreServices): Stores {
   }
 
   function tick(): void {
-    const { recent, recentFrom } = logbook.store.getState();
+    const { recent, recentFrom } = keeper.store.getState();
     const at = now();
     // Only a clock set back to an earlier day needs entries that aren't loaded.
     if (recent && at < dayStart(recent.driver.profile, recentFrom)) {
-      void logbook.inTurn(open);
+      void keeper.inTurn(open);
     }
   }
 
   const appActions: AppActions = {
     async start() {
-      await logbook.inTurn(open);
-      if (logbook.store.getState().phase === 'new') {
+      await keeper.inTurn(open);
+      if (keeper.store.getState().phase === 'new') {
         // The iOS keychain outlives an uninstall.
         await services.keychain.clearToken().catch(() => {});
       }
@@ -117,7 +127,7 @@ export function createStores(services: StoreServices): Stores {
     listen() {
       const stops = [
         services.clock.onTick(tick),
-        logbook.store.subscribe(({ phase }, before) => {
+        keeper.store.subscribe(({ phase }, before) => {
           if (phase !== before.phase) {
             checkOutside();
           }
@@ -137,7 +147,7 @@ export function createStores(services: StoreServices): Stores {
     },
 
     deleteEverything: () =>
-      logbook.inTurn(async () => {
+      keeper.inTurn(async () => {
         try {
           await account.getState().dropToken();
           await services.files.clearCache();
@@ -153,18 +163,18 @@ export function createStores(services: StoreServices): Stores {
 
   return {
     clock,
-    logbook: logbook.store,
+    logbook: keeper.store,
     entitlements,
     account,
     reminders,
     feedback: createFeedbackStore(),
-    query: logbook.withSource,
+    query: keeper.withLogbook,
     actions: {
       ...appActions,
       ...createEntryActions(deps),
       ...createDayActions(deps),
       ...createDriverActions(deps),
-      ...createInspectionActions(deps),
+      ...createReportActions(deps),
       ...createBackupActions(deps, databases, services.files),
     },
   };

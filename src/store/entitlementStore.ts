@@ -8,8 +8,8 @@ import {
   type ProFeature,
 } from '../domain/entitlement';
 import type { Minute } from '../domain/time';
-import type { SubscriptionService } from '../shared/services/subscription';
-import { createQueue } from '../shared/utils/queue';
+import type { SubscriptionService } from '../services/subscription';
+import { createQueue } from '../services/queue';
 import type { Databases } from './storage/databases';
 
 export interface EntitlementState {

@@ -1,17 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { dateAt } from '../domain/calendar';
-import type { Inspection } from '../domain/inspection';
 import type { Log } from '../domain/log';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import type { Driver } from '../domain/records';
+import type { Report } from '../domain/report';
 import type { LogDate, Minute } from '../domain/time';
-import { createQueue, type Queue } from '../shared/utils/queue';
-import { readLog, type Source } from './queries/readLog';
+import { createQueue, type Queue } from '../services/queue';
+import type { OnProgress } from './outcomes';
+import { readLog, type OpenLogbook } from './queries/readLog';
 import { openReports } from './queries/reportQueries';
-import type { Archive } from './storage/archive';
-import type { Databases } from './storage/databases';
-import { openArchive } from './storage/openArchive';
+import { Databases } from './storage/databases';
+import { openRecordStore } from './storage/openRecordStore';
 import type { StoredRecord } from './storage/records';
+import { RecordStore } from './storage/recordStore';
 
 export type Phase =
   | 'opening'
@@ -23,82 +24,95 @@ export type Phase =
 
 export interface LogbookState {
   phase: Phase;
+  /** From 0 to 1 while a long logbook's date index is rebuilt, otherwise null. */
+  indexing: number | null;
   preferences: Preferences;
   /** What Today needs: the log from `recentFrom` on. Null until ready. */
   recent: Log | null;
   recentFrom: LogDate;
-  openReports: Inspection[];
+  openReports: Report[];
   damaged: string[];
-  /** Rises with every save, so that screens know to read again. */
+  /** Screens read again when either rises: with a save, or with damage newly found. */
   revision: number;
+  discoveries: number;
 }
 
-export interface Logbook {
+/** Opens the logbook, and lets one task at a time read or change it. */
+export interface LogbookKeeper {
   store: StoreApi<LogbookState>;
   /** Storage work runs one task at a time, so none sees another half done. */
   inTurn: Queue;
   /** Runs a task in its turn, on the open logbook. */
-  withSource<T>(task: (source: Source) => Promise<T>): Promise<T>;
+  withLogbook<T>(task: (logbook: OpenLogbook) => Promise<T>): Promise<T>;
   /** Inside a turn: saves one atomic batch, and only then publishes it. */
-  save(records: StoredRecord[]): Promise<void>;
+  save(batch: StoredRecord[]): Promise<void>;
   /** Inside a turn: reads the logbook from scratch. */
   open(before?: () => Promise<unknown>): Promise<void>;
 }
 
 const CLOSED = {
+  indexing: null,
   preferences: DEFAULT_PREFERENCES,
   recent: null,
   recentFrom: '',
   openReports: [],
   damaged: [],
+  discoveries: 0,
 };
 
-export function createLogbook(
+export function createLogbookKeeper(
   databases: Databases,
   now: () => Minute,
-): Logbook {
+): LogbookKeeper {
   const store = createStore<LogbookState>()(() => ({
     ...CLOSED,
     phase: 'opening',
     revision: 0,
   }));
   const inTurn = createQueue();
-  let archive: Archive | null = null;
+  let records: RecordStore | null = null;
 
   async function publish(
-    source: Source,
+    logbook: OpenLogbook,
     preferences: Preferences,
   ): Promise<void> {
-    const today = dateAt(source.driver.profile, source.now);
+    const today = dateAt(logbook.driver.profile, logbook.now);
     const [recent, reports] = await Promise.all([
-      readLog(source, today),
-      openReports(source.archive),
+      readLog(logbook, today),
+      openReports(logbook.records),
     ]);
     store.setState(({ revision }) => ({
       phase: 'ready',
+      indexing: null,
       preferences,
       recent,
       recentFrom: today,
       openReports: reports,
-      damaged: source.archive.catalog.damaged,
+      damaged: logbook.records.damaged,
+      discoveries: logbook.records.discoveries,
       revision: revision + 1,
     }));
   }
 
   function readFailed(): void {
-    archive = null;
-    store.setState({ phase: 'readFailed' });
+    records = null;
+    store.setState({ phase: 'readFailed', indexing: null });
   }
 
   async function open(before?: () => Promise<unknown>): Promise<void> {
+    // A short logbook is done in one step, which isn't worth a screen.
+    const onProgress: OnProgress = done =>
+      store.setState({ indexing: done || null });
     try {
       const [opened] = await Promise.all([
-        databases.current().then(openArchive),
+        databases
+          .current()
+          .then(database => openRecordStore(database, onProgress)),
         before?.(),
       ]);
-      archive = opened.outcome === 'tooNew' ? null : opened.archive;
+      records = opened.outcome === 'tooNew' ? null : opened.records;
       if (opened.outcome === 'ready') {
-        await publish(sourceFor(opened.driver), opened.preferences);
+        await publish(logbookOf(opened.driver), opened.preferences);
       } else {
         store.setState({ ...CLOSED, phase: opened.outcome });
       }
@@ -107,36 +121,39 @@ export function createLogbook(
     }
   }
 
-  async function save(records: StoredRecord[]): Promise<void> {
+  async function save(batch: StoredRecord[]): Promise<void> {
     let { preferences } = store.getState();
     let driver: Driver | undefined = store.getState().recent?.driver;
-    for (const record of records) {
+    for (const record of batch) {
       driver = record.key === 'driver' ? record.value : driver;
       preferences = record.key === 'preferences' ? record.value : preferences;
     }
-    const source = sourceFor(driver);
-    await source.archive.write(records);
+    const logbook = logbookOf(driver);
+    await logbook.records.write(batch);
     // The save stands even if reading it back fails, so it isn't reported as lost.
-    await publish(source, preferences).catch(readFailed);
+    await publish(logbook, preferences).catch(readFailed);
   }
 
-  function sourceFor(driver: Driver | undefined): Source {
-    if (!archive || !driver) {
+  function logbookOf(driver: Driver | undefined): OpenLogbook {
+    if (!records || !driver) {
       throw new Error('The logbook is not open');
     }
-    return { archive, driver, now: now() };
+    return { records, driver, now: now() };
   }
 
-  function withSource<T>(task: (source: Source) => Promise<T>): Promise<T> {
+  function withLogbook<T>(
+    task: (logbook: OpenLogbook) => Promise<T>,
+  ): Promise<T> {
     return inTurn(async () => {
-      const source = sourceFor(store.getState().recent?.driver);
-      const result = await task(source);
-      if (source.archive.catalog.damaged !== store.getState().damaged) {
-        store.setState({ damaged: source.archive.catalog.damaged });
+      const logbook = logbookOf(store.getState().recent?.driver);
+      const result = await task(logbook);
+      const { damaged, discoveries } = logbook.records;
+      if (discoveries !== store.getState().discoveries) {
+        store.setState({ damaged, discoveries });
       }
       return result;
     });
   }
 
-  return { store, inTurn, withSource, save, open };
+  return { store, inTurn, withLogbook, save, open };
 }

@@ -5,8 +5,8 @@ import type {
   NotificationAccess,
   NotificationService,
   ScheduledNotification,
-} from '../shared/services/notifications';
-import { createQueue } from '../shared/utils/queue';
+} from '../services/notifications';
+import { createQueue } from '../services/queue';
 import type { Databases, Reminder } from './storage/databases';
 
 export type ReminderWording = (

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useLogbook, useStores } from './hooks';
-import type { Source } from './queries/readLog';
+import type { OpenLogbook } from './queries/readLog';
 
 export interface Query<T> {
   /** Undefined until the first answer. It stays while a newer one is read. */
@@ -13,12 +13,12 @@ export interface Query<T> {
 
 /** Runs one of the functions in `queries/`, and again after every save. */
 export function useQuery<Args extends (string | number | boolean)[], T>(
-  read: (source: Source, ...args: Args) => Promise<T>,
+  read: (logbook: OpenLogbook, ...args: Args) => Promise<T>,
   ...args: Args
 ): Query<T> {
   const { query } = useStores();
   const revision = useLogbook(state => state.revision);
-  const damageFound = useLogbook(state => state.damaged.length);
+  const discoveries = useLogbook(state => state.discoveries);
   const key = JSON.stringify(args);
   const [answer, setAnswer] = useState<{
     key: string;
@@ -29,7 +29,7 @@ export function useQuery<Args extends (string | number | boolean)[], T>(
 
   useEffect(() => {
     let wanted = true;
-    query(source => read(source, ...(JSON.parse(key) as Args))).then(
+    query(logbook => read(logbook, ...(JSON.parse(key) as Args))).then(
       data => wanted && setAnswer({ key, data, failed: false }),
       // A form may stand on the last answer, so a failed re-read leaves it.
       () =>
@@ -43,7 +43,7 @@ export function useQuery<Args extends (string | number | boolean)[], T>(
     return () => {
       wanted = false;
     };
-  }, [query, read, key, revision, damageFound, retries]);
+  }, [query, read, key, revision, discoveries, retries]);
 
   return {
     data: answer?.data,

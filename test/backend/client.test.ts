@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import { createSignInClient } from '../../src/shared/services/signInClient';
+import { createSignInClient } from '../../src/services/signInClient';
 import { afterTest } from './cleanup';
 import { EMAIL } from './harness';
 import { listen } from './loopback';

@@ -1,5 +1,5 @@
 import { createLocalSignIn } from '../../dev/standIns/localSignIn';
-import { SignInError } from '../../src/shared/services/signIn';
+import { SignInError } from '../../src/services/signIn';
 import {
   DAY,
   EMAIL,

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { buildServer } from '../../backend/server';
 import { createOutbox } from '../../dev/backend/outbox';
-import { createSignInClient } from '../../src/shared/services/signInClient';
+import { createSignInClient } from '../../src/services/signInClient';
 import { afterTest } from './cleanup';
 import { createThrowawayDatabase, runSql } from './throwawayDatabase';
 

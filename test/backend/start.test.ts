@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { readSettings } from '../../backend/settings';
 import { codeIn } from '../../dev/backend/outbox';
-import { createSignInClient } from '../../src/shared/services/signInClient';
+import { createSignInClient } from '../../src/services/signInClient';
 import { afterTest } from './cleanup';
 import { EMAIL, PHONE, SECRET, atOnce } from './harness';
 import { startDatabaseRelay, startMailServer, until } from './loopback';

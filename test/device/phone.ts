@@ -9,7 +9,7 @@ export function startPhone(os, nativeModules = {}) {
   Object.assign(reactNative.NativeModules, nativeModules);
   return {
     reactNative,
-    load: adapter => require(`../../src/shared/services/device/${adapter}`),
+    load: adapter => require(`../../src/services/device/${adapter}`),
   };
 }
 

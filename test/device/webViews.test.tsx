@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Linking, NativeModules } from 'react-native';
-import { strokesToPng } from '../../src/shared/utils/signaturePng';
+import { strokesToPng } from '../../src/services/signaturePng';
 
 const mockViewCommand = jest.fn();
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
@@ -14,10 +14,8 @@ NativeModules.RNCWebViewModule = {
 };
 const {
   DocumentPreview,
-} = require('../../src/shared/services/device/DocumentPreview');
-const {
-  SignaturePad,
-} = require('../../src/shared/services/device/SignaturePad');
+} = require('../../src/services/device/DocumentPreview');
+const { SignaturePad } = require('../../src/services/device/SignaturePad');
 
 const webView = () => screen.UNSAFE_getByType('RNCWebView');
 const send = (event, nativeEvent) =>

@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
-import { daySheet } from '../../src/domain/day/daySheet';
-import { defectsOf } from '../../src/domain/inspection';
+import { dayPage } from '../../src/domain/day/dayPage';
+import { defectsOf } from '../../src/domain/report';
 import { EXEMPTIONS } from '../../src/domain/records';
-import { documentOf } from '../../src/shared/documents/document';
-import { logCsv } from '../../src/shared/documents/logCsv';
-import { logPage } from '../../src/shared/documents/logPage';
-import { officerPage } from '../../src/shared/documents/officerPage';
-import { reportPage } from '../../src/shared/documents/reportPage';
-import { gridOf } from '../../src/shared/utils/dayGrid';
+import { documentOf } from '../../src/documents/document';
+import { logCsv } from '../../src/documents/logCsv';
+import { logPage } from '../../src/documents/logPage';
+import { officerPage } from '../../src/documents/officerPage';
+import { reportPage } from '../../src/documents/reportPage';
+import { gridOf } from '../../src/domain/day/grid';
 import {
   reportsOn,
   withSignatures,
@@ -28,8 +28,8 @@ let reports;
 beforeAll(async () => {
   const app = await launchWithSample('28 20:00', 28);
   pages = await app.pages(jan(27));
-  reports = await app.query(async source =>
-    withSignatures(source, await reportsOn(source, jan(1), jan(28))),
+  reports = await app.query(async logbook =>
+    withSignatures(logbook, await reportsOn(logbook, jan(1), jan(28))),
   );
 });
 
@@ -42,7 +42,7 @@ test('every value on every kind of page is escaped', () => {
   corrected.report.reviewed = defectsOf(corrected.report);
   const text = documentOf(MARKUP, [
     logPage(page),
-    officerPage(page.sheet.letterhead, jan(1), jan(8)),
+    officerPage(page.page.letterhead, jan(1), jan(8)),
     reportPage(corrected),
   ]);
   expect(text).not.toMatch(/<script|alert\('/);
@@ -52,7 +52,7 @@ test('every value on every kind of page is escaped', () => {
 test('parallel records claim no exemption, and every other kind cites one', () => {
   const cites = exemption =>
     officerPage(
-      { ...pages[0].sheet.letterhead, exemption },
+      { ...pages[0].page.letterhead, exemption },
       jan(1),
       jan(8),
     ).markup.includes('395.8(a)(1)');
@@ -62,8 +62,8 @@ test('parallel records claim no exemption, and every other kind cites one', () =
 });
 
 test('the duty line is one unbroken path from edge to edge', () => {
-  const { sheet } = pages[0];
-  expect(gridOf(sheet, 576, 28).steppedLine(sheet.segments)).toMatch(
+  const { page } = pages[0];
+  expect(gridOf(page, 576, 28).steppedLine(page.segments)).toMatch(
     /^M0 \d+(H[\d.]+V\d+){12}H576$/,
   );
 });
@@ -71,7 +71,7 @@ test('the duty line is one unbroken path from edge to edge', () => {
 test.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
   'in the CSV, %s stays text in every column',
   formula => {
-    const { data } = Papa.parse(logCsv([filledWith(formula, pages[0].sheet)]), {
+    const { data } = Papa.parse(logCsv([filledWith(formula, pages[0].page)]), {
       header: true,
       skipEmptyLines: true,
     });
@@ -86,7 +86,7 @@ test('the CSV has each entry and then the day’s totals', () => {
     ['04 06:30', 'D'],
     ['04 10:00', 'OFF'],
   ]);
-  const { data } = Papa.parse(logCsv([daySheet(log, jan(4), at('05 12:00'))]), {
+  const { data } = Papa.parse(logCsv([dayPage(log, jan(4), at('05 12:00'))]), {
     header: true,
     skipEmptyLines: true,
   });

@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { installLogbook } from '../../dev/scenarios/installLogbook';
 import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
 import { dateAt } from '../../src/domain/calendar';
-import { daySheets } from '../../src/domain/day/daySheet';
+import { dayPages } from '../../src/domain/day/dayPage';
 import { planReminders } from '../../src/domain/hours/reminders';
 import { HOME_ZONES } from '../../src/domain/input/zones';
 import { sum } from '../../src/domain/lists';
@@ -20,8 +20,8 @@ import { minuteByMinute } from '../support/minuteByMinute';
 
 fc.configureGlobal({ seed: 395, numRuns: 100 });
 
-const sheetsOf = (log, first, now) =>
-  daySheets(log, first, dateAt(log.driver.profile, now), now);
+const pagesOf = (log, first, now) =>
+  dayPages(log, first, dateAt(log.driver.profile, now), now);
 const violationsOf = (log, now) =>
   historyOf(log, now).violations.map(({ rule, from, to }) => ({
     rule,
@@ -31,7 +31,7 @@ const violationsOf = (log, now) =>
 const resultsOf = (log, first, now) => ({
   clocks: clocksOf(log, now),
   violations: violationsOf(log, now),
-  days: sheetsOf(log, first, now).map(({ totals, recap, violations }) => [
+  days: pagesOf(log, first, now).map(({ totals, recap, violations }) => [
     totals,
     recap,
     violations,
@@ -47,15 +47,15 @@ test('totals fill every day, and days meet exactly, also across a change of zone
         log.driver.profile.earlierZones = [
           { through: addDays(firstDate, 1), value },
         ];
-        sheetsOf(log, addDays(firstDate, -1), now).forEach(
-          (sheet, index, all) => {
-            expect(sum(Object.values(sheet.totals)) + sheet.clockChange).toBe(
+        pagesOf(log, addDays(firstDate, -1), now).forEach(
+          (page, index, all) => {
+            expect(sum(Object.values(page.totals)) + page.clockChange).toBe(
               1440,
             );
-            expect(sheet.start).toBe(all[index - 1]?.end ?? sheet.start);
-            expect([...sheet.segments.map(s => s.from), sheet.end]).toEqual([
-              sheet.start,
-              ...sheet.segments.map(s => s.to),
+            expect(page.start).toBe(all[index - 1]?.end ?? page.start);
+            expect([...page.segments.map(s => s.from), page.end]).toEqual([
+              page.start,
+              ...page.segments.map(s => s.to),
             ]);
           },
         );
@@ -125,9 +125,9 @@ test.each([
           await installLogbook(phone.storage, recordsOf(log));
           const app = await launch(phone);
           expect(app.clocks()).toEqual(clocksOf(log, now));
-          const sheets = sheetsOf(log, firstDate, now);
-          const sheet = sheets[pick % sheets.length];
-          expect(await app.sheet(sheet.date)).toEqual(sheet);
+          const pages = pagesOf(log, firstDate, now);
+          const page = pages[pick % pages.length];
+          expect(await app.page(page.date)).toEqual(page);
         },
       ),
       { numRuns: 60 },

@@ -1,5 +1,5 @@
 import { VOICE_ACTION_KEYS } from '../../src/domain/voiceActions';
-import { LINK_HELD_EVENT } from '../../src/shared/services/device/voiceLinksModule';
+import { LINK_HELD_EVENT } from '../../src/services/device/voiceLinksModule';
 import { ANDROID, captures, IOS, KOTLIN, read, readXml } from './projectFiles';
 
 const WORDS = {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
 import { signatureSchema } from '../../src/domain/signature';
-import { strokesToPng } from '../../src/shared/utils/signaturePng';
+import { strokesToPng } from '../../src/services/signaturePng';
 
 const word = (left, letters) =>
   Array.from({ length: letters * 12 }, (_, i) => {

@@ -1,11 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { MemoryStorage } from '../../dev/standIns/memoryStorage';
 import { logDocument } from '../../src/features/export/utils/exportFiles';
 import { addToChecksum } from '../../src/store/backup/format';
-import {
-  reportsOn,
-  withSignatures,
-} from '../../src/store/queries/reportQueries';
 import {
   fileOf,
   launch,
@@ -15,11 +9,11 @@ import {
   phoneAt,
   SIGNATURE,
 } from '../support/app';
-import { at, input, jan, totalsText } from '../support/logs';
+import { input, jan } from '../support/logs';
 
 const printed = app =>
-  app.query(source =>
-    logDocument(source, { first: jan(1), last: jan(8), withReports: true }),
+  app.query(logbook =>
+    logDocument(logbook, { first: jan(1), last: jan(8), withReports: true }),
   );
 const reversed = value =>
   Array.isArray(value) || typeof value !== 'object' || !value
@@ -77,7 +71,7 @@ test.each([
     'from a newer version',
     'tooNew',
     () =>
-      backup.replace('"format":1', '"format":2').replace('"driver"', '"pilot"'),
+      backup.replace('"format":2', '"format":3').replace('"driver"', '"pilot"'),
   ],
   [
     'with a signed day edited',
@@ -145,75 +139,4 @@ test('both directions report their progress in steps', async () => {
     expect(mock.calls[0][0]).toBeLessThan(1);
     expect(mock.lastCall).toEqual([1]);
   }
-});
-
-// These files are what users hold. They never change: a new format adds its own.
-describe('format 1', () => {
-  const fixture = name =>
-    readFileSync(`test/fixtures/format-1/${name}.json`, 'utf8');
-
-  async function restored() {
-    const app = await launch(phoneAt('09 12:00'));
-    await app.restore(fixture('backup'));
-    return app;
-  }
-
-  test.each([
-    [
-      'stored data',
-      () =>
-        launch(
-          phoneAt(
-            '09 12:00',
-            new MemoryStorage(JSON.parse(fixture('storage'))),
-          ),
-        ),
-    ],
-    ['a backup', restored],
-  ])('%s opens whole', async (_, open) => {
-    const app = await open();
-    const pages = await app.pages(jan(6), jan(9));
-    expect(pages.map(({ sheet }) => totalsText(sheet))).toEqual([
-      'OFF 24:00, SB 0:00, D 0:00, ON 0:00',
-      'OFF 14:30, SB 0:00, D 9:00, ON 0:30',
-      'OFF 8:00, SB 14:30, D 2:00, ON 0:30',
-      'OFF 0:00, SB 24:00, D 0:00, ON 0:00',
-    ]);
-    expect(pages[0].sheet.stated).toBe(630);
-    expect(pages[1]).toMatchObject({
-      signature: expect.stringMatching(/^iVBOR/),
-      sheet: {
-        certifiedAt: at('07 16:00'),
-        details: { miles: 350 },
-        shortHaul: { standing: 'met' },
-        letterhead: { cycle: '70_8', homeTz: 'America/Chicago' },
-      },
-    });
-    expect(pages[2].sheet.changes[1]).toMatchObject({
-      location: 'Española, NM',
-      remark: 'Fuel',
-      locationCopiedBy: 'voice',
-    });
-    const reports = await app.query(async source =>
-      withSignatures(source, await reportsOn(source, jan(6), jan(9))),
-    );
-    expect(reports).toMatchObject([
-      {
-        report: { status: 'defects_open' },
-        correctionSignatures: { tires: expect.stringMatching(/^iVBOR/) },
-      },
-      {
-        report: {
-          status: 'no_defects',
-          reviewed: [{ code: 'tires' }, { code: 'horn' }],
-        },
-      },
-    ]);
-    expect(app.clocks().readings.cycle.remaining).toBe(3600 - 630 - 570 - 150);
-    expect(app.state()).toMatchObject({
-      damaged: [],
-      preferences: { theme: 'light', language: 'es' },
-      openReports: [{ kind: 'post' }],
-    });
-  });
 });

@@ -1,12 +1,12 @@
 import { ProRequired } from '../../src/domain/entitlement';
-import { damageReport } from '../../src/store/queries/damageQueries';
+import { damagedDays } from '../../src/store/queries/damageQueries';
 import {
   countUnsignedDays,
   signedDates,
 } from '../../src/store/queries/signingQueries';
 import {
   details,
-  inspection,
+  reportInput,
   launch,
   launchWithSample,
   LOGBOOK_DATABASE,
@@ -35,21 +35,21 @@ test.each([
   'entries that are %s make their days unreadable, and the rest opens',
   async (_, text) => {
     const app = await launchDamaged({ 'entries/2027-01-06': text });
-    expect((await app.query(damageReport)).entries).toEqual([jan(5), jan(6)]);
-    expect(await app.sheet(jan(6))).toMatchObject({
+    expect((await app.query(damagedDays)).entries).toEqual([jan(5), jan(6)]);
+    expect(await app.page(jan(6))).toMatchObject({
       totals: { OFF: 0 },
-      certifiedAt: null,
+      signedAt: null,
     });
-    expect(await app.query(source => countUnsignedDays(source, jan(8)))).toBe(
+    expect(await app.query(logbook => countUnsignedDays(logbook, jan(8)))).toBe(
       2,
     );
     expect(
-      await app.query(source => signedDates(source, jan(4), jan(7))),
+      await app.query(logbook => signedDates(logbook, jan(4), jan(7))),
     ).toEqual([jan(4), jan(7)]);
     expect(app.clocks().readings.cycle.remaining).toBe(0);
-    expect(await app.sheet(jan(8))).toMatchObject({
+    expect(await app.page(jan(8))).toMatchObject({
       violations: [],
-      certifiedAt: expect.any(Number),
+      signedAt: expect.any(Number),
     });
     await expect(app.sign(jan(6))).rejects.toMatchObject({
       reason: 'unreadableDay',
@@ -63,7 +63,7 @@ test('unreadable time can be entered again without Pro, and the damaged text is 
     'none',
   );
   await app.addEntry(input('05 18:00', 'OFF'));
-  expect((await app.query(damageReport)).entries).toEqual([jan(6)]);
+  expect((await app.query(damagedDays)).entries).toEqual([jan(6)]);
   expect(app.clocks().readings.cycle.remaining).toBe(0);
   await expect(
     app.insertStretch(input('06 06:00', 'ON'), at('06 06:30')),
@@ -73,12 +73,12 @@ test('unreadable time can be entered again without Pro, and the damaged text is 
   await app.addEntry(input('06 12:00', 'OFF'));
   await app.sign(jan(5), jan(6));
   const mended = await launch(app.phone);
-  expect(await mended.sheet(jan(6))).toMatchObject({
+  expect(await mended.page(jan(6))).toMatchObject({
     unreadable: 0,
     totals: { D: 300 },
-    certifiedAt: at('08 20:00'),
+    signedAt: at('08 20:00'),
   });
-  expect((await mended.query(damageReport)).entries).toEqual([]);
+  expect((await mended.query(damagedDays)).entries).toEqual([]);
   await expect(mended.addEntry(input('03 01:00', 'D'))).rejects.toBeInstanceOf(
     ProRequired,
   );
@@ -104,9 +104,9 @@ test.each(['day/2027-01-03', 'signature/2027-01-03'])(
   async key => {
     const app = await launchDamaged({ [key]: '"lost-text"' }, 'none');
     expect(await app.isSigned(jan(3))).toBe(false);
-    expect((await app.query(damageReport)).days).toEqual([jan(3)]);
+    expect((await app.query(damagedDays)).days).toEqual([jan(3)]);
     await app.restore(await app.backupText());
-    expect(await app.query(source => countUnsignedDays(source, jan(8)))).toBe(
+    expect(await app.query(logbook => countUnsignedDays(logbook, jan(8)))).toBe(
       1,
     );
     await app.saveDetails(jan(3), details());
@@ -119,12 +119,12 @@ test.each(['day/2027-01-03', 'signature/2027-01-03'])(
 test('damaged reports are set aside before a new one is filed with them', async () => {
   const app = await launchDamaged({ 'reports/2027-01-08': 'lost-text' });
   app.setTime('08 17:00');
-  await app.signInspection(inspection(), SIGNATURE);
-  expect((await app.query(damageReport)).reports).toEqual([jan(7), jan(8)]);
+  await app.signReport(reportInput(), SIGNATURE);
+  expect((await app.query(damagedDays)).reports).toEqual([jan(7), jan(8)]);
   expect(everythingStored(app)).toContain('lost-text');
 });
 
-test.each(['driver', 'driver-copy', 'catalog', 'preferences', 'format'])(
+test.each(['driver', 'driver-copy', 'date-index', 'preferences', 'format'])(
   'with "%s" damaged, every day opens whole',
   async key => {
     const app = await launchDamaged({ [key]: '{"lost' });
@@ -146,7 +146,7 @@ test('with both copies of the driver lost, entering the details again opens the 
   expect(app.state().phase).toBe('driverLost');
   await app.finishOnboarding(
     onboarding({
-      statement: {
+      priorHours: {
         restBeganAt: at('08 10:00'),
         location: '',
         minutesWorked: {},
@@ -170,7 +170,7 @@ test('a failed read never leads to onboarding, and trying again opens the log', 
 });
 
 test('data from a newer version is left untouched', async () => {
-  const { phone } = await launchDamaged({ format: '2' });
+  const { phone } = await launchDamaged({ format: '3' });
   const { writes } = phone.storage;
   const app = await launch(phone);
   app.returnToForeground();
@@ -181,7 +181,7 @@ test('data from a newer version is left untouched', async () => {
 
 test('a day whose record is lost doesn’t print another day’s load', async () => {
   const app = await launchDamaged({ 'day/2027-01-03': '' });
-  expect((await app.sheet(jan(3))).details.shippingDocs).toBe('');
+  expect((await app.page(jan(3))).details.shippingDocs).toBe('');
 });
 
 test('a record damaged while the app holds it is backed up and written back', async () => {
@@ -214,7 +214,10 @@ test('a backup restores over a database that can’t be read, and leaves that on
 });
 
 test('a signature doesn’t stand for a day whose entries were lost without a trace', async () => {
-  const app = await launchDamaged({ catalog: '', 'entries/2027-01-06': null });
+  const app = await launchDamaged({
+    'date-index': '',
+    'entries/2027-01-06': null,
+  });
   expect(await Promise.all([4, 6, 8].map(jan).map(app.isSigned))).toEqual([
     true,
     false,

@@ -5,7 +5,6 @@ import {
   countDatesIn,
   datesIn,
   earliestDate,
-  latestDate,
   withDate,
 } from '../../src/store/storage/dateSet';
 
@@ -32,7 +31,9 @@ test('a date set answers as a sorted list would', () => {
         expect(datesIn(set, first, last, 3)).toEqual(within.slice(-3));
         expect(countDatesIn(set, first, last)).toBe(within.length);
         expect(earliestDate(set, first)).toBe(list.find(each => each >= first));
-        expect(latestDate(set, last)).toBe(list.findLast(each => each <= last));
+        expect(datesIn(set, undefined, last, 1)[0]).toBe(
+          list.findLast(each => each <= last),
+        );
       },
     ),
     { seed: 395, numRuns: 300 },

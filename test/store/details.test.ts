@@ -1,6 +1,6 @@
 import { findingsOf } from '../../src/domain/day/findings';
 import { suggestedMiles } from '../../src/store/queries/dayQueries';
-import { details, inspection, launchWith, SIGNATURE } from '../support/app';
+import { details, reportInput, launchWith, SIGNATURE } from '../support/app';
 import { at, input, jan } from '../support/logs';
 
 const SHIFT = [
@@ -11,20 +11,20 @@ const SHIFT = [
 test('an inspected trailer goes on its day’s page, unless the day is signed', async () => {
   const app = await launchWith('04 09:00', SHIFT);
   for (const trailer of ['T-1', 'T-2', 'T-1']) {
-    await app.signInspection({ ...inspection(), trailer }, SIGNATURE);
+    await app.signReport({ ...reportInput(), trailer }, SIGNATURE);
   }
   await app.sign(jan(4));
-  await app.signInspection({ ...inspection(), trailer: 'T-3' }, SIGNATURE);
-  expect(await app.sheet(jan(4))).toMatchObject({
+  await app.signReport({ ...reportInput(), trailer: 'T-3' }, SIGNATURE);
+  expect(await app.page(jan(4))).toMatchObject({
     details: { trucks: '123', trailers: 'T-1, T-2' },
-    certifiedAt: at('04 09:00'),
+    signedAt: at('04 09:00'),
   });
 });
 
 test('miles saved before more driving are listed for another look', async () => {
   const app = await launchWith('04 12:00', SHIFT);
   const findings = async () =>
-    findingsOf(await app.sheet(jan(4)), []).map(({ kind }) => kind);
+    findingsOf(await app.page(jan(4)), []).map(({ kind }) => kind);
   await app.saveDetails(jan(4), details());
   expect(await findings()).toEqual([]);
   await app.insertStretch(input('04 09:00', 'D'), at('04 11:00'));
@@ -42,10 +42,12 @@ test.each([
       ([time, duty]) => [time, duty, { odometer: readings[time] }],
     );
     const app = await launchWith('04 12:00', changes);
-    expect(await app.query(source => suggestedMiles(source, jan(4)))).toEqual({
-      miles: 110,
-      coversDriving,
-    });
+    expect(await app.query(logbook => suggestedMiles(logbook, jan(4)))).toEqual(
+      {
+        miles: 110,
+        coversDriving,
+      },
+    );
   },
 );
 

@@ -5,7 +5,7 @@ import { formatDuration } from '../../src/domain/time';
 import { logDocument } from '../../src/features/export/utils/exportFiles';
 import {
   correction,
-  inspection,
+  reportInput,
   launch,
   launchWith,
   launchWithSample,
@@ -17,7 +17,7 @@ import {
 import { at, input, jan } from '../support/logs';
 
 describe('the first-day statement', () => {
-  const statement = {
+  const priorHours = {
     restBeganAt: at('07 20:00'),
     location: 'Dallas, TX',
     minutesWorked: { [jan(6)]: 720, [jan(7)]: 600 },
@@ -26,7 +26,7 @@ describe('the first-day statement', () => {
     const app = await launch(phoneAt('08 10:00'));
     await app.finishOnboarding(
       onboarding({
-        statement,
+        priorHours,
         changesSince: [input('08 06:00', 'ON'), input('08 07:00', 'D')],
       }),
     );
@@ -47,20 +47,20 @@ describe('the first-day statement', () => {
     const app = await installedMidShift();
     const [first] = app.state().recent.entries;
     await expect(app.deleteEntry(first)).rejects.toMatchObject({
-      reason: 'belongsToStatement',
+      reason: 'isOpeningRest',
     });
     await expect(
       app.editEntry(first, input('07 21:00', 'OFF')),
-    ).rejects.toMatchObject({ reason: 'belongsToStatement' });
+    ).rejects.toMatchObject({ reason: 'isOpeningRest' });
     await expect(app.addEntry(input('02 12:00', 'D'))).rejects.toMatchObject({
-      reason: 'beforeStatement',
+      reason: 'beforeOpeningRest',
     });
     await expect(
-      app.saveStatement({ ...statement, restBeganAt: at('08 06:00') }),
+      app.savePriorHours({ ...priorHours, restBeganAt: at('08 06:00') }),
     ).rejects.toMatchObject({ reason: 'restAfterFirstEntry' });
 
-    await app.saveStatement({
-      ...statement,
+    await app.savePriorHours({
+      ...priorHours,
       restBeganAt: at('06 19:00'),
       minutesWorked: { [jan(6)]: 720 },
     });
@@ -71,12 +71,12 @@ describe('the first-day statement', () => {
   test('keeps its hours when a new zone moves the first entry a day back', async () => {
     const app = await launch(phoneAt('08 12:00'));
     const afterMidnight = {
-      ...statement,
+      ...priorHours,
       restBeganAt: at('08 01:00'),
       minutesWorked: { [jan(7)]: 600, [jan(8)]: 60 },
     };
     await app.finishOnboarding(
-      onboarding({ statement: afterMidnight, changesSince: [] }),
+      onboarding({ priorHours: afterMidnight, changesSince: [] }),
     );
     await app.saveIdentity({
       ...onboarding().identity,
@@ -98,7 +98,7 @@ test('a new cycle applies from today, and earlier days keep theirs', async () =>
     limit: 3600,
     overBy: 300,
   });
-  expect(await app.sheet(jan(8))).toMatchObject({
+  expect(await app.page(jan(8))).toMatchObject({
     violations: [],
     letterhead: { cycle: '70_8' },
   });
@@ -108,8 +108,8 @@ test('signed days and reports stay as they were, whatever Settings says later', 
   const app = await launchWithSample('08 20:00', 8);
   app.setTime('09 12:00');
   const printed = () =>
-    app.query(source =>
-      logDocument(source, { first: jan(1), last: jan(8), withReports: true }),
+    app.query(logbook =>
+      logDocument(logbook, { first: jan(1), last: jan(8), withReports: true }),
     );
   const before = await printed();
   for (const homeTz of ['Pacific/Honolulu', 'America/New_York']) {
@@ -130,7 +130,7 @@ test('signed days and reports stay as they were, whatever Settings says later', 
   await app.saveVehicle(SAMPLE_TRUCK, { unit: '999', plate: '' });
   await app.setVehicleArchived(SAMPLE_TRUCK, true);
   expect(await printed()).toBe(before);
-  expect(await app.sheet(jan(9))).toMatchObject({
+  expect(await app.page(jan(9))).toMatchObject({
     start: at('09 00:00'),
     end: at('09 23:00'),
     clockChange: 60,
@@ -174,10 +174,7 @@ test('start-up reads a small, fixed amount from five years of logs', async () =>
 
 test('a correction can’t be dated before its report or in the future, or be made twice', async () => {
   const app = await launchWith('04 06:00');
-  const report = await app.signInspection(
-    inspection('tires', 'horn'),
-    SIGNATURE,
-  );
+  const report = await app.signReport(reportInput('tires', 'horn'), SIGNATURE);
   const correct = (code, day) =>
     app.correctDefect(report, correction(code, jan(day)), SIGNATURE);
   await expect(correct('tires', 3)).rejects.toMatchObject({
@@ -226,7 +223,7 @@ test('a signed day keeps its violations through a change of cycle, and a clock s
     ['07 20:00', 'OFF'],
   ]);
   await app.sign(jan(7));
-  const { violations, recap } = await app.sheet(jan(7));
+  const { violations, recap } = await app.page(jan(7));
   expect(violations.map(({ rule }) => rule)).toEqual([
     'window14',
     'break',
@@ -235,7 +232,7 @@ test('a signed day keeps its violations through a change of cycle, and a clock s
   await app.saveRules({ cycle: '60_7', exemption: 'pre2000' });
   expect(app.clocks().readings.cycle.overBy).toBe(480);
   app.setTime('07 07:00');
-  expect(await app.sheet(jan(7))).toMatchObject({ violations, recap });
+  expect(await app.page(jan(7))).toMatchObject({ violations, recap });
 });
 
 test.each([[[]], [[['08 01:00', 'D']]]])(
@@ -246,7 +243,7 @@ test.each([[[]], [[['08 01:00', 'D']]]])(
       changes,
     );
     await expect(
-      app.saveStatement({
+      app.savePriorHours({
         restBeganAt: at('07 20:00'),
         location: '',
         minutesWorked: {},

@@ -4,7 +4,7 @@ import { ProRequired } from '../../src/domain/entitlement';
 import { isoOf } from '../../src/domain/time';
 import {
   details,
-  inspection,
+  reportInput,
   launch,
   launchWith,
   settle,
@@ -76,7 +76,7 @@ describe('a change clears the signature of every day it reaches, and Undo brings
     [
       'stated hours',
       app =>
-        app.saveStatement({
+        app.savePriorHours({
           restBeganAt: at('03 18:00'),
           location: '',
           minutesWorked: { [jan(3)]: 600 },
@@ -102,7 +102,7 @@ test('saving what is already there keeps the signature', async () => {
   const app = await signedLogbook();
   await app.editEntry(entryAt(app, '04 06:00'), input('04 06:00', 'D'));
   await app.saveDetails(jan(4), {
-    ...(await app.sheet(jan(4))).details,
+    ...(await app.page(jan(4))).details,
     shortHaul: false,
   });
   expect(await signedDays(app)).toEqual([true, true, true]);
@@ -111,9 +111,9 @@ test('saving what is already there keeps the signature', async () => {
 test('a violation that an earlier day’s edit causes doesn’t clear a signature', async () => {
   const app = await signedLogbook();
   await app.insertStretch(input('05 12:00', 'ON'), at('05 23:00'));
-  expect(await app.sheet(jan(6))).toMatchObject({
+  expect(await app.page(jan(6))).toMatchObject({
     violations: [{ rule: 'window14' }],
-    certifiedAt: at('06 20:00'),
+    signedAt: at('06 20:00'),
   });
 });
 
@@ -133,7 +133,7 @@ test('a stretch asks before replacing entries, and then returns to what the log 
     count: 1,
   });
   await insert(true);
-  expect(totalsText(await app.sheet(jan(6)))).toBe(
+  expect(totalsText(await app.page(jan(6)))).toBe(
     'OFF 14:00, SB 5:00, D 3:00, ON 2:00',
   );
 });
@@ -158,13 +158,13 @@ test.each([
 
 test('a day can’t be signed while working, or if it changed since it was shown', async () => {
   const app = await launchWith('06 20:00', TWO_DAYS);
-  const shown = await app.sheet(jan(6));
+  const shown = await app.page(jan(6));
   await app.changeStatusByVoice('drive');
   await expect(app.sign(jan(6))).rejects.toMatchObject({
     reason: 'stillWorking',
   });
   await app.changeStatusByVoice('sleeper');
-  await expect(app.certify([shown], SIGNATURE)).rejects.toMatchObject({
+  await expect(app.signDays([shown], SIGNATURE)).rejects.toMatchObject({
     reason: 'dayChanged',
   });
 });
@@ -192,14 +192,14 @@ describe('without Pro', () => {
     const app = await signedLogbook('none');
     await app.addEntry(input('05 00:00', 'OFF'));
     await app.sign(jan(5));
-    await app.saveStatement({
+    await app.savePriorHours({
       restBeganAt: at('03 18:00'),
       location: '',
       minutesWorked: {},
     });
     app.setTime('30 08:00');
     await app.changeStatus(input('30 08:00', 'D'));
-    expect((await app.signInspection(inspection(), SIGNATURE)).status).toBe(
+    expect((await app.signReport(reportInput(), SIGNATURE)).status).toBe(
       'no_defects',
     );
   });
@@ -212,8 +212,8 @@ test('truck, trailer and shipment carry over a signed day off, and miles don’t
     details({ trucks: 'Rental 9', coDriver: 'Sample Partner' }),
   );
   await app.sign(jan(5));
-  expect((await app.sheet(jan(5))).details.trailers).toBe('');
-  const carried = (await app.sheet(jan(6))).details;
+  expect((await app.page(jan(5))).details.trailers).toBe('');
+  const carried = (await app.page(jan(6))).details;
   expect(carried).toMatchObject({
     trucks: 'Rental 9',
     trailers: '20544',
@@ -256,7 +256,7 @@ test('a corrected unit number reaches the days that aren’t signed', async () =
   app.setTime('07 06:00');
   await app.changeStatus(input('07 06:00', 'D'));
   expect(
-    (await app.pages(jan(4), jan(7))).map(({ sheet }) => sheet.details.trucks),
+    (await app.pages(jan(4), jan(7))).map(({ page }) => page.details.trucks),
   ).toEqual(['123', '', '132', '132']);
 });
 

@@ -8,25 +8,19 @@ import {
 import {
   correction,
   details,
-  inspection,
   launch,
   onboarding,
   OTHER_SIGNATURE,
   phoneAt,
+  reportInput,
   settle,
   SIGNATURE,
 } from '../support/app';
+import { failing, FAULTS } from '../support/faults';
 import { at, input, jan } from '../support/logs';
 
 const SEEDS = Array.from({ length: 6 }, (_, index) => index + 1);
 const DAYS = ['04', '05', '06', '07'];
-
-/** How a write can go wrong. After "killed", nothing more reaches the disk. */
-const FAULTS = {
-  refused: { applied: false, killed: false },
-  killedBefore: { applied: false, killed: true },
-  killedAfter: { applied: true, killed: true },
-};
 
 /** A few days of logging, editing, signing, inspecting, correcting and restoring. */
 function mixedRun(seed) {
@@ -52,8 +46,8 @@ function mixedRun(seed) {
       [
         `${day} 06:00`,
         app =>
-          app.signInspection(
-            { ...inspection('tires'), ...vehicle(app) },
+          app.signReport(
+            { ...reportInput('tires'), ...vehicle(app) },
             signature,
           ),
       ],
@@ -66,7 +60,7 @@ function mixedRun(seed) {
       ],
       [
         `${day} 17:10`,
-        async app => app.certify([await app.sheet(jan(day))], signature),
+        async app => app.signDays([await app.page(jan(day))], signature),
       ],
       [
         `${day} 17:15`,
@@ -113,8 +107,8 @@ async function afterRestart(contents) {
   if (app.state().phase !== 'ready') {
     return app.state().phase;
   }
-  const reports = await app.query(async source =>
-    withSignatures(source, await reportsOn(source, jan(4), jan(7))),
+  const reports = await app.query(async logbook =>
+    withSignatures(logbook, await reportsOn(logbook, jan(4), jan(7))),
   );
   const shown = [
     await app.pages(jan(4), jan(7)),
@@ -123,7 +117,7 @@ async function afterRestart(contents) {
     app.state().damaged,
   ];
   return JSON.stringify(shown, (key, value) =>
-    /^(id|vehicleId|inspectionId)$/.test(key) ? undefined : value,
+    /^(id|vehicleId|reportId)$/.test(key) ? undefined : value,
   );
 }
 
@@ -153,17 +147,6 @@ async function resume(contents, steps, kept, aroundWrite?) {
     contents: phone.storage.contents(),
   };
 }
-
-const failing =
-  (target, { applied, killed }) =>
-  async (apply, write) => {
-    if (write < target || (write === target ? applied : !killed)) {
-      apply();
-    }
-    if (write === target || (write > target && killed)) {
-      throw new Error('database or disk is full');
-    }
-  };
 
 test('at over 1,000 fault points, a restart shows each action whole or not at all', async () => {
   let faultPoints = 0;

@@ -5,13 +5,13 @@ import { sampleLogbook } from '../../dev/scenarios/sampleLogbook';
 import { sampleSignature } from '../../dev/scenarios/sampleSignature';
 import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
 import { pickedBlob } from '../../dev/standIns/pickedBlob';
-import { ITEM_CODES } from '../../src/domain/inspection';
+import { ITEM_CODES } from '../../src/domain/report';
 import { clocksOf } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { MS_PER_MINUTE } from '../../src/domain/time';
 import { allRecords } from '../../src/store/actions/changedRecords';
 import { createStores } from '../../src/store/createStores';
-import { signedSheets } from '../../src/store/queries/dayQueries';
+import { pagesWithSignatures } from '../../src/store/queries/dayQueries';
 import { at, logOf } from './logs';
 
 export const SIGNATURE = sampleSignature(seededRandom(1));
@@ -30,21 +30,21 @@ export async function launch(phone) {
   await stores.actions.start();
   await settle();
   const pages = (first, last = first) =>
-    stores.query(source => signedSheets(source, first, last));
-  const sheet = async date => (await pages(date))[0].sheet;
+    stores.query(logbook => pagesWithSignatures(logbook, first, last));
+  const page = async date => (await pages(date))[0].page;
   const state = () => stores.logbook.getState();
   return {
     ...stores,
     ...stores.actions,
     phone,
     pages,
-    sheet,
+    page,
     state,
     clocks: () => clocksOf(state().recent, stores.clock.getState().now),
     setTime: time => phone.setTime(at(time) * MS_PER_MINUTE),
     sign: async (...dates) =>
-      stores.actions.certify(await Promise.all(dates.map(sheet)), SIGNATURE),
-    isSigned: async date => (await sheet(date)).certifiedAt !== null,
+      stores.actions.signDays(await Promise.all(dates.map(page)), SIGNATURE),
+    isSigned: async date => (await page(date)).signedAt !== null,
     async backupText() {
       const { file } = await stores.actions.makeBackup(() => {});
       return phone.cache.get(file.name);
@@ -75,7 +75,7 @@ export const launchWithSample = (time, days, plan = 'annual') =>
     plan,
   );
 
-export const inspection = (...defects) => ({
+export const reportInput = (...defects) => ({
   kind: 'pre',
   vehicleId: SAMPLE_TRUCK,
   trailer: '20544',

@@ -23,7 +23,7 @@ export const logAndNow = (maxLength = 40, lengths = minutes) =>
       zone: fc.constantFrom(...Object.values(HOME_ZONES)),
       cycle: fc.constantFrom(...CYCLES),
       began: start,
-      stated: fc.array(fc.nat(840), { maxLength: 7 }),
+      priorMinutes: fc.array(fc.nat(840), { maxLength: 7 }),
       stretches: fc.array(
         fc.tuple(fc.constantFrom('D', 'D', ...DUTIES), lengths),
         {
@@ -33,13 +33,13 @@ export const logAndNow = (maxLength = 40, lengths = minutes) =>
         },
       ),
     })
-    .map(({ zone, cycle, began, stated, stretches }) => {
+    .map(({ zone, cycle, began, priorMinutes, stretches }) => {
       const driver = sampleDriver(zone, cycle, began);
       const firstDate = dateAt(driver.profile, began);
-      driver.statement = {
+      driver.priorHours = {
         restBeganAt: isoOf(began),
         minutesWorked: Object.fromEntries(
-          stated.map((worked, index) => [
+          priorMinutes.map((worked, index) => [
             addDays(firstDate, -1 - index),
             worked,
           ]),

@@ -7,7 +7,7 @@ export function minuteByMinute({ driver, entries }) {
   const statusAt = new Map(
     entries.map(e => [Date.parse(e.startAt) / 60000, e.status]),
   );
-  let work = { ...driver.statement?.minutesWorked };
+  let work = { ...driver.priorHours?.minutesWorked };
   let minute = Date.parse(entries[0].startAt) / 60000;
   let [driven, sinceBreak, rested, stopped] = [0, 0, 0, 0];
   let [windowUsed, status, midnight, dates] = [null, null, -Infinity, []];

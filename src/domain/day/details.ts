@@ -53,7 +53,7 @@ export function detailsOf(
   const inTruck = segments.filter(
     ({ line, entry }) => isWork(line) || entry?.special === 'PC',
   );
-  if (day.certification || inTruck.length === 0) {
+  if (day.signed || inTruck.length === 0) {
     return day.details ?? NO_DETAILS;
   }
   const units = unitsOf(

@@ -1,7 +1,7 @@
 import { hasTownAndState } from '../input/places';
 import type { DutyEntry } from '../records';
 import { HOUR, minuteOf } from '../time';
-import type { DaySheet } from './daySheet';
+import type { DayPage } from './dayPage';
 
 type EntryFault = 'noTownAndState' | 'voiceLocation' | 'staleTown';
 type DetailsFault = 'noMiles' | 'staleMiles' | 'noTruck' | 'noShippingDocs';
@@ -44,22 +44,22 @@ function faultOf(entry: DutyEntry, stale: Set<string>): EntryFault | null {
   return stale.has(entry.id) ? 'staleTown' : null;
 }
 
-export function findingsOf(sheet: DaySheet, entries: DutyEntry[]): Finding[] {
+export function findingsOf(page: DayPage, entries: DutyEntry[]): Finding[] {
   const stale = staleTowns(entries);
-  const findings = sheet.changes.flatMap((entry): Finding[] => {
+  const findings = page.changes.flatMap((entry): Finding[] => {
     const kind = faultOf(entry, stale);
     return kind ? [{ kind, entry }] : [];
   });
-  if (sheet.totals.D > 0) {
+  if (page.totals.D > 0) {
     const {
       miles,
-      minutesDriven = sheet.totals.D,
+      minutesDriven = page.totals.D,
       trucks,
       shippingDocs,
-    } = sheet.details;
+    } = page.details;
     if (!miles) {
       findings.push({ kind: 'noMiles' });
-    } else if (Math.abs(sheet.totals.D - minutesDriven) > GRID_STEP) {
+    } else if (Math.abs(page.totals.D - minutesDriven) > GRID_STEP) {
       findings.push({ kind: 'staleMiles' });
     }
     if (!trucks) {

@@ -1,7 +1,7 @@
 // Stored digests are made from this text, so changing it takes a migration.
 import CRC32 from 'crc-32';
 import { dayEnd, dayStart } from '../calendar';
-import { dayRecord, marksOf, statedWork, type Log } from '../log';
+import { dayRecord, marksOf, priorMinutesByDate, type Log } from '../log';
 import type { DayDetails, DutyEntry } from '../records';
 import type { LogDate } from '../time';
 import { changesIn, segmentsOf, type Segment } from './segments';
@@ -20,7 +20,7 @@ export function signedContent(day: {
   segments: Segment[];
   details?: DayDetails;
   shortHaul: unknown;
-  stated: number;
+  priorMinutes: number;
 }): string {
   const { details, segments } = day;
   return JSON.stringify([
@@ -34,7 +34,7 @@ export function signedContent(day: {
     details?.shippingDocs || '',
     details?.coDriver || '',
     Boolean(day.shortHaul),
-    day.stated,
+    day.priorMinutes,
   ]);
 }
 
@@ -47,7 +47,7 @@ export interface WholeDay {
 export function wholeDaysOf(log: Log): (date: LogDate) => WholeDay {
   const { profile } = log.driver;
   const marks = marksOf(log);
-  const stated = statedWork(log.driver);
+  const priorMinutes = priorMinutesByDate(log.driver);
   return date => {
     const end = dayEnd(profile, date);
     const segments = segmentsOf(marks, dayStart(profile, date), end, end);
@@ -56,7 +56,7 @@ export function wholeDaysOf(log: Log): (date: LogDate) => WholeDay {
       content: signedContent({
         ...dayRecord(log, date),
         segments,
-        stated: stated[date] ?? 0,
+        priorMinutes: priorMinutes[date] ?? 0,
       }),
     };
   };

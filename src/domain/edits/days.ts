@@ -1,8 +1,8 @@
-import { daySheet, type DaySheet } from '../day/daySheet';
+import { dayPage, type DayPage } from '../day/dayPage';
 import { carriedOver, NO_DETAILS, unitsOf } from '../day/details';
 import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
 import { isWork } from '../duty';
-import type { Inspection } from '../inspection';
+import type { Report } from '../report';
 import { unique } from '../lists';
 import { dayRecord, entriesAfter, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
@@ -22,7 +22,7 @@ export function setDetails(
   const {
     details: { units: worked },
     totals,
-  } = daySheet(log, date, now);
+  } = dayPage(log, date, now);
   const { currentVehicleId, vehicles } = log.driver;
   // A truck typed before the day's work stands for the current vehicle.
   const units =
@@ -41,20 +41,20 @@ export function setDetails(
 /** Puts an inspected trailer on its day's page. Null if that day is signed or has it. */
 export function dayWithTrailer(
   log: Log,
-  { trailer, at, signedUnder: { date, unit } }: Inspection,
+  { trailer, at, signedUnder: { date, unit } }: Report,
 ): LogDay | null {
   const day = dayRecord(log, date);
   const listed = day.details?.trailers.split(', ').filter(Boolean) ?? [];
   if (
     !trailer ||
-    day.certification ||
+    day.signed ||
     trailer.split(', ').every(each => listed.includes(each))
   ) {
     return null;
   }
   const details =
     day.details ??
-    carriedOver(daySheet(log, date, minuteOf(at)).earlierDetails, [unit]);
+    carriedOver(dayPage(log, date, minuteOf(at)).earlierDetails, [unit]);
   return {
     ...day,
     details: {
@@ -72,46 +72,46 @@ export type SigningObstacle = Extract<
 /** A day may be signed only if it can't change by itself afterwards. */
 export function obstacleToSigning(
   log: Log,
-  sheet: DaySheet,
+  page: DayPage,
   now: Minute,
 ): SigningObstacle | null {
-  if (sheet.start > now) {
+  if (page.start > now) {
     return 'inFuture';
   }
-  if (sheet.unreadable > 0) {
+  if (page.unreadable > 0) {
     return 'unreadableDay';
   }
-  if (sheet.end <= now) {
+  if (page.end <= now) {
     return null;
   }
   const [waiting] = entriesAfter(log.entries, now);
-  if (waiting && minuteOf(waiting.startAt) < sheet.end) {
+  if (waiting && minuteOf(waiting.startAt) < page.end) {
     return 'clockBehind';
   }
   // The last segment of a day under way is the time not yet elapsed.
-  return isWork(sheet.segments.at(-2)?.line) ? 'stillWorking' : null;
+  return isWork(page.segments.at(-2)?.line) ? 'stillWorking' : null;
 }
 
 /** Signs a day as the driver saw it, and refuses if it has since changed. */
-export function certify(log: Log, seen: DaySheet, now: Minute): LogDay {
-  const sheet = daySheet(log, seen.date, now);
-  const obstacle = obstacleToSigning(log, sheet, now);
+export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
+  const page = dayPage(log, seen.date, now);
+  const obstacle = obstacleToSigning(log, page, now);
   if (obstacle) {
     throw new Refusal(obstacle);
   }
-  if (signedContent(sheet) !== signedContent(seen)) {
+  if (signedContent(page) !== signedContent(seen)) {
     throw new Refusal('dayChanged');
   }
   // A blank day off mustn't stop the trailer and shipment from carrying over.
-  const details = sheet.details === NO_DETAILS ? undefined : sheet.details;
-  const day = { ...dayRecord(log, sheet.date), details };
+  const details = page.details === NO_DETAILS ? undefined : page.details;
+  const day = { ...dayRecord(log, page.date), details };
   const digest = digestOf(wholeDaysOf(withDays(log, [day]))(day.date));
   return {
     ...day,
-    certification: {
-      certifiedAt: isoOf(now),
+    signed: {
+      at: isoOf(now),
       digest,
-      letterhead: sheet.letterhead,
+      letterhead: page.letterhead,
     },
   };
 }

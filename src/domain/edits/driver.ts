@@ -3,7 +3,7 @@ import type { Log } from '../log';
 import type { Carrier, Cycle, Driver, Profile, Vehicle } from '../records';
 import { addDays, isoOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext, type EntryInput } from './entries';
-import { setStatement, type StatementInput } from './statement';
+import { setPriorHours, type PriorHoursInput } from './priorHours';
 
 export type IdentityInput = Pick<
   Profile,
@@ -17,7 +17,7 @@ export interface OnboardingInput {
   carrier: Carrier;
   rules: RulesInput;
   vehicle?: VehicleInput;
-  firstDay?: { statement: StatementInput; changesSince: EntryInput[] };
+  firstDay?: { priorHours: PriorHoursInput; changesSince: EntryInput[] };
 }
 
 export function startLogbook(
@@ -40,7 +40,7 @@ export function startLogbook(
   }
   return firstDay.changesSince.reduce(
     (log, change) => addEntry(log, change, context).log,
-    setStatement(empty, firstDay.statement, context),
+    setPriorHours(empty, firstDay.priorHours, context),
   );
 }
 

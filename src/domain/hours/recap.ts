@@ -17,7 +17,12 @@ export interface DayRecap {
 
 export interface CycleRecap {
   /** Oldest first. A restart leaves `counted` below `worked`. */
-  days: { date: LogDate; worked: number; counted: number; stated: boolean }[];
+  days: {
+    date: LogDate;
+    worked: number;
+    counted: number;
+    priorMinutes: boolean;
+  }[];
   /** The midnights that begin each `date`, if no more work is done. */
   midnights: { date: LogDate; comesBack: number; available: number }[];
   /** When the rest under way, or one begun now, reaches 34 hours. */
@@ -44,7 +49,7 @@ export function dayRecap(workByDay: number[], cycle: Cycle): DayRecap {
 }
 
 export function cycleRecap(log: HoursLog, now: Minute): CycleRecap {
-  const worked = { ...log.carriedIn };
+  const worked = { ...log.priorMinutes };
   const {
     date: today,
     workByDay,
@@ -62,8 +67,8 @@ export function cycleRecap(log: HoursLog, now: Minute): CycleRecap {
   return {
     days: oldestFirst.map((counted, index) => {
       const date = addDays(today, index + 1 - oldestFirst.length);
-      const stated = Boolean(log.carriedIn[date]);
-      return { date, worked: worked[date] ?? 0, counted, stated };
+      const priorMinutes = Boolean(log.priorMinutes[date]);
+      return { date, worked: worked[date] ?? 0, counted, priorMinutes };
     }),
     midnights: oldestFirst.map((comesBack, index) => ({
       date: addDays(today, index + 1),

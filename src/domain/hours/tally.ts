@@ -26,7 +26,7 @@ export interface HoursLog {
   calendar: Calendar;
   /** In order, at most one a minute. */
   changes: StatusChange[];
-  carriedIn: Record<LogDate, number>;
+  priorMinutes: Record<LogDate, number>;
 }
 
 /** Where the driver stands at one minute. */
@@ -148,18 +148,18 @@ export function suppose(tally: Tally, status: Status): Tally {
   return copy;
 }
 
-/** The carried-in hours that count on `date`: that day first. */
-export function carriedInByDay(
-  carriedIn: HoursLog['carriedIn'],
+/** The prior hours that count on `date`: that day first. */
+export function priorHoursByDay(
+  priorMinutes: HoursLog['priorMinutes'],
   date: LogDate,
 ): number[] {
   return Array.from(
     { length: LONGEST_CYCLE_DAYS },
-    (_, daysAgo) => carriedIn[addDays(date, -daysAgo)] ?? 0,
+    (_, daysAgo) => priorMinutes[addDays(date, -daysAgo)] ?? 0,
   );
 }
 
-function openTally({ calendar, carriedIn }: HoursLog, at: Minute): Tally {
+function openTally({ calendar, priorMinutes }: HoursLog, at: Minute): Tally {
   const date = dateAt(calendar, at);
   return {
     calendar,
@@ -174,7 +174,7 @@ function openTally({ calendar, carriedIn }: HoursLog, at: Minute): Tally {
     drivenSinceBreak: 0,
     rested: 0,
     notDriven: 0,
-    workByDay: carriedInByDay(carriedIn, date),
+    workByDay: priorHoursByDay(priorMinutes, date),
   };
 }
 

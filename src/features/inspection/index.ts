@@ -1,6 +1,6 @@
 export { OpenDefectsNotice } from './components/OpenDefects';
 export { useOpenDefectCount } from './hooks/useOpenDefectCount';
 export { CorrectionScreen } from './screens/CorrectionScreen';
-export { InspectionReportScreen } from './screens/InspectionReportScreen';
-export { InspectionsScreen } from './screens/InspectionsScreen';
-export { NewInspectionScreen } from './screens/NewInspectionScreen';
+export { ReportScreen } from './screens/ReportScreen';
+export { ReportListScreen } from './screens/ReportListScreen';
+export { NewReportScreen } from './screens/NewReportScreen';

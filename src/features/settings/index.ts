@@ -8,5 +8,5 @@ export {
 export { EditVehicleScreen } from './screens/EditVehicleScreen';
 export { OpenSourceScreen } from './screens/OpenSourceScreen';
 export { SettingsScreen } from './screens/SettingsScreen';
-export { StatementScreen } from './screens/StatementScreen';
+export { PriorHoursScreen } from './screens/PriorHoursScreen';
 export { VehiclesScreen } from './screens/VehiclesScreen';

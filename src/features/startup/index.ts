@@ -1,2 +1,3 @@
 export { CrashBoundary } from './components/CrashBoundary';
 export { CannotOpenScreen } from './screens/CannotOpenScreen';
+export { OpeningScreen } from './screens/OpeningScreen';

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { hourMarks } from '../../domain/calendar';
-import type { DaySheet } from '../../domain/day/daySheet';
+import type { DayPage } from '../../domain/day/dayPage';
 import { STATUSES } from '../../domain/records';
 import { DUTY_LOOK } from '../constants/dutyLook';
 import { useColors } from '../hooks/useColors';
-import { gridOf, hourLabel } from '../utils/dayGrid';
+import { gridOf, hourLabel } from '../../domain/day/grid';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -18,11 +18,11 @@ export const GRAPH_MARGIN = { left: 18, right: 12 };
 export const HOURS_PER_LABEL = 4;
 
 /** The day in miniature, as on a paper log, with its hours across the top. */
-export function DayGraph({ sheet }: { sheet: DaySheet }): ReactElement {
+export function DayGraph({ page }: { page: DayPage }): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const grid = gridOf(sheet, width, ROW_HEIGHT);
-  const hours = hourMarks(sheet.letterhead.homeTz, sheet.start, sheet.end);
+  const grid = gridOf(page, width, ROW_HEIGHT);
+  const hours = hourMarks(page.letterhead.homeTz, page.start, page.end);
   const rules = [
     ...hours.map(({ at }) => `M${grid.x(at)} 0V${grid.height}`),
     ...[0, 1, 2, 3, 4].map(row => `M0 ${row * ROW_HEIGHT}H${width}`),
@@ -63,7 +63,7 @@ export function DayGraph({ sheet }: { sheet: DaySheet }): ReactElement {
           <Path d={rules} stroke={colors.hairline} />
           <Path
             d={grid.steppedLine(
-              sheet.segments.filter(({ kind }) => kind !== 'notElapsed'),
+              page.segments.filter(({ kind }) => kind !== 'notElapsed'),
             )}
             stroke={colors.outline}
             fill="none"
@@ -73,14 +73,14 @@ export function DayGraph({ sheet }: { sheet: DaySheet }): ReactElement {
               key={line}
               d={grid.bars(
                 line,
-                sheet.segments.filter(({ entry }) => entry?.status === line),
+                page.segments.filter(({ entry }) => entry?.status === line),
               )}
               stroke={colors[DUTY_LOOK[line].color]}
               strokeWidth={6}
             />
           ))}
           <Path
-            d={grid.bars('D', sheet.violations)}
+            d={grid.bars('D', page.violations)}
             stroke={colors.over}
             strokeWidth={ROW_HEIGHT - 2}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DaySheet } from '../../domain/day/daySheet';
+import type { DayPage } from '../../domain/day/dayPage';
 import type { ShortHaul } from '../../domain/hours/shortHaul';
 import { formatDuration } from '../../domain/time';
 import { Banner } from './Banner';
@@ -19,24 +19,26 @@ export function ShortHaulNote({
 }
 
 /** What a day holds that its grid doesn't show. */
-export function DayNotes({ sheet }: { sheet: DaySheet }): ReactElement {
+export function DayNotes({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {sheet.unreadable > 0 && (
+      {page.unreadable > 0 && (
         <Banner
           icon="database-alert-outline"
           tone="danger"
           message={t('day.unreadableNote')}
         />
       )}
-      {sheet.stated > 0 && (
+      {page.priorMinutes > 0 && (
         <Banner
           icon="history"
-          message={t('day.statedNote', { hours: formatDuration(sheet.stated) })}
+          message={t('day.priorHoursNote', {
+            hours: formatDuration(page.priorMinutes),
+          })}
         />
       )}
-      {sheet.shortHaul && <ShortHaulNote standing={sheet.shortHaul.standing} />}
+      {page.shortHaul && <ShortHaulNote standing={page.shortHaul.standing} />}
     </>
   );
 }

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DaySheet } from '../../domain/day/daySheet';
-import { dayTotal } from '../../domain/day/sheetFacts';
+import type { DayPage } from '../../domain/day/dayPage';
+import { dayTotal } from '../../domain/day/pageFacts';
 import { formatDuration, formatSignedDuration } from '../../domain/time';
 import { AppText } from './AppText';
 import { Column } from './Layout';
 
 /** The day's 24:00, with the rows that bring the four lines up to it. */
-export function DaySum({ sheet }: { sheet: DaySheet }): ReactElement {
+export function DaySum({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
   const extras = [
-    sheet.unreadable > 0 &&
-      `${t('day.unreadable')} ${formatDuration(sheet.unreadable)}`,
-    sheet.clockChange !== 0 &&
-      t('day.clockChange', { time: formatSignedDuration(sheet.clockChange) }),
+    page.unreadable > 0 &&
+      `${t('day.unreadable')} ${formatDuration(page.unreadable)}`,
+    page.clockChange !== 0 &&
+      t('day.clockChange', { time: formatSignedDuration(page.clockChange) }),
   ];
   return (
     <Column>
@@ -33,7 +33,7 @@ export function DaySum({ sheet }: { sheet: DaySheet }): ReactElement {
           ),
       )}
       <AppText variant="time" room="tight" style={styles.line}>
-        {t('day.total', { time: formatDuration(dayTotal(sheet)) })}
+        {t('day.total', { time: formatDuration(dayTotal(page)) })}
       </AppText>
     </Column>
   );

@@ -154,7 +154,7 @@ const useStyles = themedStyles(colors =>
     dialog: {
       flexShrink: 1,
       margin: SPACE.lg,
-      borderRadius: RADIUS.sheet,
+      borderRadius: RADIUS.page,
       borderWidth: 1,
       borderColor: colors.hairline,
       backgroundColor: colors.surface,

@@ -163,8 +163,8 @@ const useStyles = themedStyles(colors =>
     scrim: { flex: 1, backgroundColor: colors.scrim },
     background: {
       backgroundColor: colors.page,
-      borderTopLeftRadius: RADIUS.sheet,
-      borderTopRightRadius: RADIUS.sheet,
+      borderTopLeftRadius: RADIUS.page,
+      borderTopRightRadius: RADIUS.page,
     },
     grip: { alignItems: 'center', paddingVertical: SPACE.sm },
     handle: {

@@ -55,7 +55,7 @@ const light: Colors = {
 export const PALETTES = { dark, light };
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
-export const RADIUS = { small: 6, card: 12, sheet: 20, pill: 24 };
+export const RADIUS = { small: 6, card: 12, page: 20, pill: 24 };
 export const TYPE = {
   hero: 32,
   figure: 24,

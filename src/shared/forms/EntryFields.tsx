@@ -10,7 +10,7 @@ import { useRecentLog } from '../../store/hooks';
 import { Chip, ChipStrip } from '../components/Chip';
 import { Column, Row } from '../components/Layout';
 import { DUTY_LOOK } from '../constants/dutyLook';
-import { formatNumber } from '../utils/formatNumber';
+import { formatNumber } from '../../domain/formatNumber';
 import { ChipsField, type Choice } from './ChoiceFields';
 import { LONGEST, optionalMiles, optionalText, placeText } from './schemas';
 import { TextField } from './TextField';

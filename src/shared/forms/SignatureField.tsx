@@ -8,8 +8,8 @@ import { Row } from '../components/Layout';
 import { ScrollContext } from '../components/ScrollArea';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
-import type { SignaturePadHandle } from '../services/nativeViews';
-import { useServices } from '../services/ServicesContext';
+import type { SignaturePadHandle } from '../../services/nativeViews';
+import { useServices } from '../../services/ServicesContext';
 import { FieldFrame } from './FieldFrame';
 
 const name = 'signature';

@@ -20,7 +20,7 @@ import { ScrollContext } from '../components/ScrollArea';
 import { InSheetContext } from '../components/Sheet';
 import { FONT, SPACE, TYPE } from '../constants/tokens';
 import { useColors } from '../hooks/useColors';
-import { useServices } from '../services/ServicesContext';
+import { useServices } from '../../services/ServicesContext';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
 
 const SHEET_RESIZE_MS = 300;

@@ -13,7 +13,7 @@ import { tidyText } from '../../domain/input/text';
 import { parseTimeOfDay } from '../../domain/input/timeOfDay';
 import type { LogDate, Minute } from '../../domain/time';
 import type en from '../../i18n/locales/en.json';
-import { formatNumber } from '../utils/formatNumber';
+import { formatNumber } from '../../domain/formatNumber';
 
 /** The most characters that each kind of field takes. */
 export const LONGEST = {

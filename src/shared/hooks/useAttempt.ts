@@ -6,7 +6,7 @@ import { ProRequired } from '../../domain/entitlement';
 import { Refusal } from '../../domain/refusal';
 import { BadBackup, LARGEST_BACKUP_MB } from '../../store/backup/format';
 import { useFeedback } from '../../store/hooks';
-import { SaveFailed } from '../../store/storage/archive';
+import { SaveFailed } from '../../store/outcomes';
 
 function explainFailure(
   error: unknown,

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
-import { daySheet, type DaySheet } from '../../domain/day/daySheet';
-import { isOlderDay } from '../../domain/entitlement';
+import { dayPage, type DayPage } from '../../domain/day/dayPage';
+import { requireUnlocked } from '../../domain/entitlement';
 import type { Log } from '../../domain/log';
 import type { LogDate, Minute } from '../../domain/time';
-import { useEntitlements, useNow, useToday } from '../../store/hooks';
+import { useHasPro, useNow, useToday } from '../../store/hooks';
 import { dayWithLog } from '../../store/queries/dayQueries';
 import { useQuery, type Query } from '../../store/useQuery';
 import { useAttempt } from './useAttempt';
 
 export interface Day {
-  sheet: DaySheet;
+  page: DayPage;
   log: Log;
   signature?: string;
   now: Minute;
@@ -25,7 +25,7 @@ export function useDay(date: LogDate): Query<Day> {
       loaded && {
         ...loaded,
         now,
-        sheet: daySheet(loaded.log, loaded.date, now),
+        page: dayPage(loaded.log, loaded.date, now),
       },
     [loaded, now],
   );
@@ -33,15 +33,13 @@ export function useDay(date: LogDate): Query<Day> {
 }
 
 /** Goes on to change a day, or opens the paywall first where that needs Pro. */
-export function useChangeDay(): (sheet: DaySheet, proceed: () => void) => void {
+export function useChangeDay(): (page: DayPage, proceed: () => void) => void {
   const attempt = useAttempt();
   const today = useToday();
-  const requirePro = useEntitlements(state => state.requirePro);
-  return (sheet, proceed) =>
+  const pro = useHasPro();
+  return (page, proceed) =>
     attempt(() => {
-      if (isOlderDay(sheet, today)) {
-        requirePro('olderDays');
-      }
+      requireUnlocked([page], today, pro);
       proceed();
     });
 }

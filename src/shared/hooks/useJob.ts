@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { OnProgress } from '../../store/backup/format';
+import type { OnProgress } from '../../store/outcomes';
 import { useSingleAttempt } from './useAttempt';
 
 interface Job {

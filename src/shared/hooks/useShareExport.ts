@@ -1,7 +1,7 @@
-import type { OnProgress } from '../../store/backup/format';
+import type { CachedFile } from '../../services/files';
+import { useServices } from '../../services/ServicesContext';
 import { useEntitlements } from '../../store/hooks';
-import type { CachedFile } from '../services/files';
-import { useServices } from '../services/ServicesContext';
+import type { OnProgress } from '../../store/outcomes';
 import { useJob } from './useJob';
 
 type MakeFiles = (onProgress: OnProgress) => Promise<CachedFile[]>;

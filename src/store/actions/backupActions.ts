@@ -1,17 +1,13 @@
 import { dateAt } from '../../domain/calendar';
 import { isoOf } from '../../domain/time';
-import type {
-  CachedFile,
-  FileService,
-  PickedFile,
-} from '../../shared/services/files';
-import type { OnProgress } from '../backup/format';
+import type { CachedFile, FileService, PickedFile } from '../../services/files';
 import {
   fillFromBackup,
   summarizeBackup,
   type BackupSummary,
 } from '../backup/restore';
 import { writeBackup } from '../backup/writeBackup';
+import type { OnProgress } from '../outcomes';
 import type { Databases } from '../storage/databases';
 import type { ActionDeps } from './context';
 
@@ -25,35 +21,35 @@ export interface BackupActions {
 }
 
 export function createBackupActions(
-  { logbook, now }: ActionDeps,
+  { keeper, now }: ActionDeps,
   databases: Databases,
   files: FileService,
 ): BackupActions {
   return {
     makeBackup: onProgress =>
-      logbook.withSource(async source => {
+      keeper.withLogbook(async logbook => {
         const createdAt = isoOf(now());
         const name = `Fourline-backup-${dateAt(
-          source.driver.profile,
+          logbook.driver.profile,
           now(),
         )}.json`;
         const writer = await files.create(name, 'application/json');
-        const { preferences } = logbook.store.getState();
-        await writeBackup(source, preferences, createdAt, writer, onProgress);
+        const { preferences } = keeper.store.getState();
+        await writeBackup(logbook, preferences, createdAt, writer, onProgress);
         return { file: await writer.finish(), createdAt };
       }),
 
     checkBackup: summarizeBackup,
 
     restoreBackup: (file, onProgress) =>
-      logbook.inTurn(async () => {
+      keeper.inTurn(async () => {
         try {
           await databases.replaceCurrent(spare =>
             fillFromBackup(file, spare, onProgress),
           );
         } finally {
           // Also after a failure: only the stored pointer knows which logbook stands.
-          await logbook.open();
+          await keeper.open();
         }
       }),
   };

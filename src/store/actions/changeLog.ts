@@ -1,12 +1,13 @@
 import { dateAt } from '../../domain/calendar';
-import type { EditContext, Edited } from '../../domain/edits/entries';
+import { dayPage } from '../../domain/day/dayPage';
 import {
-  clearCertifications,
-  daysReached,
-  timeRecordsReached,
-} from '../../domain/edits/reach';
-import { guardStatement } from '../../domain/edits/statement';
-import { isOlderDay } from '../../domain/entitlement';
+  affectedDays,
+  affectedTimeRecords,
+  clearSignatures,
+} from '../../domain/edits/affectedDays';
+import type { EditContext, Edited } from '../../domain/edits/entries';
+import { guardPriorHours } from '../../domain/edits/priorHours';
+import { requireUnlocked } from '../../domain/entitlement';
 import { unique } from '../../domain/lists';
 import type { Log } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
@@ -19,18 +20,19 @@ import {
   type LogDate,
   type Minute,
 } from '../../domain/time';
-import { readLog, type Source } from '../queries/readLog';
-import { earliestDate, latestDate } from '../storage/dateSet';
+import { readLog, type OpenLogbook } from '../queries/readLog';
 import { changedRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
 
 export interface LogChange {
   /** The times at which entries may appear or go. */
-  touches(source: Source, now: Minute): Minute[];
+  touches(logbook: OpenLogbook, now: Minute): Minute[];
   apply(log: Log, context: EditContext): Edited;
   /** Unless this is set, a change that would replace entries is refused. */
   mayReplace?: boolean;
   alwaysFree?: boolean;
+  /** A day that counts as changed for the free tier even if it reads the same. */
+  editsDay?: LogDate;
 }
 
 export interface SavedChange {
@@ -42,64 +44,67 @@ export interface SavedChange {
 }
 
 /** The last day that a change at `at` can alter: the next entry's. */
-function lastDayReached(
-  { archive: { catalog } }: Source,
+function lastAffectedDay(
+  { records }: OpenLogbook,
   at: Minute,
   today: LogDate,
 ): LogDate {
   // Days after today are signed only where the phone's clock has gone back.
-  const horizon = laterOf(today, latestDate(catalog.signed) ?? today);
-  const nextFiled = earliestDate(catalog.entries, addDays(utcDateOf(at), 1));
+  const horizon = laterOf(today, records.lastDateWith('signed') ?? today);
+  const nextFiled = records.firstDateWith('entries', addDays(utcDateOf(at), 1));
   return nextFiled ? earlierOf(addDays(nextFiled, 1), horizon) : horizon;
 }
 
 /**
- * The one way that the log changes: apply the edit, find the days it reaches,
+ * The one way that the log changes: apply the edit, find the days it affects,
  * check the free tier, clear their signatures, and save it all in one batch.
  */
 export function changeLog(
-  { logbook, now: readNow, requirePro }: ActionDeps,
+  { keeper, now: readNow, hasPro }: ActionDeps,
   change: LogChange,
 ): Promise<SavedChange> {
   // The time of the tap, even if the save has to wait its turn.
   const now = readNow();
-  return logbook.withSource(async source => {
-    const dateOf = (at: Minute): LogDate => dateAt(source.driver.profile, at);
-    const times = change.touches(source, now);
+  return keeper.withLogbook(async logbook => {
+    const dateOf = (at: Minute): LogDate => dateAt(logbook.driver.profile, at);
+    const times = change.touches(logbook, now);
     const latest = Math.max(...times);
     const [first, today] = [dateOf(Math.min(...times)), dateOf(now)];
-    const last = lastDayReached(source, latest, today);
-    const before = await readLog(source, first, laterOf(last, dateOf(latest)));
+    const last = lastAffectedDay(logbook, latest, today);
+    const before = await readLog(logbook, first, laterOf(last, dateOf(latest)));
 
     const { log: edited, replaced } = change.apply(before, editContext(now));
-    guardStatement(before, edited);
-    const reached = daysReached(before, edited, first, last);
-    if (!change.alwaysFree && reached.some(day => isOlderDay(day, today))) {
-      requirePro('olderDays');
+    guardPriorHours(before, edited);
+    const affected = affectedDays(before, edited, first, last);
+    if (!change.alwaysFree) {
+      const named = change.editsDay
+        ? [dayPage(before, change.editsDay, now)]
+        : [];
+      requireUnlocked([...affected, ...named], today, hasPro());
     }
     if (replaced.length > 0 && !change.mayReplace) {
       throw new Refusal('wouldReplace', replaced.length);
     }
 
     const dates = unique([
-      ...reached.map(({ date }) => date),
-      ...timeRecordsReached(before, edited, now),
+      ...affected.map(({ date }) => date),
+      ...affectedTimeRecords(before, edited, now),
     ]);
-    const unsigned = dates.filter(date => before.days[date]?.certification);
-    const after = clearCertifications(edited, unsigned);
+    const unsigned = dates.filter(date => before.days[date]?.signed);
+    const after = clearSignatures(edited, unsigned);
     const records = changedRecords(before, after);
     if (records.length === 0) {
       return { replaced, unsigned, undo: null };
     }
-    await logbook.save(records);
+    await keeper.save(records);
 
-    const { revision } = logbook.store.getState();
+    const { revision } = keeper.store.getState();
     const undo = (): Promise<void> =>
-      logbook.withSource(async () => {
-        if (logbook.store.getState().revision !== revision) {
+      keeper.withLogbook(async () => {
+        if (keeper.store.getState().revision !== revision) {
           throw new Refusal('undoExpired');
         }
-        await logbook.save(changedRecords(after, before));
+        await keeper.save(changedRecords(after, before));
       });
     return { replaced, unsigned, undo };
   });

@@ -1,11 +1,12 @@
 import type { EditContext } from '../../domain/edits/entries';
 import type { ProFeature } from '../../domain/entitlement';
 import type { Minute } from '../../domain/time';
-import type { Logbook } from '../logbookStore';
+import type { LogbookKeeper } from '../logbookStore';
 
 export interface ActionDeps {
-  logbook: Logbook;
+  keeper: LogbookKeeper;
   now(): Minute;
+  hasPro(): boolean;
   /** Throws ProRequired unless the driver has Pro. */
   requirePro(feature: ProFeature): void;
 }

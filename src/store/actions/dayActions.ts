@@ -1,41 +1,40 @@
 import { dateAt, dayStart } from '../../domain/calendar';
-import { daySheet, type DaySheet } from '../../domain/day/daySheet';
+import type { DayPage } from '../../domain/day/dayPage';
 import {
-  certify,
   setDetails,
+  signDay,
   type DetailsInput,
 } from '../../domain/edits/days';
 import {
-  removeStatement,
-  setStatement,
-  type StatementInput,
-} from '../../domain/edits/statement';
-import { isOlderDay } from '../../domain/entitlement';
+  removePriorHours,
+  setPriorHours,
+  type PriorHoursInput,
+} from '../../domain/edits/priorHours';
+import { requireUnlocked } from '../../domain/entitlement';
 import { signatureSchema } from '../../domain/signature';
 import { DAY, minuteOf, type LogDate, type Minute } from '../../domain/time';
-import { readLog, type Source } from '../queries/readLog';
-import { earliestDate } from '../storage/dateSet';
+import { readLog, type OpenLogbook } from '../queries/readLog';
 import { dayKey, daySignatureKey, type StoredRecord } from '../storage/records';
 import { changeLog, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
 
 export interface DayActions {
   saveDetails(date: LogDate, input: DetailsInput): Promise<SavedChange>;
-  /** Null takes the statement back. */
-  saveStatement(input: StatementInput | null): Promise<SavedChange>;
+  /** Null removes them. */
+  savePriorHours(input: PriorHoursInput | null): Promise<SavedChange>;
   /** Signs the days as they were shown. */
-  certify(seen: DaySheet[], signature: string): Promise<void>;
+  signDays(seen: DayPage[], signature: string): Promise<void>;
 }
 
-/** The first entry and every stated day, before and after. */
-function statementTimes(
-  { archive, driver }: Source,
-  input: StatementInput | null,
+/** The first entry and every day with prior hours, before and after. */
+function priorHoursTimes(
+  { records, driver }: OpenLogbook,
+  input: PriorHoursInput | null,
   now: Minute,
 ): Minute[] {
-  const firstFiled = earliestDate(archive.catalog.entries);
-  const stated = {
-    ...driver.statement?.minutesWorked,
+  const firstFiled = records.firstDateWith('entries');
+  const priorMinutes = {
+    ...driver.priorHours?.minutesWorked,
     ...input?.minutesWorked,
   };
   return [
@@ -43,57 +42,50 @@ function statementTimes(
     ...(firstFiled
       ? [0, DAY - 1].map(offset => minuteOf(firstFiled) + offset)
       : []),
-    ...Object.keys(stated).map(date => dayStart(driver.profile, date)),
+    ...Object.keys(priorMinutes).map(date => dayStart(driver.profile, date)),
   ];
 }
 
 export function createDayActions(deps: ActionDeps): DayActions {
-  const { logbook, requirePro } = deps;
+  const { keeper, hasPro } = deps;
   return {
     saveDetails: (date, input) =>
       changeLog(deps, {
         touches: ({ driver }) => [dayStart(driver.profile, date)],
-        apply(log, { now }) {
-          // Saving what was only carried over reaches no day, so it is checked here.
-          if (
-            isOlderDay(
-              daySheet(log, date, now),
-              dateAt(log.driver.profile, now),
-            )
-          ) {
-            requirePro('olderDays');
-          }
-          return { log: setDetails(log, date, input, now), replaced: [] };
-        },
+        apply: (log, { now }) => ({
+          log: setDetails(log, date, input, now),
+          replaced: [],
+        }),
+        editsDay: date,
       }),
 
-    saveStatement: input =>
+    savePriorHours: input =>
       changeLog(deps, {
-        touches: (source, now) => statementTimes(source, input, now),
+        touches: (logbook, now) => priorHoursTimes(logbook, input, now),
         apply: (log, context) => ({
-          log: input ? setStatement(log, input, context) : removeStatement(log),
+          log: input
+            ? setPriorHours(log, input, context)
+            : removePriorHours(log),
           replaced: [],
         }),
         alwaysFree: true,
       }),
 
-    certify: (seen, signature) =>
-      logbook.withSource(async source => {
+    signDays: (seen, signature) =>
+      keeper.withLogbook(async logbook => {
         const now = deps.now();
-        const today = dateAt(source.driver.profile, now);
-        if (seen.some(sheet => isOlderDay(sheet, today))) {
-          requirePro('olderDays');
-        }
+        const today = dateAt(logbook.driver.profile, now);
+        requireUnlocked(seen, today, hasPro());
         const image = signatureSchema.parse(signature);
         const records: StoredRecord[] = [];
-        for (const sheet of seen) {
-          const log = await readLog(source, sheet.date, sheet.date);
+        for (const page of seen) {
+          const log = await readLog(logbook, page.date, page.date);
           records.push(
-            { key: dayKey(sheet.date), value: certify(log, sheet, now) },
-            { key: daySignatureKey(sheet.date), value: image },
+            { key: dayKey(page.date), value: signDay(log, page, now) },
+            { key: daySignatureKey(page.date), value: image },
           );
         }
-        await logbook.save(records);
+        await keeper.save(records);
       }),
   };
 }

@@ -11,8 +11,7 @@ import {
 } from '../../domain/edits/driver';
 import type { Preferences } from '../../domain/preferences';
 import type { Carrier, Driver } from '../../domain/records';
-import type { Source } from '../queries/readLog';
-import { latestDate } from '../storage/dateSet';
+import type { OpenLogbook } from '../queries/readLog';
 import { allRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
 
@@ -32,33 +31,35 @@ export interface DriverActions {
 }
 
 export function createDriverActions({
-  logbook,
+  keeper,
   now,
 }: ActionDeps): DriverActions {
-  const changeDriver = (change: (source: Source) => Driver): Promise<void> =>
-    logbook.withSource(source =>
-      logbook.save([{ key: 'driver', value: change(source) }]),
+  const changeDriver = (
+    change: (logbook: OpenLogbook) => Driver,
+  ): Promise<void> =>
+    keeper.withLogbook(logbook =>
+      keeper.save([{ key: 'driver', value: change(logbook) }]),
     );
 
   return {
     finishOnboarding: input =>
-      logbook.inTurn(async () => {
-        const { phase, preferences } = logbook.store.getState();
+      keeper.inTurn(async () => {
+        const { phase, preferences } = keeper.store.getState();
         if (phase === 'ready') {
           return;
         }
         // Where only the driver's details were lost, the stored log must stand.
         const firstDay = phase === 'new' ? input.firstDay : undefined;
         const log = startLogbook({ ...input, firstDay }, editContext(now()));
-        await logbook.save([
+        await keeper.save([
           ...allRecords(log),
           { key: 'preferences', value: preferences },
         ]);
       }),
 
     saveIdentity: identity =>
-      changeDriver(({ driver, archive }) =>
-        setIdentity(driver, identity, latestDate(archive.catalog.signed)),
+      changeDriver(({ driver, records }) =>
+        setIdentity(driver, identity, records.lastDateWith('signed')),
       ),
 
     saveCarrier: carrier =>
@@ -83,10 +84,10 @@ export function createDriverActions({
       changeDriver(({ driver }) => ({ ...driver, currentVehicleId })),
 
     savePreferences: change =>
-      logbook.withSource(() => {
-        const { preferences } = logbook.store.getState();
+      keeper.withLogbook(() => {
+        const { preferences } = keeper.store.getState();
         const value = { ...preferences, ...change(preferences) };
-        return logbook.save([{ key: 'preferences', value }]);
+        return keeper.save([{ key: 'preferences', value }]);
       }),
   };
 }

@@ -1,9 +1,8 @@
 import CRC32 from 'crc-32';
-import type { StoredRecord } from '../storage/records';
 
 /**
  * A backup is one JSON object:
- * `{ app, format, createdAt, records: [{ key, value }], checksum }`.
+ * `{ app, format, createdAt, records: [{ key, format, value }], checksum }`.
  */
 export const BACKUP_APP = 'Fourline';
 export const BACKUP_FIELDS = [
@@ -30,9 +29,6 @@ export class BadBackup extends Error {
   }
 }
 
-/** From 0 to 1. */
-export type OnProgress = (fraction: number) => void;
-
 function withSortedKeys(_name: string, value: unknown): unknown {
   return typeof value === 'object' && value !== null && !Array.isArray(value)
     ? Object.fromEntries(
@@ -47,7 +43,7 @@ function withSortedKeys(_name: string, value: unknown): unknown {
  */
 export function addToChecksum(
   checksum: number,
-  { key, value }: StoredRecord,
+  { key, value }: { key: string; value: unknown },
 ): number {
   const digest = CRC32.str(key + JSON.stringify(value, withSortedKeys));
   return (checksum + digest + 2 ** 32) % 2 ** 32;

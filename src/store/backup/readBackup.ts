@@ -1,19 +1,16 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { instantSchema } from '../../domain/records';
-import type { PickedFile } from '../../shared/services/files';
-import {
-  checkRecord,
-  FORMAT,
-  isRecordKey,
-  type StoredRecord,
-} from '../storage/records';
+import type { PickedFile } from '../../services/files';
+import { FORMAT, type VersionedValue } from '../migrations/migrations';
+import type { OnProgress } from '../outcomes';
+import { isRecordKey, type StoredRecord } from '../storage/records';
+import { recordFrom } from '../storage/recordText';
 import {
   addToChecksum,
   BACKUP_APP,
   BACKUP_FIELDS,
   BadBackup,
   LARGEST_BACKUP_MB,
-  type OnProgress,
 } from './format';
 
 const CHUNK_BYTES = 256 * 1024;
@@ -22,17 +19,28 @@ const LARGEST_RECORD_BYTES = 1024 * 1024;
 
 type Head = Record<string, unknown>;
 
-function recordFrom(item: unknown): StoredRecord {
-  const { key, value } = (item ?? {}) as Record<string, unknown>;
-  const record = isRecordKey(key) ? checkRecord(key, value) : null;
+/** A record, beside its value as the file has it, which is what the checksum covers. */
+interface FileRecord {
+  record: StoredRecord;
+  key: string;
+  value: unknown;
+}
+
+function fileRecordFrom(item: unknown): FileRecord {
+  const {
+    key,
+    format = 1,
+    value,
+  } = (item ?? {}) as { key?: unknown } & Partial<VersionedValue>;
+  const record = isRecordKey(key) ? recordFrom(key, { format, value }) : null;
   if (!record) {
     throw new Error('Not a record');
   }
-  return record;
+  return { record, key: record.key, value };
 }
 
 /** Fills `head` and `records` as bytes arrive, and throws at the first fault. */
-function createParser(head: Head, records: StoredRecord[]): JSONParser {
+function createParser(head: Head, records: FileRecord[]): JSONParser {
   const parser = new JSONParser({
     paths: BACKUP_FIELDS.map(name =>
       name === 'records' ? '$.records.*' : `$.${name}`,
@@ -52,7 +60,7 @@ function createParser(head: Head, records: StoredRecord[]): JSONParser {
   };
   parser.onValue = ({ key, value, stack }) => {
     if (stack.length > 1) {
-      records.push(recordFrom(value));
+      records.push(fileRecordFrom(value));
       return;
     }
     head[String(key)] = value;
@@ -79,7 +87,7 @@ export async function readBackup(
     throw new BadBackup('tooLarge');
   }
   const head: Head = {};
-  const parsed: StoredRecord[] = [];
+  const parsed: FileRecord[] = [];
   const parser = createParser(head, parsed);
   const unsound = (): BadBackup =>
     new BadBackup(head.app ? 'changed' : 'foreign');
@@ -99,7 +107,7 @@ export async function readBackup(
       throw unsound();
     }
     checksum = records.reduce(addToChecksum, checksum);
-    await onRecords(records);
+    await onRecords(records.map(({ record }) => record));
     onProgress(Math.min(1, (offset + CHUNK_BYTES) / file.size));
   }
 
@@ -107,12 +115,7 @@ export async function readBackup(
     throw new BadBackup('cutOff');
   }
   const createdAt = instantSchema.safeParse(head.createdAt).data;
-  if (
-    !head.app ||
-    !createdAt ||
-    head.format !== FORMAT ||
-    head.checksum !== checksum
-  ) {
+  if (!head.app || !createdAt || !head.format || head.checksum !== checksum) {
     throw unsound();
   }
   return createdAt;

@@ -1,16 +1,16 @@
 import { dateAt } from '../../domain/calendar';
 import type { Driver } from '../../domain/records';
 import { minuteOf, type LogDate } from '../../domain/time';
-import type { PickedFile } from '../../shared/services/files';
-import type { Database } from '../../shared/services/storage';
-import type { LogbookExtent } from '../queries/extentQueries';
-import { Archive } from '../storage/archive';
-import { EMPTY_CATALOG } from '../storage/catalog';
+import type { PickedFile } from '../../services/files';
+import type { Database } from '../../services/storage';
+import type { OnProgress } from '../outcomes';
+import type { LogbookDateRange } from '../queries/dateRangeQueries';
 import { isOfKind, type StoredRecord } from '../storage/records';
-import { BadBackup, type OnProgress } from './format';
+import { RecordStore } from '../storage/recordStore';
+import { BadBackup } from './format';
 import { readBackup } from './readBackup';
 
-export interface BackupSummary extends LogbookExtent {
+export interface BackupSummary extends LogbookDateRange {
   madeOn: LogDate;
   driverName: string;
   carrierName: string;
@@ -36,7 +36,7 @@ export async function summarizeBackup(
       [first, last] = [Math.min(first, ...times), Math.max(last, ...times)];
     } else if (isOfKind(record, 'reports')) {
       counts.reports += record.value.length;
-    } else if (isOfKind(record, 'day') && record.value.certification) {
+    } else if (isOfKind(record, 'day') && record.value.signed) {
       counts.signedDays++;
     }
   }
@@ -67,6 +67,6 @@ export async function fillFromBackup(
   spare: Database,
   onProgress: OnProgress,
 ): Promise<void> {
-  const archive = new Archive(spare, EMPTY_CATALOG);
-  await readBackup(file, records => archive.writeUncached(records), onProgress);
+  const store = new RecordStore(spare);
+  await readBackup(file, records => store.writeUncached(records), onProgress);
 }

@@ -1,16 +1,12 @@
-import { chunk, unique } from '../../domain/lists';
+import { chunk } from '../../domain/lists';
 import type { Preferences } from '../../domain/preferences';
-import type { FileWriter } from '../../shared/services/files';
-import type { Source } from '../queries/readLog';
-import { cataloguedKeys } from '../storage/catalog';
-import { KEYS_PER_BATCH } from '../storage/openArchive';
-import {
-  FORMAT,
-  isRecordKey,
-  type RecordKey,
-  type StoredRecord,
-} from '../storage/records';
-import { addToChecksum, BACKUP_APP, type OnProgress } from './format';
+import type { FileWriter } from '../../services/files';
+import { FORMAT } from '../migrations/migrations';
+import type { OnProgress } from '../outcomes';
+import type { OpenLogbook } from '../queries/readLog';
+import type { RecordKey, StoredRecord } from '../storage/records';
+import { KEYS_PER_BATCH } from '../storage/recordStore';
+import { addToChecksum, BACKUP_APP } from './format';
 
 /** Pure ASCII comes through any mail program or editor unharmed. */
 function asciiJson(value: unknown): string {
@@ -22,19 +18,21 @@ function asciiJson(value: unknown): string {
 
 /** Writes a batch of records at a time, so the logbook is never in memory whole. */
 export async function writeBackup(
-  { archive, driver }: Source,
+  { records, driver }: OpenLogbook,
   preferences: Preferences,
   createdAt: string,
   file: Pick<FileWriter, 'append'>,
   onProgress: OnProgress,
 ): Promise<void> {
   let checksum = 0;
-  const lines = (records: StoredRecord[]): string[] => {
-    checksum = records.reduce(addToChecksum, checksum);
-    return records.map(asciiJson);
+  const lines = (batch: StoredRecord[]): string[] => {
+    checksum = batch.reduce(addToChecksum, checksum);
+    return batch.map(({ key, value }) =>
+      asciiJson({ key, format: FORMAT, value }),
+    );
   };
-  const continued = (records: StoredRecord[]): string =>
-    ['', ...lines(records)].join(',\n');
+  const continued = (batch: StoredRecord[]): string =>
+    ['', ...lines(batch)].join(',\n');
 
   const opening = lines([
     { key: 'driver', value: driver },
@@ -44,21 +42,16 @@ export async function writeBackup(
     `{"app":"${BACKUP_APP}","format":${FORMAT},"createdAt":"${createdAt}","records":[\n${opening}`,
   );
 
-  // The catalog's keys are added so that a record gone missing is noticed.
-  const stored = (await archive.database.getAllKeys()).filter(isRecordKey);
-  const keys: RecordKey[] = unique([
-    ...stored,
-    ...cataloguedKeys(archive.catalog),
-  ])
-    .filter(key => key !== 'driver' && key !== 'preferences')
-    .sort();
+  const keys: RecordKey[] = (await records.allKeys()).filter(
+    key => key !== 'driver' && key !== 'preferences',
+  );
   const batches = chunk(keys, KEYS_PER_BATCH);
   for (const [index, batch] of batches.entries()) {
-    await file.append(continued(await archive.readUncached(batch)));
+    await file.append(continued(await records.readUncached(batch)));
     onProgress((index + 1) / batches.length);
   }
 
-  const damage = archive
+  const damage = records
     .unsavedDamage()
     .filter(({ key }) => !keys.includes(key));
   await file.append(`${continued(damage)}\n],"checksum":${checksum}}\n`);

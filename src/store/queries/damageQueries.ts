@@ -9,12 +9,16 @@ import {
   utcDateOf,
   type LogDate,
 } from '../../domain/time';
-import { earliestDate } from '../storage/dateSet';
 import { dateIn, isOfLogDay, kindOf, type RecordKey } from '../storage/records';
-import { damagedDates, readDays, readEntries, type Source } from './readLog';
+import {
+  damagedDates,
+  readDays,
+  readEntries,
+  type OpenLogbook,
+} from './readLog';
 
 /** The days that damaged records touch, by what was lost. */
-export interface DamageReport {
+export interface DamagedDays {
   /** Time that is still unreadable. Entering it again takes a day off this list. */
   entries: LogDate[];
   /** Days not yet signed again. */
@@ -24,13 +28,13 @@ export interface DamageReport {
 }
 
 async function unreadableDates(
-  source: Source,
+  logbook: OpenLogbook,
   utcDate: LogDate,
 ): Promise<LogDate[]> {
-  const { archive, driver, now } = source;
-  const next = earliestDate(archive.catalog.entries, addDays(utcDate, 1));
+  const { records, driver, now } = logbook;
+  const next = records.firstDateWith('entries', addDays(utcDate, 1));
   const timeline = await readEntries(
-    source,
+    logbook,
     next ? [utcDate, next] : [utcDate],
   );
   const marks = marksOf(timeline);
@@ -43,23 +47,23 @@ async function unreadableDates(
   });
 }
 
-export async function damageReport(source: Source): Promise<DamageReport> {
-  const { damaged } = source.archive.catalog;
+export async function damagedDays(logbook: OpenLogbook): Promise<DamagedDays> {
+  const { damaged } = logbook.records;
   const localDates = (key: RecordKey): LogDate[] =>
     [0, DAY - 1].map(offset =>
-      dateAt(source.driver.profile, minuteOf(dateIn(key)) + offset),
+      dateAt(logbook.driver.profile, minuteOf(dateIn(key)) + offset),
     );
   const ofKind = (...kinds: string[]): RecordKey[] =>
     damaged.filter(key => kinds.includes(kindOf(key)) && !isOfLogDay(key));
 
   const entries = await Promise.all(
-    ofKind('entries').map(key => unreadableDates(source, dateIn(key))),
+    ofKind('entries').map(key => unreadableDates(logbook, dateIn(key))),
   );
-  const days = await readDays(source.archive, damagedDates(source.archive));
+  const days = await readDays(logbook.records, damagedDates(logbook.records));
   return {
     entries: unique(entries.flat()),
     days: Object.values(days)
-      .filter(day => !day.certification)
+      .filter(day => !day.signed)
       .map(({ date }) => date),
     reports: unique(ofKind('reports', 'signature').flatMap(localDates)).sort(),
     settings: ofKind('driver', 'preferences').length > 0,

@@ -1,65 +1,69 @@
 import {
-  daySheet,
-  daySheets,
-  type DaySheet,
-  type SignedSheet,
-} from '../../domain/day/daySheet';
+  dayPage,
+  dayPages,
+  type DayPage,
+  type PageWithSignature,
+} from '../../domain/day/dayPage';
 import { milesBetween } from '../../domain/day/details';
 import { allowanceStart } from '../../domain/hours/shortHaul';
 import type { Log } from '../../domain/log';
 import { minuteOf, type LogDate } from '../../domain/time';
-import { datesIn } from '../storage/dateSet';
 import { daySignatureKey } from '../storage/records';
-import { readLog, type Source } from './readLog';
+import { readLog, type OpenLogbook } from './readLog';
 import { reportsOn } from './reportQueries';
 
 async function signedLog(
-  source: Source,
+  logbook: OpenLogbook,
   first: LogDate,
   last: LogDate,
 ): Promise<{ log: Log; signatures: Map<LogDate, string | undefined> }> {
-  // Signatures first: a damaged one must be known before its day is read.
-  const signed = datesIn(source.archive.catalog.signed, first, last);
-  const images = await source.archive.read(signed.map(daySignatureKey));
+  const { records } = logbook;
+  const log = await readLog(logbook, first, last);
+  const signed = records.datesWith('signed', { first, last });
+  const images = await records.read(signed.map(daySignatureKey));
   return {
     signatures: new Map(signed.map((date, index) => [date, images[index]])),
-    log: await readLog(source, first, last),
+    // A signature found damaged just now leaves its day unsigned.
+    log: images.every(Boolean) ? log : await readLog(logbook, first, last),
   };
 }
 
 export async function dayWithLog(
-  source: Source,
+  logbook: OpenLogbook,
   date: LogDate,
 ): Promise<{ date: LogDate; log: Log; signature?: string }> {
-  const { log, signatures } = await signedLog(source, date, date);
+  const { log, signatures } = await signedLog(logbook, date, date);
   return { date, log, signature: signatures.get(date) };
 }
 
-export async function signedSheets(
-  source: Source,
+export async function pagesWithSignatures(
+  logbook: OpenLogbook,
   first: LogDate,
   last: LogDate,
-): Promise<SignedSheet[]> {
-  const { log, signatures } = await signedLog(source, first, last);
-  return daySheets(log, first, last, source.now).map(sheet => ({
-    sheet,
-    signature: signatures.get(sheet.date),
+): Promise<PageWithSignature[]> {
+  const { log, signatures } = await signedLog(logbook, first, last);
+  return dayPages(log, first, last, logbook.now).map(page => ({
+    page,
+    signature: signatures.get(page.date),
   }));
 }
 
-export async function sheetsOn(
-  source: Source,
+export async function pagesOn(
+  logbook: OpenLogbook,
   ...dates: LogDate[]
-): Promise<DaySheet[]> {
-  const sheets: DaySheet[] = [];
+): Promise<DayPage[]> {
+  const pages: DayPage[] = [];
   for (const date of dates) {
-    sheets.push(daySheet(await readLog(source, date, date), date, source.now));
+    pages.push(dayPage(await readLog(logbook, date, date), date, logbook.now));
   }
-  return sheets;
+  return pages;
 }
 
-export function allowanceLog(source: Source, today: LogDate): Promise<Log> {
-  return readLog(source, allowanceStart(today), today);
+export function allowanceLog(
+  logbook: OpenLogbook,
+  today: LogDate,
+): Promise<Log> {
+  return readLog(logbook, allowanceStart(today), today);
 }
 
 export interface MilesSuggestion {
@@ -70,12 +74,12 @@ export interface MilesSuggestion {
 
 /** From the day's odometer readings, on entries and inspections alike. */
 export async function suggestedMiles(
-  source: Source,
+  logbook: OpenLogbook,
   date: LogDate,
 ): Promise<MilesSuggestion> {
-  const log = await readLog(source, date, date);
-  const { start, end, segments } = daySheet(log, date, source.now);
-  const reports = await reportsOn(source, date, date);
+  const log = await readLog(logbook, date, date);
+  const { start, end, segments } = dayPage(log, date, logbook.now);
+  const reports = await reportsOn(logbook, date, date);
   const readings = [
     ...log.entries.map(e => ({ ...e, at: e.startAt })),
     ...reports,

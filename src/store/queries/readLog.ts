@@ -1,10 +1,12 @@
 import { dateAt, dayEnd } from '../../domain/calendar';
 import { NO_DETAILS } from '../../domain/day/details';
+import { digestOf, wholeDaysOf } from '../../domain/day/signedContent';
+import { clearSignatures } from '../../domain/edits/affectedDays';
 import {
   beginsEarlyEnough,
   cycleLookback,
   endsLateEnough,
-} from '../../domain/hours/excerpt';
+} from '../../domain/hours/lookback';
 import { unique } from '../../domain/lists';
 import { entriesThrough, hoursOf, type Log } from '../../domain/log';
 import type { Driver, DutyEntry } from '../../domain/records';
@@ -15,13 +17,6 @@ import {
   type LogDate,
   type Minute,
 } from '../../domain/time';
-import type { Archive } from '../storage/archive';
-import {
-  datesIn,
-  earliestDate,
-  FIRST_DATE,
-  LAST_DATE,
-} from '../storage/dateSet';
 import {
   dateIn,
   dayKey,
@@ -29,10 +24,11 @@ import {
   entriesKey,
   isOfLogDay,
 } from '../storage/records';
+import type { RecordStore } from '../storage/recordStore';
 
 /** The open logbook, as queries and actions see it during their turn. */
-export interface Source {
-  archive: Archive;
+export interface OpenLogbook {
+  records: RecordStore;
   driver: Driver;
   now: Minute;
 }
@@ -44,13 +40,13 @@ type Timeline = Pick<Log, 'entries' | 'gaps'>;
  * the second, unless the driver was already logging again before it began.
  */
 function gapsOf(
-  { profile, statement }: Driver,
+  { profile, priorHours }: Driver,
   utcDate: LogDate,
   entries: DutyEntry[] = [],
 ): Minute[] {
   const start = Math.max(
     minuteOf(utcDate),
-    statement ? minuteOf(statement.restBeganAt) : 0,
+    priorHours ? minuteOf(priorHours.restBeganAt) : 0,
   );
   const midnight = dayEnd(profile, dateAt(profile, start));
   const resumed = entriesThrough(entries, midnight).some(
@@ -62,14 +58,14 @@ function gapsOf(
 }
 
 export async function readEntries(
-  { archive, driver }: Source,
+  { records, driver }: OpenLogbook,
   utcDates: LogDate[],
 ): Promise<Timeline> {
-  const filed = await archive.read(utcDates.map(entriesKey));
+  const filed = await records.read(utcDates.map(entriesKey));
   return {
     entries: filed.flatMap(entries => entries ?? []),
     gaps: utcDates.flatMap((date, index) =>
-      archive.catalog.damaged.includes(entriesKey(date))
+      records.damaged.includes(entriesKey(date))
         ? gapsOf(driver, date, filed[index])
         : [],
     ),
@@ -77,21 +73,21 @@ export async function readEntries(
 }
 
 /** The log days whose own record or signature has been found damaged. */
-export function damagedDates({ catalog }: Archive): LogDate[] {
-  return unique(catalog.damaged.filter(isOfLogDay).map(dateIn)).sort();
+export function damagedDates({ damaged }: RecordStore): LogDate[] {
+  return unique(damaged.filter(isOfLogDay).map(dateIn)).sort();
 }
 
-/** A lost day carries no details over, and a lost signature certifies nothing. */
+/** A lost day carries no details over, and a day whose signature is lost is unsigned. */
 export async function readDays(
-  archive: Archive,
+  records: RecordStore,
   dates: LogDate[],
 ): Promise<Log['days']> {
   const doubtful = dates.filter(date =>
-    archive.catalog.damaged.includes(daySignatureKey(date)),
+    records.damaged.includes(daySignatureKey(date)),
   );
   const [days, signatures] = await Promise.all([
-    archive.read(dates.map(dayKey)),
-    archive.read(doubtful.map(daySignatureKey)),
+    records.read(dates.map(dayKey)),
+    records.read(doubtful.map(daySignatureKey)),
   ]);
   const unsigned = doubtful.filter((_, index) => !signatures[index]);
   return Object.fromEntries(
@@ -103,10 +99,31 @@ export async function readDays(
       };
       return [
         date,
-        unsigned.includes(date) ? { ...day, certification: undefined } : day,
+        unsigned.includes(date) ? { ...day, signed: undefined } : day,
       ];
     }),
   );
+}
+
+/**
+ * The one definition of a signed day: its record holds a signature, and the day
+ * still reads as it did when signed. Any other signature is dropped here, as the
+ * log is read, so pages, ticks and counts all agree.
+ */
+function withCheckedSignatures(
+  records: RecordStore,
+  log: Log,
+  dates: LogDate[],
+): Log {
+  const wholeDay = wholeDaysOf(log);
+  const altered = dates.filter(date => {
+    const signed = log.days[date]?.signed;
+    const holds =
+      signed !== undefined && signed.digest === digestOf(wholeDay(date));
+    records.noteSigned(date, holds);
+    return signed && !holds;
+  });
+  return altered.length > 0 ? clearSignatures(log, altered) : log;
 }
 
 /**
@@ -114,29 +131,31 @@ export async function readDays(
  * little around them as gives the same results as the whole log would.
  */
 export async function readLog(
-  source: Source,
+  logbook: OpenLogbook,
   first: LogDate,
   last?: LogDate,
 ): Promise<Log> {
-  const { archive, driver } = source;
-  const { entries: filed, days: recorded, details } = archive.catalog;
+  const { records, driver } = logbook;
   const filedBefore = (date: LogDate, most: number): LogDate[] =>
-    datesIn(filed, FIRST_DATE, addDays(date, -1), most);
+    records.datesWith('entries', { last: addDays(date, -1), most });
   const filedAfter = (date: LogDate): LogDate | undefined =>
-    earliestDate(filed, addDays(date, 1));
+    records.firstDateWith('entries', addDays(date, 1));
 
   const from = utcDateOf(cycleLookback(driver.profile, first));
   const dayBefore = addDays(first, -1);
-  const dayAfter = last ? addDays(last, 1) : LAST_DATE;
+  const dayAfter = last && addDays(last, 1);
   let earlier = filedBefore(from, 1);
-  let dates = [...earlier, ...datesIn(filed, from, dayAfter)];
+  let dates = [
+    ...earlier,
+    ...records.datesWith('entries', { first: from, last: dayAfter }),
+  ];
   const [timeline, days] = await Promise.all([
-    readEntries(source, dates),
+    readEntries(logbook, dates),
     readDays(
-      archive,
+      records,
       unique([
-        ...datesIn(details, FIRST_DATE, dayBefore, 1),
-        ...datesIn(recorded, dayBefore, dayAfter),
+        ...records.datesWith('details', { last: dayBefore, most: 1 }),
+        ...records.datesWith('day', { first: dayBefore, last: dayAfter }),
       ]),
     ),
   ]);
@@ -144,23 +163,27 @@ export async function readLog(
   let log: Log = {
     driver,
     days,
-    damagedDates: damagedDates(archive),
+    damagedDates: damagedDates(records),
     ...timeline,
   };
   while (earlier[0] && !beginsEarlyEnough(hoursOf(log), first)) {
     earlier = filedBefore(earlier[0], earlier.length * 2);
     dates = [...earlier, ...dates];
-    log = { ...log, ...(await readEntries(source, dates)) };
+    log = { ...log, ...(await readEntries(logbook, dates)) };
   }
-  let later = last && filedAfter(dayAfter);
+  let later = dayAfter && filedAfter(dayAfter);
   while (
     last &&
     later &&
     !endsLateEnough(hoursOf(log), last, minuteOf(later))
   ) {
     dates = [...dates, later];
-    log = { ...log, ...(await readEntries(source, dates)) };
+    log = { ...log, ...(await readEntries(logbook, dates)) };
     later = filedAfter(later);
   }
-  return log;
+  return withCheckedSignatures(
+    records,
+    log,
+    records.datesWith('day', { first: dayBefore, last }),
+  );
 }

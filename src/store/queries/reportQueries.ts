@@ -1,92 +1,85 @@
+import { unique } from '../../domain/lists';
+import { entriesThrough, lastReading } from '../../domain/log';
+import { Refusal } from '../../domain/refusal';
 import {
   defectsOf,
   openDefectsOf,
   type Defect,
-  type Inspection,
-  type InspectionRef,
+  type Report,
+  type ReportRef,
   type SignedReport,
-} from '../../domain/inspection';
-import { unique } from '../../domain/lists';
-import { entriesThrough, lastReading } from '../../domain/log';
-import { Refusal } from '../../domain/refusal';
+} from '../../domain/report';
 import { addDays, type LogDate } from '../../domain/time';
-import type { Archive } from '../storage/archive';
-import { datesIn, FIRST_DATE, LAST_DATE, latestDate } from '../storage/dateSet';
 import {
   filingDate,
   reportSignatureKey,
   reportsKey,
   signatureKeysOf,
 } from '../storage/records';
-import { readLog, type Source } from './readLog';
+import type { RecordStore } from '../storage/recordStore';
+import { readLog, type OpenLogbook } from './readLog';
 
 /** Oldest first. */
 async function readReports(
-  archive: Archive,
+  records: RecordStore,
   utcDates: LogDate[],
-): Promise<Inspection[]> {
-  const filed = await archive.read(utcDates.map(reportsKey));
+): Promise<Report[]> {
+  const filed = await records.read(utcDates.map(reportsKey));
   return filed.flatMap(reports => reports ?? []);
 }
 
-export async function openReports(archive: Archive): Promise<Inspection[]> {
-  const reports = await readReports(
-    archive,
-    datesIn(archive.catalog.openDefects),
-  );
+export async function openReports(records: RecordStore): Promise<Report[]> {
+  const reports = await readReports(records, records.datesWith('openDefects'));
   return reports.filter(({ status }) => status === 'defects_open');
 }
 
 export interface ReportList {
   /** Newest first. */
-  reports: Inspection[];
+  reports: Report[];
   hasEarlier: boolean;
 }
 
 /** The reports of the latest `days` days that have any. */
 export async function latestReports(
-  { archive }: Source,
+  { records }: OpenLogbook,
   days: number,
 ): Promise<ReportList> {
-  const dates = datesIn(
-    archive.catalog.reports,
-    FIRST_DATE,
-    LAST_DATE,
-    days + 1,
-  );
-  const reports = await readReports(archive, dates.slice(-days));
+  const dates = records.datesWith('reports', { most: days + 1 });
+  const reports = await readReports(records, dates.slice(-days));
   return { reports: reports.reverse(), hasEarlier: dates.length > days };
 }
 
 export async function reportsOn(
-  { archive }: Source,
+  { records }: OpenLogbook,
   first: LogDate,
   last: LogDate,
-): Promise<Inspection[]> {
-  const around = datesIn(
-    archive.catalog.reports,
-    addDays(first, -1),
-    addDays(last, 1),
-  );
-  return (await readReports(archive, around)).filter(
+): Promise<Report[]> {
+  const around = records.datesWith('reports', {
+    first: addDays(first, -1),
+    last: addDays(last, 1),
+  });
+  return (await readReports(records, around)).filter(
     ({ signedUnder: { date } }) => date >= first && date <= last,
   );
 }
 
 /** The reports that share a record with one made at `at`. */
 export function reportsFiledWith(
-  archive: Archive,
+  records: RecordStore,
   at: string,
-): Promise<Inspection[]> {
+): Promise<Report[]> {
   const date = filingDate(at);
-  return readReports(archive, datesIn(archive.catalog.reports, date, date));
+  return readReports(
+    records,
+    records.datesWith('reports', { first: date, last: date }),
+  );
 }
 
 export async function findReport(
-  { archive }: Source,
-  { id, at }: InspectionRef,
-): Promise<Inspection> {
-  const filed = await reportsFiledWith(archive, at);
+  { records }: OpenLogbook,
+  { id, at }: ReportRef,
+): Promise<Report> {
+  const filed = await reportsFiledWith(records, at);
   const report = filed.find(each => each.id === id);
   if (!report) {
     throw new Refusal('gone');
@@ -95,11 +88,11 @@ export async function findReport(
 }
 
 export async function withSignatures(
-  { archive }: Source,
-  reports: Inspection[],
+  { records }: OpenLogbook,
+  reports: Report[],
 ): Promise<SignedReport[]> {
   const keys = reports.flatMap(signatureKeysOf);
-  const images = await archive.read(keys);
+  const images = await records.read(keys);
   const byKey = new Map(keys.map((key, index) => [key, images[index]]));
   return reports.map(report => ({
     report,
@@ -114,12 +107,12 @@ export async function withSignatures(
 }
 
 export async function signedReport(
-  source: Source,
+  logbook: OpenLogbook,
   id: string,
   at: string,
 ): Promise<SignedReport> {
   return (
-    await withSignatures(source, [await findReport(source, { id, at })])
+    await withSignatures(logbook, [await findReport(logbook, { id, at })])
   )[0]!;
 }
 
@@ -130,27 +123,23 @@ export interface VehicleHistory {
 }
 
 export async function vehicleHistory(
-  source: Source,
+  logbook: OpenLogbook,
   vehicleId: string,
   today: LogDate,
 ): Promise<VehicleHistory> {
-  const { lastReport, lastDefects, openDefects } = source.archive.catalog;
-  const dates = [
-    lastReport[vehicleId],
-    lastDefects[vehicleId],
-    ...datesIn(openDefects),
-  ];
-  const reports = (
-    await readReports(
-      source.archive,
-      unique(dates.flatMap(date => date ?? [])).sort(),
-    )
-  ).filter(report => report.vehicleId === vehicleId);
+  const { records } = logbook;
+  const dates = unique([
+    ...records.lastReportDates(vehicleId),
+    ...records.datesWith('openDefects'),
+  ]);
+  const reports = (await readReports(records, dates.sort())).filter(
+    report => report.vehicleId === vehicleId,
+  );
   const faulty = reports.filter(({ status }) => status !== 'no_defects');
 
   const report = reports.at(-1);
   const entry = lastReading(
-    (await readLog(source, today, today)).entries,
+    (await readLog(logbook, today, today)).entries,
     vehicleId,
   );
   const latestReading =
@@ -163,23 +152,20 @@ export async function vehicleHistory(
   };
 }
 
-export type ReportPrefill = Pick<
-  Inspection,
-  'vehicleId' | 'trailer' | 'location'
->;
+export type ReportPrefill = Pick<Report, 'vehicleId' | 'trailer' | 'location'>;
 
 /** The latest that the log or the last report says about each. */
 export async function reportPrefill(
-  source: Source,
+  logbook: OpenLogbook,
   today: LogDate,
 ): Promise<ReportPrefill> {
-  const { archive, driver, now } = source;
-  const [report] = (await latestReports(source, 1)).reports;
-  const log = await readLog(source, today, today);
+  const { records, driver, now } = logbook;
+  const [report] = (await latestReports(logbook, 1)).reports;
+  const log = await readLog(logbook, today, today);
   const entry = entriesThrough(log.entries, now)
     .filter(({ location }) => location)
     .at(-1);
-  const detailsDate = latestDate(archive.catalog.details, today) ?? '';
+  const detailsDate = records.lastDateWith('details', today) ?? '';
   const inService = driver.vehicles.filter(({ archived }) => !archived);
   const reportIsLatest =
     report?.location && report.at >= (entry?.startAt ?? '');

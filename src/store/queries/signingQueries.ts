@@ -1,74 +1,81 @@
 import { dateAt } from '../../domain/calendar';
-import { daySheets, type DaySheet } from '../../domain/day/daySheet';
-import { addDays, countDates, type LogDate } from '../../domain/time';
+import type { DayPage } from '../../domain/day/dayPage';
+import { ROADSIDE_DAYS } from '../../domain/hours/limits';
+import { unique } from '../../domain/lists';
 import {
-  countDatesIn,
-  datesIn,
-  hasDate,
-  withDate,
-  type DateSet,
-} from '../storage/dateSet';
-import { damageReport } from './damageQueries';
-import { sheetsOn } from './dayQueries';
-import { firstLoggedDate } from './extentQueries';
-import { readLog, type Source } from './readLog';
+  addDays,
+  countDates,
+  datesThrough,
+  laterOf,
+  type DateRange,
+  type LogDate,
+} from '../../domain/time';
+import { damagedDays } from './damageQueries';
+import { firstLoggedDate } from './dateRangeQueries';
+import { pagesOn } from './dayQueries';
+import { readLog, type OpenLogbook } from './readLog';
 
-/** A signature doesn't stand for a day that is still damaged. */
-async function standingSignatures(source: Source): Promise<DateSet> {
-  const { entries, days } = await damageReport(source);
-  return [...entries, ...days].reduce(
-    (set, date) => withDate(set, date, false),
-    source.archive.catalog.signed,
+/** The days of a range that are signed, each checked against its entries. */
+export async function signedDates(
+  logbook: OpenLogbook,
+  first: LogDate,
+  last: LogDate,
+): Promise<LogDate[]> {
+  const { days } = await readLog(logbook, first, last);
+  return datesThrough(first, last).filter(date => days[date]?.signed);
+}
+
+/** The days of a range that aren't signed, from the day that the log began. */
+export async function unsignedDates(
+  logbook: OpenLogbook,
+  first: LogDate,
+  last: LogDate,
+): Promise<LogDate[]> {
+  const { now, driver } = logbook;
+  const began = (await firstLoggedDate(logbook)) ?? dateAt(driver.profile, now);
+  const signed = new Set(await signedDates(logbook, first, last));
+  return datesThrough(laterOf(first, began), last).filter(
+    date => !signed.has(date),
   );
 }
 
-export async function countUnsignedDays(
-  source: Source,
-  today: LogDate,
-): Promise<number> {
-  const first = (await firstLoggedDate(source)) ?? today;
+/**
+ * The logged days before today. Reading them all would be slow, so only the
+ * roadside days and the damaged ones are checked now. The date index answers for
+ * the rest, and learns better whenever one is read.
+ */
+async function checkedPastDays(logbook: OpenLogbook): Promise<DateRange> {
+  const today = dateAt(logbook.driver.profile, logbook.now);
   const last = addDays(today, -1);
+  await readLog(logbook, addDays(today, 1 - ROADSIDE_DAYS), last);
+  const { entries, days } = await damagedDays(logbook);
+  for (const date of unique([...entries, ...days])) {
+    await readLog(logbook, date, date);
+  }
+  return { first: (await firstLoggedDate(logbook)) ?? today, last };
+}
+
+/** `_today` only makes a screen ask again at midnight. */
+export async function countUnsignedDays(
+  logbook: OpenLogbook,
+  _today: LogDate,
+): Promise<number> {
+  const past = await checkedPastDays(logbook);
   return (
-    countDates(first, last) -
-    countDatesIn(await standingSignatures(source), first, last)
+    countDates(past.first, past.last) -
+    logbook.records.countDatesWith('signed', past)
   );
 }
 
 /** The latest `most` unsigned days before today, newest first. */
-export async function unsignedSheets(
-  source: Source,
+export async function unsignedPages(
+  logbook: OpenLogbook,
   most: number,
-): Promise<DaySheet[]> {
-  const today = dateAt(source.driver.profile, source.now);
-  const first = (await firstLoggedDate(source)) ?? today;
-  const signed = await standingSignatures(source);
-  const dates: LogDate[] = [];
-  let date = addDays(today, -1);
-  for (; date >= first && dates.length < most; date = addDays(date, -1)) {
-    if (!hasDate(signed, date)) {
-      dates.push(date);
-    }
-  }
-  return sheetsOn(source, ...dates);
-}
-
-export async function signedDates(
-  source: Source,
-  first: LogDate,
-  last: LogDate,
-): Promise<LogDate[]> {
-  return datesIn(await standingSignatures(source), first, last);
-}
-
-/** The days of a range that aren't signed, from the day that the log began. */
-export async function uncertifiedDates(
-  source: Source,
-  first: LogDate,
-  last: LogDate,
-): Promise<LogDate[]> {
-  const { now, driver } = source;
-  const began = (await firstLoggedDate(source)) ?? dateAt(driver.profile, now);
-  return daySheets(await readLog(source, first, last), first, last, now)
-    .filter(sheet => sheet.certifiedAt === null && sheet.date >= began)
-    .map(({ date }) => date);
+): Promise<DayPage[]> {
+  const past = await checkedPastDays(logbook);
+  const signed = new Set(logbook.records.datesWith('signed', past));
+  const dates = datesThrough(past.first, past.last).filter(
+    date => !signed.has(date),
+  );
+  return pagesOn(logbook, ...dates.reverse().slice(0, most));
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { entitlementSchema } from '../../domain/entitlement';
 import { RULES } from '../../domain/hours/limits';
 import { instantSchema } from '../../domain/records';
-import type { Database, StorageService } from '../../shared/services/storage';
-import { FORMAT_KEY, saveBatch } from './archive';
-import { fromJson } from './records';
+import type { Database, StorageService } from '../../services/storage';
+import { FORMAT_KEY, saveBatch } from './recordStore';
+import { fromJson } from './recordText';
 
 const slotSchema = z.enum(['a', 'b']);
 type Slot = z.infer<typeof slotSchema>;

@@ -9,8 +9,8 @@ export const dateSetSchema = z.record(
 );
 export type DateSet = z.infer<typeof dateSetSchema>;
 
-export const FIRST_DATE = '0000-01-01';
-export const LAST_DATE = '9999-12-31';
+const FIRST_DATE = '0000-01-01';
+const LAST_DATE = '9999-12-31';
 
 function placeOf(date: LogDate): { year: string; month: number; bit: number } {
   return {
@@ -90,13 +90,6 @@ export function datesIn(
   return found.reverse();
 }
 
-export function latestDate(
-  set: DateSet,
-  last: LogDate = LAST_DATE,
-): LogDate | undefined {
-  return datesIn(set, FIRST_DATE, last, 1)[0];
-}
-
 export function earliestDate(
   set: DateSet,
   first: LogDate = FIRST_DATE,
@@ -115,8 +108,8 @@ export function earliestDate(
 
 export function countDatesIn(
   set: DateSet,
-  first: LogDate,
-  last: LogDate,
+  first: LogDate = FIRST_DATE,
+  last: LogDate = LAST_DATE,
 ): number {
   let count = 0;
   visitMonths(set, first, last, (_year, _month, days) => {

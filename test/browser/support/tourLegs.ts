@@ -130,7 +130,7 @@ async function settings(tour, phone) {
     'profile.title',
     'carrier.section',
     'rules.title',
-    'statement.title',
+    'priorHours.title',
     'reminders.title',
     'voice.title',
     'articles.help.title',

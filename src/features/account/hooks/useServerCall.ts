@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
 import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
-import { SignInError } from '../../../shared/services/signIn';
+import { SignInError } from '../../../services/signIn';
 
 interface ServerCall {
   busy: boolean;

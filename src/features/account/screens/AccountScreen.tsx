@@ -12,7 +12,7 @@ import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
-import { useServices } from '../../../shared/services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 import { useAccount, useStores } from '../../../store/hooks';
 import { CallButton } from '../components/CallButton';
 import { useServerCall } from '../hooks/useServerCall';

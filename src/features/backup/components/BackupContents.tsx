@@ -5,16 +5,16 @@ import { Note } from '../../../shared/components/AppText';
 import { Card, Fact, Section } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Layout';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { formatNumber } from '../../../shared/utils/formatNumber';
+import { formatNumber } from '../../../domain/formatNumber';
 import type { BackupSummary } from '../../../store/backup/restore';
 import { useDriver, useLogbook } from '../../../store/hooks';
 import {
-  logbookExtent,
-  type LogbookExtent,
-} from '../../../store/queries/extentQueries';
+  logbookDateRange,
+  type LogbookDateRange,
+} from '../../../store/queries/dateRangeQueries';
 import { useQuery } from '../../../store/useQuery';
 
-function ExtentFacts({ span, signedDays }: LogbookExtent): ReactElement {
+function DateRangeFacts({ span, signedDays }: LogbookDateRange): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -35,12 +35,12 @@ function ExtentFacts({ span, signedDays }: LogbookExtent): ReactElement {
 function WhatItReplaces(): ReactElement {
   const { t } = useTranslation();
   const { driverName } = useDriver().profile;
-  const { data: extent } = useQuery(logbookExtent);
+  const { data: dateRange } = useQuery(logbookDateRange);
   return (
     <Section title={t('restore.replaces')}>
       <Card tone="over">
         <Fact label={t('profile.driver')} value={driverName} />
-        {extent && <ExtentFacts {...extent} />}
+        {dateRange && <DateRangeFacts {...dateRange} />}
         <Note color="overText">{t('restore.replacesAll')}</Note>
       </Card>
     </Section>
@@ -65,7 +65,7 @@ export function BackupContents({
             label={t('profile.driver')}
             value={`${summary.driverName} · ${summary.carrierName}`}
           />
-          <ExtentFacts {...summary} />
+          <DateRangeFacts {...summary} />
           <Row align="flex-start">
             <Fact
               fill

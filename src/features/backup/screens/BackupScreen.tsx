@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../services/ServicesContext';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card, ListCard } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { JobProgress } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useJob } from '../../../shared/hooks/useJob';
-import { useServices } from '../../../shared/services/ServicesContext';
-import type { RouteProps } from '../../../shared/types/navigation';
-import type { OnProgress } from '../../../store/backup/format';
 import { useActions, useFeedback } from '../../../store/hooks';
+import type { OnProgress } from '../../../store/outcomes';
 import { useLastBackup } from '../hooks/useLastBackup';
 
 export function BackupScreen({

@@ -9,9 +9,9 @@ import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions, useLogbook } from '../../../store/hooks';
-import { damageReport } from '../../../store/queries/damageQueries';
+import { damagedDays } from '../../../store/queries/damageQueries';
 import { useQuery } from '../../../store/useQuery';
 
 export function DamagedRecordsScreen({
@@ -22,7 +22,7 @@ export function DamagedRecordsScreen({
   const { attempt } = useSingleAttempt();
   const { savePreferences } = useActions();
   const damageSeen = useLogbook(state => state.damaged);
-  const query = useQuery(damageReport);
+  const query = useQuery(damagedDays);
   const report = query.data;
   if (!report) {
     return <PendingScreen title={t('damage.title')} query={query} />;

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '../../../services/files';
+import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { JobProgress } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
 import { useJob } from '../../../shared/hooks/useJob';
-import type { PickedFile } from '../../../shared/services/files';
-import { useServices } from '../../../shared/services/ServicesContext';
-import type { RouteProps } from '../../../shared/types/navigation';
-import type { OnProgress } from '../../../store/backup/format';
 import type { BackupSummary } from '../../../store/backup/restore';
 import { useActions, useLogbook, useStores } from '../../../store/hooks';
+import type { OnProgress } from '../../../store/outcomes';
 import { BackupContents } from '../components/BackupContents';
 
 export function RestoreScreen({

@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SignedSheet } from '../../../domain/day/daySheet';
+import { documentOf } from '../../../documents/document';
+import type { Html } from '../../../documents/html';
+import type { PageWithSignature } from '../../../domain/day/dayPage';
+import type { DateRange } from '../../../domain/time';
+import { useServices } from '../../../services/ServicesContext';
 import { Column } from '../../../shared/components/Layout';
 import { Pending } from '../../../shared/components/Pending';
-import { documentOf } from '../../../shared/documents/document';
-import type { Html } from '../../../shared/documents/html';
-import { useServices } from '../../../shared/services/ServicesContext';
-import { signedSheets } from '../../../store/queries/dayQueries';
+import { pagesWithSignatures } from '../../../store/queries/dayQueries';
 import { useQuery } from '../../../store/useQuery';
-import type { DateRange } from '../utils/exportFiles';
 
 interface LogPreviewProps extends DateRange {
-  arrange(sheets: SignedSheet[]): Html[];
+  arrange(pages: PageWithSignature[]): Html[];
 }
 
 /** The printed sheets of some days, on screen. */
@@ -22,12 +22,12 @@ export function LogPreview({
 }: LogPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { DocumentPreview } = useServices().views;
-  const query = useQuery(signedSheets, first, last);
-  const sheets = query.data;
+  const query = useQuery(pagesWithSignatures, first, last);
+  const pages = query.data;
   const label = t('export.preview');
   const document = useMemo(
-    () => sheets && documentOf(label, arrange(sheets)),
-    [arrange, label, sheets],
+    () => pages && documentOf(label, arrange(pages)),
+    [arrange, label, pages],
   );
   return (
     <Column fill>

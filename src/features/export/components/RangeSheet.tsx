@@ -17,7 +17,7 @@ import { DateField } from '../../../shared/forms/PickerFields';
 import { problem, reject } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useDriver, useToday } from '../../../store/hooks';
-import { firstLoggedDate } from '../../../store/queries/extentQueries';
+import { firstLoggedDate } from '../../../store/queries/dateRangeQueries';
 import { useQuery } from '../../../store/useQuery';
 import { LONGEST_EXPORT_DAYS, type ExportRequest } from '../utils/exportFiles';
 
@@ -47,11 +47,11 @@ export function RangeSheet({
   const { t } = useTranslation();
   const today = useToday();
   const form = useZodForm(rangeSchema, request);
-  const [firstStated] = Object.keys(
-    useDriver().statement?.minutesWorked ?? {},
+  const [firstPriorDate] = Object.keys(
+    useDriver().priorHours?.minutesWorked ?? {},
   ).sort();
   const firstLogged = useQuery(firstLoggedDate).data;
-  const began = firstStated ?? firstLogged ?? today;
+  const began = firstPriorDate ?? firstLogged ?? today;
   const thisMonth = monthStart(today);
   const presets = [
     { name: 'thisMonth', first: thisMonth, last: today },

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { SignedSheet } from '../../../domain/day/daySheet';
+import type { Html } from '../../../documents/html';
+import { logPage } from '../../../documents/logPage';
+import type { PageWithSignature } from '../../../domain/day/dayPage';
 import { ROADSIDE_DAYS } from '../../../domain/hours/limits';
-import { addDays, earlierOf } from '../../../domain/time';
+import { addDays, earlierOf, type DateRange } from '../../../domain/time';
+import { useServices } from '../../../services/ServicesContext';
 import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
@@ -13,13 +16,10 @@ import { Column, Row } from '../../../shared/components/Layout';
 import { JobProgress } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
 import { SPACE } from '../../../shared/constants/tokens';
-import type { Html } from '../../../shared/documents/html';
-import { logPage } from '../../../shared/documents/logPage';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useShareExport } from '../../../shared/hooks/useShareExport';
-import { useServices } from '../../../shared/services/ServicesContext';
 import { useStores, useToday } from '../../../store/hooks';
-import { uncertifiedDates } from '../../../store/queries/signingQueries';
+import { unsignedDates } from '../../../store/queries/signingQueries';
 import { useQuery } from '../../../store/useQuery';
 import { LogPreview } from '../components/LogPreview';
 import { RangeSheet } from '../components/RangeSheet';
@@ -27,17 +27,16 @@ import {
   makeCsv,
   makePdfs,
   printableParts,
-  type DateRange,
   type ExportRequest,
 } from '../utils/exportFiles';
 
-const inDateOrder = (sheets: SignedSheet[]): Html[] => sheets.map(logPage);
+const inDateOrder = (pages: PageWithSignature[]): Html[] => pages.map(logPage);
 
-function UncertifiedWarning({ first, last }: DateRange): ReactElement | null {
+function UnsignedWarning({ first, last }: DateRange): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const dates = useQuery(uncertifiedDates, first, last).data ?? [];
+  const dates = useQuery(unsignedDates, first, last).data ?? [];
   const [date] = dates;
   return date ? (
     <Banner
@@ -46,7 +45,7 @@ function UncertifiedWarning({ first, last }: DateRange): ReactElement | null {
       message={t('export.uncertified', { dates: format.dates(dates) })}
       action={{
         label: t('certify.title'),
-        onPress: () => navigation.navigate('Certify', { date }),
+        onPress: () => navigation.navigate('SignDay', { date }),
       }}
     />
   ) : null;
@@ -123,7 +122,7 @@ export function ExportScreen(): ReactElement {
         {isRange && (
           <Note room="tight">{description.filter(Boolean).join(' ')}</Note>
         )}
-        <UncertifiedWarning first={first} last={last} />
+        <UnsignedWarning first={first} last={last} />
       </Column>
       <LogPreview first={first} last={previewEnd} arrange={inDateOrder} />
       {choosingRange && (

@@ -1,23 +1,23 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SignedSheet } from '../../../domain/day/daySheet';
+import type { PageWithSignature } from '../../../domain/day/dayPage';
 import { ROADSIDE_DAYS } from '../../../domain/hours/limits';
 import { addDays } from '../../../domain/time';
 import { Screen } from '../../../shared/components/Screen';
-import type { Html } from '../../../shared/documents/html';
-import { logPage } from '../../../shared/documents/logPage';
-import { officerPage } from '../../../shared/documents/officerPage';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { Html } from '../../../documents/html';
+import { logPage } from '../../../documents/logPage';
+import { officerPage } from '../../../documents/officerPage';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useFeedback, useToday } from '../../../store/hooks';
 import { HoldToLeave } from '../components/HoldToLeave';
 import { LogPreview } from '../components/LogPreview';
 
-function forTheOfficer(sheets: SignedSheet[]): Html[] {
-  const { letterhead, date } = sheets.at(-1)!.sheet;
+function forTheOfficer(pages: PageWithSignature[]): Html[] {
+  const { letterhead, date } = pages.at(-1)!.page;
   return [
-    officerPage(letterhead, sheets[0]!.sheet.date, date),
-    ...sheets.map(logPage).reverse(),
+    officerPage(letterhead, pages[0]!.page.date, date),
+    ...pages.map(logPage).reverse(),
   ];
 }
 

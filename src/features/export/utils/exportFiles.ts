@@ -1,31 +1,26 @@
-import type { DaySheet } from '../../../domain/day/daySheet';
+import { documentOf } from '../../../documents/document';
+import { logCsv } from '../../../documents/logCsv';
+import { logPage } from '../../../documents/logPage';
+import { reportPage } from '../../../documents/reportPage';
+import type { DayPage } from '../../../domain/day/dayPage';
 import { unique } from '../../../domain/lists';
 import {
   addDays,
   countDates,
   earlierOf,
   monthEnd,
-  type LogDate,
+  type DateRange,
 } from '../../../domain/time';
-import { documentOf } from '../../../shared/documents/document';
-import { logCsv } from '../../../shared/documents/logCsv';
-import { logPage } from '../../../shared/documents/logPage';
-import { reportPage } from '../../../shared/documents/reportPage';
-import type { CachedFile } from '../../../shared/services/files';
-import type { Services } from '../../../shared/services/services';
-import type { OnProgress } from '../../../store/backup/format';
+import type { CachedFile } from '../../../services/files';
+import type { Services } from '../../../services/services';
 import type { Stores } from '../../../store/createStores';
-import { signedSheets } from '../../../store/queries/dayQueries';
-import type { Source } from '../../../store/queries/readLog';
+import type { OnProgress } from '../../../store/outcomes';
+import { pagesWithSignatures } from '../../../store/queries/dayQueries';
+import type { OpenLogbook } from '../../../store/queries/readLog';
 import {
   reportsOn,
   withSignatures,
 } from '../../../store/queries/reportQueries';
-
-export interface DateRange {
-  first: LogDate;
-  last: LogDate;
-}
 
 export type ExportRequest = DateRange & { withReports: boolean };
 
@@ -51,15 +46,15 @@ function nameOf({ first, last }: DateRange): string {
 }
 
 export async function logDocument(
-  source: Source,
+  logbook: OpenLogbook,
   { first, last, withReports }: ExportRequest,
 ): Promise<string> {
-  const sheets = await signedSheets(source, first, last);
+  const pages = await pagesWithSignatures(logbook, first, last);
   const reports = withReports
-    ? await withSignatures(source, await reportsOn(source, first, last))
+    ? await withSignatures(logbook, await reportsOn(logbook, first, last))
     : [];
   return documentOf(nameOf({ first, last }), [
-    ...sheets.map(logPage),
+    ...pages.map(logPage),
     ...reports.map(reportPage),
   ]);
 }
@@ -72,8 +67,8 @@ export async function makePdfs(
   const parts = printableParts(request);
   const files: CachedFile[] = [];
   for (const part of parts) {
-    const document = await query(source =>
-      logDocument(source, { ...request, ...part }),
+    const document = await query(logbook =>
+      logDocument(logbook, { ...request, ...part }),
     );
     files.push(await pdf.print(document, `${nameOf(part)}.pdf`));
     onProgress(files.length / parts.length);
@@ -86,13 +81,15 @@ export async function makeCsv(
   request: ExportRequest,
   onProgress: OnProgress,
 ): Promise<CachedFile[]> {
-  const sheets: DaySheet[] = [];
+  const pages: DayPage[] = [];
   for (const { first, last } of printableParts(request)) {
-    const part = await query(source => signedSheets(source, first, last));
-    sheets.push(...part.map(({ sheet }) => sheet));
-    onProgress(sheets.length / countDates(request.first, request.last));
+    const part = await query(logbook =>
+      pagesWithSignatures(logbook, first, last),
+    );
+    pages.push(...part.map(({ page }) => page));
+    onProgress(pages.length / countDates(request.first, request.last));
   }
   const writer = await files.create(`${nameOf(request)}.csv`, 'text/csv');
-  await writer.append(logCsv(sheets));
+  await writer.append(logCsv(pages));
   return [await writer.finish()];
 }

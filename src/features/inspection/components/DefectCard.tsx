@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Defect } from '../../../domain/inspection';
+import type { Defect } from '../../../domain/report';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { StackParams } from '../../../shared/types/navigation';
+import type { StackParams } from '../../../shared/constants/routes';
 
 /** A defect and what was done about it. The children are what goes with it. */
 export function DefectCard({

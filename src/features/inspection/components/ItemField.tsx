@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ItemCode } from '../../../domain/inspection';
+import type { ItemCode } from '../../../domain/report';
 import { Pill } from '../../../shared/components/Chip';
 import { ListRow } from '../../../shared/components/ListRow';
 import { SPACE } from '../../../shared/constants/tokens';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openDefectsOf } from '../../../domain/inspection';
+import { openDefectsOf } from '../../../domain/report';
 import { Banner } from '../../../shared/components/Banner';
 import { Section } from '../../../shared/components/Card';
 import { useLogbook } from '../../../store/hooks';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatTime } from '../../../domain/calendar';
-import type { Inspection } from '../../../domain/inspection';
+import type { Report } from '../../../domain/report';
 import { minuteOf } from '../../../domain/time';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { useCardSurface } from '../../../shared/components/Card';
@@ -19,16 +19,14 @@ const STATUS_LOOK = {
   corrected: { icon: 'wrench-check-outline', color: 'accentText' },
 } as const;
 
-export function ReportStatus({
-  status,
-}: Pick<Inspection, 'status'>): ReactElement {
+export function ReportStatus({ status }: Pick<Report, 'status'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Pill {...STATUS_LOOK[status]} label={t(`inspection.statuses.${status}`)} />
   );
 }
 
-function PlainReportRow({ report }: { report: Inspection }): ReactElement {
+function PlainReportRow({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -41,7 +39,7 @@ function PlainReportRow({ report }: { report: Inspection }): ReactElement {
   } = report;
   return (
     <Tappable
-      onPress={() => navigation.navigate('InspectionReport', { id, at })}
+      onPress={() => navigation.navigate('Report', { id, at })}
       style={[useCardSurface(), styles.row]}
     >
       <Row wrap style={styles.heading}>

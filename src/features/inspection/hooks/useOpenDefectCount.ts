@@ -1,4 +1,4 @@
-import { openDefectsOf } from '../../../domain/inspection';
+import { openDefectsOf } from '../../../domain/report';
 import { useLogbook } from '../../../store/hooks';
 
 export function useOpenDefectCount(): number {

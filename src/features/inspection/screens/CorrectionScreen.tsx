@@ -6,7 +6,7 @@ import {
   correctionDates,
   defectsOf,
   openDefectsOf,
-} from '../../../domain/inspection';
+} from '../../../domain/report';
 import { Section } from '../../../shared/components/Card';
 import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
@@ -19,7 +19,7 @@ import {
 import { SignatureField } from '../../../shared/forms/SignatureField';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions, useFeedback, useToday } from '../../../store/hooks';
 import { DefectCard } from '../components/DefectCard';
 

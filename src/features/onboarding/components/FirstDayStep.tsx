@@ -8,7 +8,7 @@ import { Button, IconButton } from '../../../shared/components/Button';
 import { Card, Section } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Layout';
 import { ChipsField } from '../../../shared/forms/ChoiceFields';
-import { StatementFields } from '../../../shared/forms/driver/StatementFields';
+import { PriorHoursFields } from '../../../shared/forms/driver/PriorHoursFields';
 import { DutyField, LocationField } from '../../../shared/forms/EntryFields';
 import { MomentField } from '../../../shared/forms/MomentField';
 import { blankMoment } from '../../../shared/forms/schemas';
@@ -109,7 +109,7 @@ export function FirstDayStep({ wizard }: { wizard: Wizard }): ReactElement {
       wizard={wizard}
       schema={schema}
       blank={{
-        statement: { rest: blankMoment(today), location: '', hours: {} },
+        priorHours: { rest: blankMoment(today), location: '', hours: {} },
         workedSince: '',
         changes: [],
       }}
@@ -117,7 +117,7 @@ export function FirstDayStep({ wizard }: { wizard: Wizard }): ReactElement {
       skipped={{ firstDay: undefined }}
     >
       <Note>{t('onboarding.firstDayHint')}</Note>
-      <StatementFields calendar={calendar} today={today} />
+      <PriorHoursFields calendar={calendar} today={today} />
       <ChangesSince calendar={calendar} today={today} />
     </WizardStep>
   );

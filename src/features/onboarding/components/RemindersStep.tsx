@@ -4,7 +4,7 @@ import type { OnboardingInput } from '../../../domain/edits/driver';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
-import { useServices } from '../../../shared/services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 import { useActions } from '../../../store/hooks';
 import type { Wizard } from '../hooks/useWizard';
 import { WizardPage } from './WizardStep';

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import type { Calendar } from '../../../domain/calendar';
 import { DUTIES, dutyFields, isWork } from '../../../domain/duty';
 import type { OnboardingInput } from '../../../domain/edits/driver';
-import { isFullRest } from '../../../domain/edits/statement';
+import { isFullRest } from '../../../domain/edits/priorHours';
 import type { Minute } from '../../../domain/time';
 import {
-  statementSchema,
-  type TypedStatement,
-} from '../../../shared/forms/driver/statementSchema';
+  priorHoursSchema,
+  type TypedPriorHours,
+} from '../../../shared/forms/driver/priorHoursSchema';
 import {
   oneOf,
   pastMoment,
@@ -19,7 +19,7 @@ import {
 } from '../../../shared/forms/schemas';
 
 export interface TypedFirstDay {
-  statement: TypedStatement;
+  priorHours: TypedPriorHours;
   workedSince: string;
   changes: { at: TypedMoment; duty: string; location: string }[];
 }
@@ -30,7 +30,7 @@ export function firstDaySchema(
 ): z.ZodType<OnboardingInput['firstDay'], TypedFirstDay> {
   return z
     .object({
-      statement: statementSchema(calendar, now),
+      priorHours: priorHoursSchema(calendar, now),
       workedSince: requiredChoice,
       changes: z.array(
         z.object({
@@ -40,20 +40,20 @@ export function firstDaySchema(
         }),
       ),
     })
-    .transform(({ statement, changes }, context) => {
+    .transform(({ priorHours, changes }, context) => {
       changes.forEach(({ at, duty }, index) => {
         const path = ['changes', index, 'at', 'time'];
-        if (at <= (changes[index - 1]?.at ?? statement.restBeganAt)) {
+        if (at <= (changes[index - 1]?.at ?? priorHours.restBeganAt)) {
           reject(context, problem('notAfterPrevious'), ...path);
         } else if (
           isWork(dutyFields(duty).status) &&
-          !isFullRest(statement.restBeganAt, at)
+          !isFullRest(priorHours.restBeganAt, at)
         ) {
           reject(context, problem('restTooShort'), ...path);
         }
       });
       return {
-        statement,
+        priorHours,
         changesSince: changes.map(change => ({ ...change, remark: '' })),
       };
     });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Screen } from '../../../shared/components/Screen';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 
 export function ArticleScreen({ route }: RouteProps<'Article'>): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { problem } from '../../../shared/forms/schemas';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions } from '../../../store/hooks';
 
 const WORD = 'DELETE';

@@ -8,7 +8,7 @@ import {
 } from '../../../shared/forms/driver/VehicleFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { useAskToDiscard, useZodForm } from '../../../shared/forms/useZodForm';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions, useDriver } from '../../../store/hooks';
 
 export function EditVehicleScreen({

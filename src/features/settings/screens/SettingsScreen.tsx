@@ -14,11 +14,11 @@ import { PreferenceChips } from '../components/PreferenceChips';
 function LogbookRows(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { profile, carrier, vehicles, currentVehicleId, statement } =
+  const { profile, carrier, vehicles, currentVehicleId, priorHours } =
     useDriver();
   const unit = vehicles.find(({ id }) => id === currentVehicleId)?.unit;
   const hours = formatDuration(
-    sum(Object.values(statement?.minutesWorked ?? {})),
+    sum(Object.values(priorHours?.minutesWorked ?? {})),
   );
   return (
     <ListCard>
@@ -50,11 +50,11 @@ function LogbookRows(): ReactElement {
       />
       <ListRow
         icon="history"
-        title={t('statement.title')}
+        title={t('priorHours.title')}
         detail={
-          statement ? t('statement.total', { hours }) : t('statement.none')
+          priorHours ? t('priorHours.total', { hours }) : t('priorHours.none')
         }
-        onPress={() => navigate('Statement')}
+        onPress={() => navigate('PriorHours')}
       />
     </ListCard>
   );

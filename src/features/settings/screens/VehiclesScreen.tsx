@@ -9,7 +9,7 @@ import { Column, Row } from '../../../shared/components/Layout';
 import { ListRow, ToggleRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { useAttempt } from '../../../shared/hooks/useAttempt';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions, useDriver } from '../../../store/hooks';
 
 export function VehiclesScreen({

@@ -5,18 +5,14 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
-import { SPACE } from '../../../shared/constants/tokens';
-import { themedStyles } from '../../../shared/hooks/useColors';
+import { StartupPage } from './StartupPage';
 
 function Crashed({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <SafeAreaView style={styles.page}>
+    <StartupPage>
       <CenteredMessage
         icon="alert-circle-outline"
         color="near"
@@ -25,7 +21,7 @@ function Crashed({ onRetry }: { onRetry(): void }): ReactElement {
       >
         <Button label={t('common.retry')} onPress={onRetry} />
       </CenteredMessage>
-    </SafeAreaView>
+    </StartupPage>
   );
 }
 
@@ -47,9 +43,3 @@ export class CrashBoundary extends Component<
     );
   }
 }
-
-const useStyles = themedStyles(colors =>
-  StyleSheet.create({
-    page: { flex: 1, padding: SPACE.md, backgroundColor: colors.page },
-  }),
-);

@@ -8,7 +8,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { Tappable } from '../../../shared/components/Tappable';
 import { themedStyles } from '../../../shared/hooks/useColors';
-import { useServices } from '../../../shared/services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 
 export function PlanCard({
   plan,

@@ -8,11 +8,11 @@ import { Card } from '../../../shared/components/Card';
 import { IconDisc } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { Screen } from '../../../shared/components/Screen';
-import { useServices } from '../../../shared/services/ServicesContext';
-import type { RouteProps } from '../../../shared/types/navigation';
+import { useServices } from '../../../services/ServicesContext';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { Benefits } from '../components/Benefits';
 import { PlanCard } from '../components/PlanCard';
-import { useAppStore } from '../hooks/useAppStore';
+import { usePurchases } from '../hooks/usePurchases';
 
 const PLANS: PaidPlan[] = ['monthly', 'annual'];
 
@@ -24,7 +24,7 @@ export function GoProScreen({
   const { feature } = route.params;
   const { prices } = useServices();
   const [plan, setPlan] = useState<PaidPlan>('monthly');
-  const store = useAppStore(
+  const store = usePurchases(
     () => navigation.isFocused() && navigation.goBack(),
   );
 

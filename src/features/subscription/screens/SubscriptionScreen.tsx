@@ -8,10 +8,10 @@ import { Button } from '../../../shared/components/Button';
 import { Card, Section } from '../../../shared/components/Card';
 import { Screen } from '../../../shared/components/Screen';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useDriver, useEntitlements, useHasPro } from '../../../store/hooks';
 import { Benefits } from '../components/Benefits';
-import { useAppStore } from '../hooks/useAppStore';
+import { usePurchases } from '../hooks/usePurchases';
 import { usePlanName } from '../hooks/usePlanName';
 
 export function SubscriptionScreen({
@@ -21,7 +21,7 @@ export function SubscriptionScreen({
   const format = useFormat();
   const pro = useHasPro();
   const planName = usePlanName();
-  const store = useAppStore();
+  const store = usePurchases();
   const { profile } = useDriver();
   const { plan, validUntil } = useEntitlements(state => state.entitlement);
   const date = format.fullDate(dateAt(profile, minuteOf(validUntil)));

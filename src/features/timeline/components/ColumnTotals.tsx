@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DaySheet } from '../../../domain/day/daySheet';
+import type { DayPage } from '../../../domain/day/dayPage';
 import { STATUSES } from '../../../domain/records';
 import { formatDuration } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
@@ -12,7 +12,7 @@ import { SPACE } from '../../../shared/constants/tokens';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { COLUMN_WIDTH, HOUR_GUTTER } from '../utils/columns';
 
-export function ColumnTotals({ sheet }: { sheet: DaySheet }): ReactElement {
+export function ColumnTotals({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
   const { inWords } = useFormat();
   return (
@@ -22,7 +22,7 @@ export function ColumnTotals({ sheet }: { sheet: DaySheet }): ReactElement {
           key={line}
           accessible
           role="group"
-          aria-label={`${t(`duty.${line}`)}: ${inWords(sheet.totals[line])}`}
+          aria-label={`${t(`duty.${line}`)}: ${inWords(page.totals[line])}`}
           style={styles.total}
         >
           <AppText
@@ -32,12 +32,12 @@ export function ColumnTotals({ sheet }: { sheet: DaySheet }): ReactElement {
             room="fixed"
             centered
           >
-            {formatDuration(sheet.totals[line])}
+            {formatDuration(page.totals[line])}
           </AppText>
         </View>
       ))}
       <Column fill>
-        <DaySum sheet={sheet} />
+        <DaySum page={page} />
       </Column>
     </Row>
   );

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../domain/calendar';
-import type { DaySheet } from '../../../domain/day/daySheet';
+import type { DayPage } from '../../../domain/day/dayPage';
 import type { Segment } from '../../../domain/day/segments';
 import { isWork } from '../../../domain/duty';
 import { sum } from '../../../domain/lists';
@@ -25,7 +25,7 @@ import { SegmentRow } from './SegmentRow';
 const JUMP = HOURS_PER_LABEL * HOUR;
 
 /** Today opens at its latest work, and a past day at its first. */
-function openingMinute({ segments, start }: DaySheet): Minute {
+function openingMinute({ segments, start }: DayPage): Minute {
   const underWay = segments.at(-1)?.kind === 'notElapsed';
   const worked = segments.filter(({ line }) => isWork(line));
   const focus = underWay ? worked.at(-2) ?? worked[0] : worked[0];
@@ -36,10 +36,10 @@ const keyOf = ({ kind, from }: Segment): string => kind + from;
 
 /** The pinned miniature, and under it the day running down four columns. */
 export function DayColumns({
-  sheet,
+  page,
   onOpen,
 }: {
-  sheet: DaySheet;
+  page: DayPage;
   onOpen(segment: Segment): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function DayColumns({
   const [opened, setOpened] = useState(false);
 
   function scrollTo(at: Minute, animated: boolean): void {
-    const above = sheet.segments.map(segment => {
+    const above = page.segments.map(segment => {
       const passed = (at - segment.from) / (segment.to - segment.from || 1);
       return (
         (heights.current.get(keyOf(segment)) ?? 0) *
@@ -64,25 +64,25 @@ export function DayColumns({
 
   function measured(segment: Segment, height: number): void {
     heights.current.set(keyOf(segment), height);
-    if (!opened && heights.current.size >= sheet.segments.length) {
+    if (!opened && heights.current.size >= page.segments.length) {
       setOpened(true);
-      scrollTo(openingMinute(sheet), false);
+      scrollTo(openingMinute(page), false);
     }
   }
 
   return (
     <>
       <View style={styles.miniature}>
-        <DayGraph sheet={sheet} />
+        <DayGraph page={page} />
         <Row gap="none" align="stretch" style={styles.jumps}>
           {Array.from(
             { length: DAY / JUMP },
-            (_, index) => sheet.start + index * JUMP,
+            (_, index) => page.start + index * JUMP,
           ).map(at => (
             <Tappable
               key={at}
               aria-label={t('timeline.jumpTo', {
-                time: formatTime(sheet.letterhead.homeTz, at),
+                time: formatTime(page.letterhead.homeTz, at),
               })}
               onPress={() => scrollTo(at, true)}
               style={styles.jump}
@@ -120,10 +120,10 @@ export function DayColumns({
             ]}
           />
         ))}
-        {sheet.segments.map(segment => (
+        {page.segments.map(segment => (
           <SegmentRow
             key={keyOf(segment)}
-            sheet={sheet}
+            page={page}
             segment={segment}
             onPress={() => onOpen(segment)}
             onLayout={event =>

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { hourMarks } from '../../../domain/calendar';
-import type { DaySheet, DayViolation } from '../../../domain/day/daySheet';
+import type { DayPage, DayViolation } from '../../../domain/day/dayPage';
 import type { Segment } from '../../../domain/day/segments';
 import { AppText } from '../../../shared/components/AppText';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { RADIUS, SPACE } from '../../../shared/constants/tokens';
 import { themedStyles, useColors } from '../../../shared/hooks/useColors';
-import { hourLabel } from '../../../shared/utils/dayGrid';
+import { hourLabel } from '../../../domain/day/grid';
 import { columnMiddle, COLUMNS_END, HOUR_GUTTER } from '../utils/columns';
 
 const BAR_WIDTH = 28;
 
 interface SegmentDrawingProps {
-  sheet: DaySheet;
+  page: DayPage;
   segment: Segment;
   violations: DayViolation[];
 }
@@ -35,7 +35,7 @@ function Hatch({ id }: { id: string }): ReactElement {
 
 /** A stretch's bar in its column, with the hours that pass and the step that leads to it. */
 export function SegmentDrawing({
-  sheet,
+  page,
   segment,
   violations,
 }: SegmentDrawingProps): ReactElement {
@@ -50,7 +50,7 @@ export function SegmentDrawing({
   const paint = entry
     ? { backgroundColor: colors[DUTY_LOOK[entry.status].color] }
     : styles.hatched;
-  const previous = sheet.segments[sheet.segments.indexOf(segment) - 1]?.line;
+  const previous = page.segments[page.segments.indexOf(segment) - 1]?.line;
   const step = line &&
     previous && {
       left: Math.min(columnMiddle(line), columnMiddle(previous)),
@@ -59,7 +59,7 @@ export function SegmentDrawing({
 
   return (
     <View aria-hidden style={styles.drawing}>
-      {hourMarks(sheet.letterhead.homeTz, sheet.start, to - 1)
+      {hourMarks(page.letterhead.homeTz, page.start, to - 1)
         .filter(({ at }) => at >= from)
         .map(({ at, hour }) => (
           <View key={at} style={[styles.hour, { top: share(at - from) }]}>

@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { formatTime } from '../../../domain/calendar';
-import type { DaySheet } from '../../../domain/day/daySheet';
+import type { DayPage } from '../../../domain/day/dayPage';
 import type { Segment } from '../../../domain/day/segments';
-import { violationsDuring } from '../../../domain/day/sheetFacts';
+import { violationsDuring } from '../../../domain/day/pageFacts';
 import { formatDuration } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { Column } from '../../../shared/components/Layout';
@@ -21,13 +21,13 @@ import {
   type ColorName,
 } from '../../../shared/constants/tokens';
 import { themedStyles } from '../../../shared/hooks/useColors';
-import { describeViolation } from '../../../shared/utils/describeViolation';
+import { describeViolation } from '../../../i18n/describeViolation';
 import { SegmentDrawing } from './SegmentDrawing';
 
 const HEIGHT_PER_MINUTE = 0.5;
 
 interface SegmentRowProps {
-  sheet: DaySheet;
+  page: DayPage;
   segment: Segment;
   onPress(): void;
   onLayout(event: LayoutChangeEvent): void;
@@ -38,7 +38,7 @@ interface SegmentRowProps {
  * tap, so the hour lines spread out where much happened.
  */
 export function SegmentRow({
-  sheet,
+  page,
   segment,
   onPress,
   onLayout,
@@ -46,8 +46,8 @@ export function SegmentRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { entry, from, to } = segment;
-  const zone = sheet.letterhead.homeTz;
-  const violations = violationsDuring(sheet, segment);
+  const zone = page.letterhead.homeTz;
+  const violations = violationsDuring(page, segment);
   const name =
     segment.kind === 'logged'
       ? t(`duty.${segment.line}`)
@@ -79,7 +79,7 @@ export function SegmentRow({
 
   const content = (
     <>
-      <SegmentDrawing sheet={sheet} segment={segment} violations={violations} />
+      <SegmentDrawing page={page} segment={segment} violations={violations} />
       <Column fill style={styles.text}>
         <AppText variant="time" room="tight">
           {formatTime(zone, from)}

@@ -30,7 +30,7 @@ import {
 } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useWhen } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import {
   useActions,
   useDriver,

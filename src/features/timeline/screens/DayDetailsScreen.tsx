@@ -7,7 +7,7 @@ import {
   NO_DETAILS,
   unitsOf,
 } from '../../../domain/day/details';
-import { isDayOff } from '../../../domain/day/sheetFacts';
+import { isDayOff } from '../../../domain/day/pageFacts';
 import { obstacleToSigning } from '../../../domain/edits/days';
 import type { DayDetails } from '../../../domain/records';
 import { Section } from '../../../shared/components/Card';
@@ -26,8 +26,8 @@ import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
 import { useDay, type Day } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/types/navigation';
-import { formatNumber } from '../../../shared/utils/formatNumber';
+import type { RouteProps } from '../../../shared/constants/routes';
+import { formatNumber } from '../../../domain/formatNumber';
 import { useActions } from '../../../store/hooks';
 import {
   suggestedMiles,
@@ -45,13 +45,13 @@ const detailsSchema = z.object({
 });
 
 /** A day that may yet be worked starts from what a working day would carry over. */
-function startingDetails({ sheet, log, now }: Day): DayDetails {
+function startingDetails({ page, log, now }: Day): DayDetails {
   const { vehicles, currentVehicleId } = log.driver;
   const stayedOff =
-    isDayOff(sheet) && (sheet.end <= now || sheet.certifiedAt !== null);
-  return sheet.details === NO_DETAILS && !stayedOff
-    ? carriedOver(sheet.earlierDetails, unitsOf([currentVehicleId], vehicles))
-    : sheet.details;
+    isDayOff(page) && (page.end <= now || page.signedAt !== null);
+  return page.details === NO_DETAILS && !stayedOff
+    ? carriedOver(page.earlierDetails, unitsOf([currentVehicleId], vehicles))
+    : page.details;
 }
 
 function DetailsForm({
@@ -65,13 +65,13 @@ function DetailsForm({
   const format = useFormat();
   const { saveDetails } = useActions();
   const announce = useAnnounceChange();
-  const { sheet, log, now } = day;
+  const { page, log, now } = day;
   const { miles, trucks, trailers, shippingDocs, coDriver } =
     startingDetails(day);
   const suggested = odometer.miles;
   // Miles that leave out some driving, done or still to come, are only offered.
   const prefilled =
-    odometer.coversDriving && !obstacleToSigning(log, sheet, now)
+    odometer.coversDriving && !obstacleToSigning(log, page, now)
       ? suggested
       : undefined;
   const form = useZodForm(detailsSchema, {
@@ -80,17 +80,17 @@ function DetailsForm({
     trailers,
     shippingDocs,
     coDriver,
-    shortHaul: sheet.shortHaul !== null,
+    shortHaul: page.shortHaul !== null,
   });
   const fromOdometer = form.watch('miles') === String(suggested);
 
   return (
     <FormScreen
       title={t('details.title')}
-      subtitle={format.fullDate(sheet.date)}
+      subtitle={format.fullDate(page.date)}
       form={form}
       onSave={async input =>
-        announce(t('change.detailsSaved'), await saveDetails(sheet.date, input))
+        announce(t('change.detailsSaved'), await saveDetails(page.date, input))
       }
     >
       <Section title={t('details.trip')}>

@@ -20,7 +20,7 @@ import { pastMoment, typedMoment } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
 import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import {
   useActions,
   useDriver,
@@ -39,7 +39,7 @@ function EntryForm({
   'navigation'
 >): ReactElement {
   const { t } = useTranslation();
-  const { profile, statement } = useDriver();
+  const { profile, priorHours } = useDriver();
   const today = useToday();
   const { editEntry, deleteEntry } = useActions();
   const confirmLoss = useConfirmLoss();
@@ -54,7 +54,7 @@ function EntryForm({
       at: typedMoment(profile, minuteOf(entry.startAt)),
     },
   );
-  const ofStatement = entry.startAt === statement?.restBeganAt;
+  const isOpeningRest = entry.startAt === priorHours?.restBeganAt;
 
   async function remove(): Promise<'stay' | void> {
     const confirmed = await confirmLoss({
@@ -76,7 +76,7 @@ function EntryForm({
         saveEntry(mayReplace => editEntry(entry, input, mayReplace))
       }
       alternative={
-        ofStatement
+        isOpeningRest
           ? undefined
           : {
               kind: 'quietDanger',
@@ -93,13 +93,13 @@ function EntryForm({
           message={t('entry.voiceLocation')}
         />
       )}
-      {ofStatement ? (
+      {isOpeningRest ? (
         <Banner
           icon="history"
-          message={t('refusals.belongsToStatement')}
+          message={t('refusals.isOpeningRest')}
           action={{
             label: t('common.change'),
-            onPress: () => navigation.replace('Statement'),
+            onPress: () => navigation.replace('PriorHours'),
           }}
         />
       ) : (

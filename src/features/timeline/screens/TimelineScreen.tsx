@@ -13,7 +13,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useChangeDay, useDay } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useToday } from '../../../store/hooks';
 import { ColumnTotals } from '../components/ColumnTotals';
 import { DayColumns } from '../components/DayColumns';
@@ -33,16 +33,13 @@ export function TimelineScreen({
   if (!query.data) {
     return <PendingScreen title={format.date(chosen)} query={query} />;
   }
-  const { sheet, log, now } = query.data;
-  const { date } = sheet;
-  const certified = sheet.certifiedAt !== null;
+  const { page, log, now } = query.data;
+  const { date } = page;
+  const isSigned = page.signedAt !== null;
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
 
   function add(at?: Minute): void {
-    const before = entryInForce(
-      log.entries,
-      at ?? Math.min(now, sheet.end - 1),
-    );
+    const before = entryInForce(log.entries, at ?? Math.min(now, page.end - 1));
     navigation.navigate('AddEntry', {
       date,
       at,
@@ -51,11 +48,11 @@ export function TimelineScreen({
   }
 
   function open({ kind, entry, from }: Segment): void {
-    if (kind === 'notRecorded' && log.driver.statement) {
-      navigation.navigate('Statement');
+    if (kind === 'notRecorded' && log.driver.priorHours) {
+      navigation.navigate('PriorHours');
       return;
     }
-    changeDay(sheet, () =>
+    changeDay(page, () =>
       entry ? navigation.navigate('EditEntry', { entry }) : add(from),
     );
   }
@@ -63,7 +60,7 @@ export function TimelineScreen({
   return (
     <Screen
       title={thisYear ? format.date(date) : format.fullDate(date)}
-      subtitle={t(certified ? 'day.certified' : 'day.notCertified')}
+      subtitle={t(isSigned ? 'day.certified' : 'day.notCertified')}
       scrolls={false}
       headerAction={
         <>
@@ -75,29 +72,29 @@ export function TimelineScreen({
           <IconButton
             icon="plus"
             label={t('entry.add')}
-            onPress={() => changeDay(sheet, add)}
+            onPress={() => changeDay(page, add)}
           />
         </>
       }
       footer={
         <>
-          <ColumnTotals sheet={sheet} />
+          <ColumnTotals page={page} />
           <Row align="stretch">
             <Button
               fill
               kind="secondary"
               label={t('details.title')}
               onPress={() =>
-                changeDay(sheet, () =>
+                changeDay(page, () =>
                   navigation.navigate('DayDetails', { date }),
                 )
               }
             />
             <Button
               fill
-              kind={certified ? 'secondary' : 'primary'}
-              label={t(certified ? 'timeline.summary' : 'certify.title')}
-              onPress={() => navigation.navigate('Certify', { date })}
+              kind={isSigned ? 'secondary' : 'primary'}
+              label={t(isSigned ? 'timeline.summary' : 'certify.title')}
+              onPress={() => navigation.navigate('SignDay', { date })}
             />
           </Row>
         </>
@@ -105,9 +102,9 @@ export function TimelineScreen({
     >
       <Column gap="sm" style={styles.top}>
         <DaySelector value={chosen} onChange={setChosen} />
-        <DayNotes sheet={sheet} />
+        <DayNotes page={page} />
       </Column>
-      <DayColumns key={date} sheet={sheet} onOpen={open} />
+      <DayColumns key={date} page={page} onOpen={open} />
       {pickingDate && (
         <CalendarSheet
           title={t('timeline.pickDay')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { daySheet } from '../../../domain/day/daySheet';
+import { dayPage } from '../../../domain/day/dayPage';
 import { AppText } from '../../../shared/components/AppText';
 import { useCardSurface } from '../../../shared/components/Card';
 import { DayGraph } from '../../../shared/components/DayGraph';
@@ -46,7 +46,7 @@ export function DayLinks(): ReactElement {
       <Link
         icon="draw-pen"
         label={t('certify.title')}
-        onPress={() => navigate('Certify', { date })}
+        onPress={() => navigate('SignDay', { date })}
       />
       <Link
         icon="clipboard-check-outline"
@@ -68,7 +68,7 @@ export function TodayGraph(): ReactElement {
   const log = useRecentLog();
   const date = useToday();
   const now = useNow();
-  const sheet = useMemo(() => daySheet(log, date, now), [log, date, now]);
+  const page = useMemo(() => dayPage(log, date, now), [log, date, now]);
   return (
     <Tappable
       onPress={() => navigate('Timeline', { date })}
@@ -77,7 +77,7 @@ export function TodayGraph(): ReactElement {
       <AppText variant="label" color="secondary" room="tight">
         {format.date(date)}
       </AppText>
-      <DayGraph sheet={sheet} />
+      <DayGraph page={page} />
     </Tappable>
   );
 }

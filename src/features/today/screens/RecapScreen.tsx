@@ -40,12 +40,12 @@ export function RecapScreen(): ReactElement {
   function explain({
     worked,
     counted,
-    stated,
+    priorMinutes,
   }: CycleRecap['days'][number]): string | undefined {
     if (counted < worked) {
       return t('recap.cleared');
     }
-    return stated ? t('recap.stated') : undefined;
+    return priorMinutes ? t('recap.priorHours') : undefined;
   }
 
   return (

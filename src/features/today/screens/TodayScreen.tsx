@@ -7,7 +7,7 @@ import { ScrollArea } from '../../../shared/components/ScrollArea';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useCurrentEntry, useDriver } from '../../../store/hooks';
 import { BackupNotice, DamageNotice } from '../../backup';
-import { UnsignedDaysNotice } from '../../certify';
+import { UnsignedDaysNotice } from '../../signing';
 import { OpenDefectsNotice } from '../../inspection';
 import { ReminderNotice } from '../../reminders';
 import { ClockPanel } from '../components/ClockPanel';

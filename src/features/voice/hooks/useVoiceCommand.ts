@@ -7,10 +7,10 @@ import {
   isVoiceActionKey,
   type VoiceActionKey,
 } from '../../../domain/voiceActions';
-import { useLanguage } from '../../../i18n/LanguageProvider';
+import { useLanguage } from '../../../shared/components/LanguageProvider';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
 import { useAttempt } from '../../../shared/hooks/useAttempt';
-import { useServices } from '../../../shared/services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 import { useReadNow, useStores } from '../../../store/hooks';
 
 /** As a driver would say it: "6 hours 10". */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { RouteProps } from '../../../shared/types/navigation';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useVoiceCommand } from '../hooks/useVoiceCommand';
 
 /** Each link arrives with its own params, and history hands back the same ones. */

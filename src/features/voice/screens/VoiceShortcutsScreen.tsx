@@ -15,8 +15,8 @@ import { Screen } from '../../../shared/components/Screen';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
 import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
-import { useServices } from '../../../shared/services/ServicesContext';
-import type { ShortcutOutcome } from '../../../shared/services/voice';
+import { useServices } from '../../../services/ServicesContext';
+import type { ShortcutOutcome } from '../../../services/voice';
 import { useEntitlements } from '../../../store/hooks';
 import { ProNotice } from '../../subscription';
 

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/input/zones';
 import { toMinute } from '../../../domain/time';
 import { Section } from '../../components/Card';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 import { ListField } from '../PickerFields';
 import { LONGEST, requiredChoice, requiredText } from '../schemas';
 import { TextField } from '../TextField';

@@ -1,0 +1,112 @@
+import Papa from 'papaparse';
+import { zoneAbbreviation } from '../domain/calendar';
+import type { DayPage } from '../domain/day/dayPage';
+import { minutesOfKind } from '../domain/day/segments';
+import type { DutyEntry } from '../domain/records';
+import { formatDuration, minuteOf } from '../domain/time';
+import {
+  DUTY_NAMES,
+  timeOn,
+  VIOLATION_NAMES,
+  WITHOUT_PAIRING,
+} from './wording';
+
+const COLUMNS = [
+  'Date',
+  'Row',
+  'Driver',
+  'Time',
+  'Zone',
+  'Status',
+  'PC or YM',
+  'Place',
+  'Odometer',
+  'Remark',
+  'Off duty',
+  'Sleeper berth',
+  'Driving',
+  'On duty',
+  'Clock change (minutes)',
+  'Not recorded',
+  'Not yet elapsed',
+  'Unreadable',
+  'Stated on duty',
+  'Miles',
+  'Truck',
+  'Trailer',
+  'Shipping documents',
+  'Co-driver',
+  'Short-haul',
+  'Violations',
+  'Certified',
+] as const;
+
+type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number>>;
+
+/** Tells a spreadsheet that the file is UTF-8, so that accents survive. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+function entryRow(page: DayPage, entry: DutyEntry): CsvRow {
+  const at = minuteOf(entry.startAt);
+  return {
+    Row: 'Entry',
+    Time: timeOn(page, at),
+    Zone: zoneAbbreviation(page.letterhead.homeTz, at),
+    Status: DUTY_NAMES[entry.status],
+    'PC or YM': entry.special === 'none' ? '' : entry.special,
+    Place: entry.location,
+    Odometer: entry.odometer,
+    Remark: entry.remark,
+  };
+}
+
+function totalsRow(page: DayPage): CsvRow {
+  const { totals, details, segments } = page;
+  const ifAny = (minutes: number): string =>
+    minutes > 0 ? formatDuration(minutes) : '';
+  return {
+    Row: 'Day total',
+    'Off duty': formatDuration(totals.OFF),
+    'Sleeper berth': formatDuration(totals.SB),
+    Driving: formatDuration(totals.D),
+    'On duty': formatDuration(totals.ON),
+    'Clock change (minutes)': page.clockChange || '',
+    'Not recorded': ifAny(minutesOfKind(segments, 'notRecorded')),
+    'Not yet elapsed': ifAny(minutesOfKind(segments, 'notElapsed')),
+    Unreadable: ifAny(page.unreadable),
+    'Stated on duty': ifAny(page.priorMinutes),
+    Miles: details.miles,
+    Truck: details.trucks,
+    Trailer: details.trailers,
+    'Shipping documents': details.shippingDocs,
+    'Co-driver': details.coDriver,
+    'Short-haul': page.shortHaul?.standing === 'met' ? 'Yes' : '',
+    Violations: page.violations
+      .map(
+        v =>
+          `${VIOLATION_NAMES[v.rule]}.${
+            v.withoutPairing ? ` ${WITHOUT_PAIRING}` : ''
+          }`,
+      )
+      .join(' '),
+    Certified: page.signedAt === null ? 'No' : 'Yes',
+  };
+}
+
+/** Each day's entries, then its totals. Text that looks like a formula stays text. */
+export function logCsv(pages: DayPage[]): string {
+  const rows = pages.flatMap(page =>
+    [...page.changes.map(entry => entryRow(page, entry)), totalsRow(page)].map(
+      row => ({
+        Date: page.date,
+        Driver: page.letterhead.driverName,
+        ...row,
+      }),
+    ),
+  );
+  const text = Papa.unparse(rows, {
+    columns: [...COLUMNS],
+    escapeFormulae: true,
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}

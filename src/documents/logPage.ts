@@ -1,0 +1,207 @@
+import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
+import type { DayPage, PageWithSignature } from '../domain/day/dayPage';
+import type { Segment } from '../domain/day/segments';
+import { hasRecord, minutesWorked } from '../domain/day/pageFacts';
+import { formatDuration, minuteOf } from '../domain/time';
+import { formatNumber } from '../domain/formatNumber';
+import {
+  block,
+  boxes,
+  carrierBoxes,
+  dateAndTime,
+  pageHeader,
+  signatureImage,
+  table,
+} from './document';
+import { html, type Html } from './html';
+import { logGrid } from './logGrid';
+import {
+  CERTIFICATION,
+  CYCLE_NAMES,
+  DUTY_NAMES,
+  EXEMPTION_CLAIMS,
+  longDate,
+  MANUAL_RECORD,
+  shortDate,
+  timeOn,
+  VIOLATION_NAMES,
+  WITHOUT_PAIRING,
+} from './wording';
+
+const HATCHED = {
+  notRecorded: 'Not recorded',
+  notElapsed: 'Not yet elapsed',
+  unreadable: 'Record unreadable',
+};
+
+/** What 49 CFR 395.8(d) requires above the grid. */
+function heading(page: DayPage): Html {
+  const { letterhead, details, start, totals } = page;
+  const { homeTz } = letterhead;
+  const startsAt =
+    timeOfDay(homeTz, start) === 0 ? 'Midnight' : formatTime(homeTz, start);
+  const didNotDrive =
+    hasRecord(page) && totals.D + page.priorMinutes + page.unreadable === 0;
+  const miles = details.miles ?? (didNotDrive ? 0 : undefined);
+  return boxes(
+    [
+      ['Driver', letterhead.driverName, 2],
+      ['License', `${letterhead.licenseNo} (${letterhead.licenseState})`],
+      ['Co-driver', details.coDriver || 'None'],
+    ],
+    ...carrierBoxes(letterhead.carrier),
+    [
+      ['Truck or tractor', details.trucks],
+      ['Trailer', details.trailers],
+      ['Shipping documents, or shipper and commodity', details.shippingDocs, 2],
+    ],
+    [
+      [
+        'Total miles driving today',
+        miles === undefined ? '' : formatNumber(miles),
+      ],
+      ['Cycle', CYCLE_NAMES[letterhead.cycle]],
+      [
+        '24-hour period starts',
+        `${startsAt}, home terminal time (${zoneAbbreviation(homeTz, start)})`,
+        2,
+      ],
+    ],
+  );
+}
+
+function changeRow(page: DayPage, segment: Segment): (Html | string)[] {
+  const time = timeOn(page, segment.from);
+  const length = formatDuration(segment.to - segment.from);
+  if (segment.kind !== 'logged') {
+    return [time, HATCHED[segment.kind], length, '', '', 'Hatched on the grid'];
+  }
+  const { status, special, startAt, location, odometer, remark } =
+    segment.entry;
+  const mark = special !== 'none' && [html`<b>${DUTY_NAMES[special]}</b>`, ' '];
+  if (minuteOf(startAt) < segment.from) {
+    return [
+      time,
+      DUTY_NAMES[status],
+      length,
+      '',
+      '',
+      html`${mark}Continued from the day before`,
+    ];
+  }
+  const reading = odometer === undefined ? '' : formatNumber(odometer);
+  return [
+    time,
+    DUTY_NAMES[status],
+    length,
+    location,
+    reading,
+    html`${mark}${remark}`,
+  ];
+}
+
+function notices(page: DayPage): Html[] {
+  const { priorMinutes, unreadable } = page;
+  return [
+    !hasRecord(page) && 'No record: this log had not begun on this date.',
+    priorMinutes > 0 &&
+      `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
+        priorMinutes,
+      )} hours on duty on this date before this log began. They count in the recap and are not drawn on the grid.`,
+    unreadable > 0 &&
+      'Part of this day’s stored record is damaged. That time is not counted as off duty.',
+  ].flatMap(notice =>
+    notice ? html`<p class="notice"><b>${notice}</b></p>` : [],
+  );
+}
+
+function violations(page: DayPage): Html {
+  const lines = page.violations.map(({ rule, from, to, withoutPairing }) => {
+    const span = `${timeOn(page, from)} to ${timeOn(page, to)}`;
+    return html`<p>
+      <b>${span}:</b> ${VIOLATION_NAMES[rule]}.
+      ${withoutPairing && WITHOUT_PAIRING}
+    </p>`;
+  });
+  return lines.length > 0
+    ? block('Violations', lines)
+    : html`<p><b>Violations:</b> none recorded.</p>`;
+}
+
+function timeRecord({
+  shortHaul,
+  letterhead: { homeTz },
+}: DayPage): Html | false {
+  return (
+    shortHaul?.standing === 'met' &&
+    block('Short-haul time record, 49 CFR 395.1(e)(1)', [
+      html`<p>
+        Stayed within 150 air miles, returned, and was released within 14 hours.
+      </p>`,
+      ...shortHaul.shifts.map(shift =>
+        boxes([
+          ['Reported for duty', dateAndTime(homeTz, shift.start)],
+          ['Released from duty', dateAndTime(homeTz, shift.lastWorkEnd)],
+          ['Total hours on duty', formatDuration(shift.minutesWorked)],
+        ]),
+      ),
+    ])
+  );
+}
+
+function recapBox(page: DayPage): Html {
+  const { cycleDays, usedInCycle, carriedToTomorrow, availableTomorrow } =
+    page.recap;
+  return block(
+    'Recap, counted from any 34-hour restart',
+    boxes([
+      ['On duty today', formatDuration(minutesWorked(page))],
+      [
+        `Last ${cycleDays - 1} days, with today`,
+        formatDuration(carriedToTomorrow),
+      ],
+      ['Available tomorrow', formatDuration(availableTomorrow)],
+      [`Last ${cycleDays} days, with today`, formatDuration(usedInCycle)],
+    ]),
+  );
+}
+
+function signatureBlock({ page, signature }: PageWithSignature): Html {
+  const { signedAt, letterhead, date } = page;
+  const signed = signedAt !== null;
+  return block(`Certification for ${shortDate(date)}`, [
+    html`<p>${CERTIFICATION}</p>`,
+    boxes([
+      [
+        `Driver’s signature: ${letterhead.driverName}`,
+        signatureImage(signed ? signature : undefined, 'NOT CERTIFIED'),
+      ],
+      ['Signed', signed ? dateAndTime(letterhead.homeTz, signedAt) : ''],
+    ]),
+    html`<p>${MANUAL_RECORD} ${EXEMPTION_CLAIMS[letterhead.exemption]}</p>`,
+  ]);
+}
+
+export function logPage(signed: PageWithSignature): Html {
+  const { page } = signed;
+  return html`${[
+    pageHeader('Driver’s Record of Duty Status', longDate(page.date)),
+    heading(page),
+    logGrid(page),
+    notices(page),
+    html`<h2>Changes of duty status and remarks</h2>`,
+    table(
+      [
+        [shortDate(page.date), 12],
+        ['Status', 15],
+        ['Hours', 7],
+        ['Place', 25],
+        ['Odometer', 10],
+        ['Remarks', 31],
+      ],
+      page.segments.map(segment => changeRow(page, segment)),
+    ),
+    hasRecord(page) && [violations(page), timeRecord(page), recapBox(page)],
+    signatureBlock(signed),
+  ]}`;
+}

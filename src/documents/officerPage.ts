@@ -1,0 +1,41 @@
+import type { Letterhead } from '../domain/records';
+import type { LogDate } from '../domain/time';
+import { boxes } from './document';
+import { html, type Html } from './html';
+import {
+  CYCLE_NAMES,
+  EXEMPTION_CLAIMS,
+  MANUAL_RECORD,
+  shortDate,
+} from './wording';
+
+/** The roadside view's first page, in type large enough to read at arm's length. */
+export function officerPage(
+  letterhead: Letterhead,
+  first: LogDate,
+  last: LogDate,
+): Html {
+  const { driverName, licenseNo, licenseState, carrier, cycle, exemption } =
+    letterhead;
+  return html`<div class="cover">
+    <h1>For the inspecting officer</h1>
+    <p>${MANUAL_RECORD}</p>
+    <p class="notice"><b>${EXEMPTION_CLAIMS[exemption]}</b></p>
+    ${boxes(
+      [
+        ['Driver', driverName],
+        ['License', `${licenseNo} (${licenseState})`],
+      ],
+      [['Carrier', carrier.name]],
+      [
+        ['USDOT number', carrier.usdot],
+        ['Cycle', CYCLE_NAMES[cycle]],
+      ],
+      [['Records of duty status', `${shortDate(first)} to ${shortDate(last)}`]],
+    )}
+    <p>
+      Today and the previous seven days follow, newest first. Scroll down to
+      read them, and pinch to enlarge.
+    </p>
+  </div>`;
+}

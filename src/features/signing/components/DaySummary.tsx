@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DayPage } from '../../../domain/day/dayPage';
+import { STATUSES } from '../../../domain/records';
+import { formatDuration } from '../../../domain/time';
+import { AppText } from '../../../shared/components/AppText';
+import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
+import { Card, Fact } from '../../../shared/components/Card';
+import { DayGraph } from '../../../shared/components/DayGraph';
+import { DayNotes } from '../../../shared/components/DayNotes';
+import { DaySum } from '../../../shared/components/DaySum';
+import { Column, Row } from '../../../shared/components/Layout';
+import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
+import { useChangeDay } from '../../../shared/hooks/useDay';
+import { describeViolation } from '../../../i18n/describeViolation';
+import { formatNumber } from '../../../domain/formatNumber';
+
+export function DaySummary({ page }: { page: DayPage }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const changeDay = useChangeDay();
+  const { details, date } = page;
+  return (
+    <>
+      <Card>
+        <DayGraph page={page} />
+        <Row gap="none">
+          {STATUSES.map(line => (
+            <Column key={line} accessible fill>
+              <AppText
+                variant="caption"
+                color={DUTY_LOOK[line].color}
+                room="tight"
+                centered
+              >
+                {t(`timeline.columns.${line}`)}
+              </AppText>
+              <AppText variant="title" room="tight" centered>
+                {formatDuration(page.totals[line])}
+              </AppText>
+            </Column>
+          ))}
+        </Row>
+        <DaySum page={page} />
+      </Card>
+      <DayNotes page={page} />
+      {page.violations.map(violation => (
+        <Banner
+          key={violation.rule + violation.from}
+          icon="alert-octagon"
+          tone="danger"
+          message={describeViolation(violation, page.letterhead.homeTz, t)}
+        />
+      ))}
+      <Card>
+        <Row align="flex-start">
+          <Fact
+            fill
+            label={t('details.miles')}
+            value={
+              details.miles === undefined ? '' : formatNumber(details.miles)
+            }
+          />
+          <Fact fill label={t('details.coDriver')} value={details.coDriver} />
+        </Row>
+        <Row align="flex-start">
+          <Fact fill label={t('details.trucks')} value={details.trucks} />
+          <Fact fill label={t('details.trailers')} value={details.trailers} />
+        </Row>
+        <Fact label={t('details.shippingDocs')} value={details.shippingDocs} />
+        <Button
+          kind="secondary"
+          icon="pencil-outline"
+          label={t('certify.editDetails')}
+          onPress={() =>
+            changeDay(page, () => navigation.navigate('DayDetails', { date }))
+          }
+        />
+      </Card>
+    </>
+  );
+}

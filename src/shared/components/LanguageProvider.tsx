@@ -1,0 +1,24 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { translatorFor, type Language } from '../../i18n/translator';
+import { useServices } from '../../services/ServicesContext';
+import { useLogbook } from '../../store/hooks';
+
+export function useLanguage(): Language {
+  const choice = useLogbook(state => state.preferences.language);
+  const { phoneLanguage } = useServices();
+  return useMemo(() => {
+    if (choice !== 'phone') {
+      return choice;
+    }
+    return /^es\b/.test(phoneLanguage()) ? 'es' : 'en';
+  }, [choice, phoneLanguage]);
+}
+
+export function LanguageProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const language = useLanguage();
+  const translator = useMemo(() => translatorFor(language), [language]);
+  return <I18nextProvider i18n={translator}>{children}</I18nextProvider>;
+}

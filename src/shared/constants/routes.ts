@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProFeature } from '../../domain/entitlement';
+import type { Report, ReportRef, ItemCode } from '../../domain/report';
+import type { DutyEntry } from '../../domain/records';
+import type { LogDate, Minute } from '../../domain/time';
+
+export type TabParams = {
+  Today: undefined;
+  Inspection: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  VoiceLink: { action?: unknown };
+  Timeline: { date: LogDate };
+  AddEntry: { date: LogDate; at?: Minute; location: string };
+  EditEntry: { entry: Pick<DutyEntry, 'id' | 'startAt'> };
+  DayDetails: { date: LogDate };
+  SignDay: { date: LogDate };
+  UnsignedDays: undefined;
+  SignDaysOff: { dates: LogDate[] };
+  Recap: undefined;
+  Export: undefined;
+  Roadside: undefined;
+  NewReport: Pick<Report, 'kind'>;
+  Report: ReportRef;
+  Correction: { report: Report; itemCode: ItemCode };
+  Profile: undefined;
+  Carrier: undefined;
+  Rules: undefined;
+  PriorHours: undefined;
+  Vehicles: undefined;
+  EditVehicle: { id?: string };
+  Reminders: undefined;
+  VoiceShortcuts: undefined;
+  Subscription: undefined;
+  GoPro: { feature?: ProFeature };
+  Account: undefined;
+  EnterCode: { contact: string; isNewAccount: boolean };
+  Backup: undefined;
+  Restore: undefined;
+  DamagedRecords: undefined;
+  Article: { topic: 'help' | 'privacy' | 'terms' };
+  OpenSource: undefined;
+  DeleteData: undefined;
+};
+
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,201 @@
+import { dayPage } from '../../src/domain/day/dayPage';
+import { milesBetween } from '../../src/domain/day/details';
+import { findingsOf } from '../../src/domain/day/findings';
+import { isDayOff } from '../../src/domain/day/pageFacts';
+import { cycleRecap } from '../../src/domain/hours/recap';
+import { countLogDays } from '../../src/domain/hours/shortHaul';
+import { clocksOf, historyOf, hoursOf } from '../../src/domain/log';
+import { at, jan, logOf } from '../support/logs';
+
+const pageOf = (log, day, time) => dayPage(log, jan(day), at(time));
+const rulesBroken = page => page.violations.map(({ rule }) => rule);
+const markedShortHaul = day => ({
+  days: { [jan(day)]: { date: jan(day), shortHaul: true } },
+});
+
+test('time before the first entry and after now is told apart from off duty', () => {
+  const { segments } = pageOf(logOf([['04 06:00', 'D']]), 4, '04 09:00');
+  expect(segments.map(({ kind, line }) => `${kind} ${line}`)).toEqual([
+    'notRecorded OFF',
+    'logged D',
+    'notElapsed OFF',
+  ]);
+});
+
+test('a violation across midnight shows on both days, and stays after a reset', () => {
+  const log = logOf([
+    ['04 15:00', 'D'],
+    ['05 01:00', 'OFF'],
+  ]);
+  expect(
+    [4, 5, 6].map(day => pageOf(log, day, '20 12:00').violations),
+  ).toMatchObject([
+    [{ rule: 'break', from: at('04 23:00'), to: at('05 00:00') }],
+    [{ rule: 'break', from: at('05 00:00'), to: at('05 01:00') }],
+    [],
+  ]);
+});
+
+test.each([
+  ['17:00', true],
+  ['16:59', false],
+])(
+  'an overrun after a sleeper from 10:00 to %s is noted as unpaired: %s',
+  (end, noted) => {
+    const log = logOf([
+      ['04 06:00', 'D'],
+      ['04 10:00', 'SB'],
+      [`04 ${end}`, 'D'],
+      ['04 21:00', 'SB'],
+    ]);
+    expect(pageOf(log, 4, '06 12:00').violations).toMatchObject([
+      { rule: 'window14', withoutPairing: noted },
+    ]);
+    expect(clocksOf(log, at('04 20:30')).withoutPairing).toBe(noted);
+  },
+);
+
+describe('a short-haul mark', () => {
+  const dayEnding = release =>
+    logOf(
+      [
+        ['04 06:00', 'D'],
+        ['04 15:00', 'ON'],
+        [release, 'OFF'],
+      ],
+      markedShortHaul(4),
+    );
+
+  test.each([
+    ['04 20:00', '04 16:00', 'awaitingRelease', ['break']],
+    ['04 20:00', '04 20:00', 'met', []],
+    ['04 20:01', '05 12:00', 'lapsed', ['break']],
+    ['04 23:00', '04 20:01', 'lapsed', ['break']],
+  ])(
+    'with release at %s, seen at %s, is %s',
+    (release, time, standing, broken) => {
+      const page = pageOf(dayEnding(release), 4, time);
+      expect([page.shortHaul.standing, rulesBroken(page)]).toEqual([
+        standing,
+        broken,
+      ]);
+    },
+  );
+
+  test('covers a night shift past midnight, and excuses only the break', () => {
+    const log = logOf(
+      [
+        ['04 18:00', 'D'],
+        ['05 06:00', 'OFF'],
+      ],
+      markedShortHaul(4),
+    );
+    expect(rulesBroken(pageOf(log, 5, '06 12:00'))).toEqual(['drive11']);
+  });
+
+  test('keeps a driving day out of the 8 in 30 unless it lapses', () => {
+    const used = (log, day) =>
+      countLogDays(log.days, historyOf(log, at('31 12:00')).shifts, day);
+    expect(used(dayEnding('04 20:00'), jan(31))).toBe(0);
+    expect(used(dayEnding('04 20:01'), '2027-02-02')).toBe(1);
+    expect(used(dayEnding('04 20:01'), '2027-02-03')).toBe(0);
+  });
+});
+
+test('the recap counts stated hours and says what each midnight gives back', () => {
+  const log = logOf([
+    ['08 20:00', 'OFF'],
+    ['09 06:00', 'ON'],
+    ['09 10:00', 'OFF'],
+  ]);
+  log.driver.priorHours = {
+    restBeganAt: log.entries[0].startAt,
+    minutesWorked: { [jan(2)]: 600, [jan(8)]: 630 },
+  };
+  const { midnights, restartEndsAt } = cycleRecap(hoursOf(log), at('09 12:00'));
+  expect(midnights[0]).toEqual({
+    date: jan(10),
+    comesBack: 600,
+    available: 4200 - 870,
+  });
+  expect(restartEndsAt).toBe(at('10 20:00'));
+  expect(pageOf(log, 9, '09 12:00').recap).toEqual({
+    cycleDays: 8,
+    usedInCycle: 1470,
+    carriedToTomorrow: 870,
+    availableTomorrow: 3330,
+  });
+  expect(pageOf(log, 10, '12 12:00').recap.availableTomorrow).toBe(4200);
+  expect([2, 8, 10].map(day => isDayOff(pageOf(log, day, '12 12:00')))).toEqual(
+    [false, false, true],
+  );
+});
+
+test('findings name what an officer would cite, and nothing else', () => {
+  const copied = { locationCopiedBy: 'prefill' };
+  const log = logOf([
+    ['04 05:00', 'ON', { location: 'Yard' }],
+    ['04 06:00', 'D'],
+    ['04 06:59', 'ON', copied],
+    ['04 07:30', 'D', copied],
+    ['04 07:31', 'ON', copied],
+    ['04 09:00', 'OFF', { locationCopiedBy: 'voice' }],
+    ['04 10:00', 'SB'],
+  ]);
+  expect(
+    findingsOf(pageOf(log, 4, '04 12:00'), log.entries).map(each => [
+      each.kind,
+      log.entries.indexOf(each.entry),
+    ]),
+  ).toEqual([
+    ['noTownAndState', 0],
+    ['staleTown', 4],
+    ['voiceLocation', 5],
+    ['noMiles', -1],
+    ['noShippingDocs', -1],
+  ]);
+});
+
+test.each([
+  [
+    [
+      ['a', 100],
+      ['a', 450],
+    ],
+    350,
+  ],
+  [
+    [
+      ['a', 100],
+      ['a', 200],
+      ['b', 9000],
+      ['b', 9050],
+    ],
+    150,
+  ],
+  [[['a', 100]], undefined],
+  [
+    [
+      ['a', 450],
+      ['a', 100],
+    ],
+    undefined,
+  ],
+  [
+    [
+      ['a', 100],
+      ['a', 45_000],
+    ],
+    undefined,
+  ],
+])('the readings %j suggest %s miles', (readings, expected) => {
+  expect(
+    milesBetween(
+      readings.map(([vehicleId, miles], index) => ({
+        vehicleId,
+        miles,
+        at: index,
+      })),
+    ),
+  ).toBe(expected);
+});

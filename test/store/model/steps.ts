@@ -1,0 +1,71 @@
+// What a driver can do, through the real store actions. Each step takes the app and a seeded random source.
+import { dateAt } from '../../../src/domain/calendar';
+import { DUTIES } from '../../../src/domain/duty';
+import { HOME_ZONES } from '../../../src/domain/input/zones';
+import { CYCLES, EXEMPTIONS } from '../../../src/domain/records';
+import { ITEM_CODES } from '../../../src/domain/report';
+import { addDays, DAY } from '../../../src/domain/time';
+import { VOICE_ACTION_KEYS } from '../../../src/domain/voiceActions';
+import { details, onboarding, reportInput, SIGNATURE } from '../../support/app';
+
+const nowOf = app => app.clock.getState().now;
+const todayOf = app => dateAt(app.state().recent.driver.profile, nowOf(app));
+const recentDate = (app, random) =>
+  addDays(todayOf(app), -random.between(0, 3));
+
+const entryInput = (random, minute) => ({
+  at: minute,
+  duty: random.pick(['D', 'OFF', 'SB', ...DUTIES]),
+  location: random.pick(['Dallas, TX', 'Tulsa, OK', '']),
+  remark: random.pick(['', '', 'Fuel']),
+});
+const pastInput = (app, random) =>
+  entryInput(random, nowOf(app) - random.between(1, 3 * DAY));
+
+/** Runs a step on one of the latest entries, if there is any. */
+const onEntry = step => (app, random) => {
+  const entry = random.pick(app.state().recent.entries.slice(-8));
+  return entry && step(app, entry, random);
+};
+
+export const STEPS = {
+  log: (app, random) => app.changeStatus(entryInput(random, nowOf(app))),
+  speak: (app, random) =>
+    app.changeStatusByVoice(random.pick(VOICE_ACTION_KEYS)),
+  add: (app, random) => app.addEntry(pastInput(app, random), true),
+  insert(app, random) {
+    const stop = pastInput(app, random);
+    return app.insertStretch(stop, stop.at + random.between(1, 600), true);
+  },
+  edit: onEntry((app, entry, random) =>
+    app.editEntry(entry, pastInput(app, random), true),
+  ),
+  delete: onEntry((app, entry) => app.deleteEntry(entry)),
+  details: (app, random) =>
+    app.saveDetails(
+      recentDate(app, random),
+      details({
+        miles: random.between(1, 600),
+        shortHaul: random.pick([true, false]),
+      }),
+    ),
+  sign: (app, random) => app.sign(recentDate(app, random)),
+  signYesterday: app => app.sign(addDays(todayOf(app), -1)),
+  inspect: (app, random) =>
+    app.signReport(reportInput(random.pick([...ITEM_CODES, null])), SIGNATURE),
+  zone: (app, random) =>
+    app.saveIdentity({
+      ...onboarding().identity,
+      homeTz: random.pick(Object.values(HOME_ZONES)),
+    }),
+  rules: (app, random) =>
+    app.saveRules({
+      cycle: random.pick(CYCLES),
+      exemption: random.pick(EXEMPTIONS),
+    }),
+  carrier: (app, random) =>
+    app.saveCarrier({
+      ...onboarding().carrier,
+      usdot: String(random.between(1, 99)),
+    }),
+};
