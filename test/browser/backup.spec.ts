@@ -90,7 +90,7 @@ test('a failed read, or data from a newer version, never leads to onboarding', a
   await phone.tap('Try again');
   await expect(today.status).toContainText('Sleeper');
 
-  await phone.overwriteStored('format', '2');
+  await phone.overwriteStored('format', '3');
   await phone.restart();
   await expect(phone.text('saved by a newer version')).toBeVisible();
 });

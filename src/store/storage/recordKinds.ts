@@ -10,7 +10,7 @@ import { signatureSchema } from '../../domain/signature';
 import type { LogDate } from '../../domain/time';
 
 /** All that storage knows about one kind of record. */
-interface RecordKind<Value, Listing extends string> {
+interface RecordKind<Value, Name extends string> {
   /** What follows the kind's name in a key, as a regular expression. */
   path: string;
   schema: z.ZodType<Value>;
@@ -20,12 +20,12 @@ interface RecordKind<Value, Listing extends string> {
    * The date index's lists that a record's date goes on, and when. The list
    * named after the kind says which of its records exist.
    */
-  listings?: Record<Listing, (value: Value) => boolean>;
+  listings?: Record<Name, (value: Value) => boolean>;
 }
 
-function kind<Value, Listing extends string = never>(
-  description: RecordKind<Value, Listing>,
-): RecordKind<Value, Listing> {
+function kind<Value, Name extends string = never>(
+  description: RecordKind<Value, Name>,
+): RecordKind<Value, Name> {
   return description;
 }
 
