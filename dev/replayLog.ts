@@ -4,9 +4,16 @@ import { dateAt } from '../src/domain/calendar';
 import { dayPages } from '../src/domain/day/dayPage';
 import { dutyFields, dutyOf } from '../src/domain/duty';
 import { planReminders } from '../src/domain/hours/reminders';
+import {
+  BOOK_NAMES,
+  CLAIM_KINDS,
+  CYCLES,
+  FEDERAL_RULES,
+  RESTART_HOURS,
+} from '../src/domain/hours/ruleBooks';
 import { parseHours } from '../src/domain/input/numbers';
-import { clocksOf, historyOf, inOrder, type Log } from '../src/domain/log';
-import { CYCLES, dutyEntrySchema, zoneSchema } from '../src/domain/records';
+import { clocksOf, inOrder, violationsOf, type Log } from '../src/domain/log';
+import { dutyEntrySchema, zoneSchema } from '../src/domain/records';
 import {
   formatDuration,
   isoOf,
@@ -33,7 +40,9 @@ const hours = z
 export const replayInputSchema = z.array(
   z.object({
     zone: zoneSchema,
+    rules: z.enum(BOOK_NAMES).nullish(),
     cycle: z.enum(CYCLES),
+    restartHours: z.literal(RESTART_HOURS).nullish(),
     now: instant,
     carriedIn: z.record(z.iso.date(), hours).nullish(),
     entries: z.array(
@@ -41,6 +50,7 @@ export const replayInputSchema = z.array(
         at: instant,
         status: dutyEntrySchema.shape.status,
         special: dutyEntrySchema.shape.special.nullish(),
+        claims: z.array(z.enum(CLAIM_KINDS)).nullish(),
       }),
     ),
   }),
@@ -49,6 +59,8 @@ export const replayInputSchema = z.array(
 type ReplayInput = z.infer<typeof replayInputSchema>[number];
 
 function logOf({
+  rules,
+  restartHours,
   zone,
   cycle,
   now,
@@ -57,7 +69,15 @@ function logOf({
 }: ReplayInput): Log {
   const changes = inOrder(typed, ({ at }) => at);
   const began = changes[0]?.at ?? now;
-  const driver = sampleDriver(zone, cycle, began);
+  const driver = sampleDriver(
+    zone,
+    {
+      book: rules ?? FEDERAL_RULES.book,
+      cycle,
+      restartHours: restartHours ?? FEDERAL_RULES.restartHours,
+    },
+    began,
+  );
   const firstDate = dateAt(driver.profile, began);
   const priorMinutes = Object.entries(carriedIn ?? {}).filter(
     ([date]) => date <= firstDate,
@@ -70,7 +90,8 @@ function logOf({
         minutesWorked: Object.fromEntries(priorMinutes),
       },
     },
-    entries: changes.map(({ at, status, special }) => ({
+    entries: changes.map(({ at, status, special, claims }) => ({
+      claims: claims?.map(kind => ({ kind })),
       id: String(at),
       startAt: isoOf(at),
       ...dutyFields(dutyOf({ status, special: special ?? 'none' })),
@@ -97,7 +118,9 @@ export function replayLog(input: ReplayInput): object {
     remaining: {
       drive: formatDuration(clocks.readings.drive11.remaining),
       window: formatDuration(clocks.readings.window14.remaining),
-      break: formatDuration(clocks.readings.break.remaining),
+      break:
+        clocks.readings.break &&
+        formatDuration(clocks.readings.break.remaining),
       cycle: formatDuration(clocks.readings.cycle.remaining),
     },
     canDrive: formatDuration(clocks.canDrive.minutes),
@@ -108,7 +131,7 @@ export function replayLog(input: ReplayInput): object {
         shortIso(firesAt),
       ]),
     ),
-    violations: historyOf(log, now).violations.map(({ rule, from, to }) => ({
+    violations: violationsOf(log, now).map(({ rule, from, to }) => ({
       rule,
       from: shortIso(from),
       to: shortIso(to),

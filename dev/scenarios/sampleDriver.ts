@@ -1,12 +1,13 @@
 import { plainCalendar } from '../../src/domain/calendar';
-import type { Cycle, Driver } from '../../src/domain/records';
+import { FEDERAL_RULES } from '../../src/domain/hours/ruleBooks';
+import type { Driver, DriverRules } from '../../src/domain/records';
 import { isoOf, type Minute } from '../../src/domain/time';
 
 export const SAMPLE_TRUCK = 'truck-123';
 
 export function sampleDriver(
   homeTz: string,
-  cycle: Cycle,
+  rules: Partial<DriverRules>,
   createdAt: Minute,
 ): Driver {
   return {
@@ -18,7 +19,11 @@ export function sampleDriver(
       exemption: 'pre2000',
       eldNoticeAck: true,
       createdAt: isoOf(createdAt),
-      ...plainCalendar(homeTz, cycle),
+      ...plainCalendar(homeTz),
+      ...FEDERAL_RULES,
+      ...rules,
+      earlierRules: [],
+      farmWork: false,
     },
     carrier: {
       name: 'Sample Freight LLC',

@@ -2,22 +2,22 @@ import { dateAt, dayStart } from '../../src/domain/calendar';
 import { letterheadOn } from '../../src/domain/day/dayPage';
 import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
+import { groupBy } from '../../src/domain/lists';
+import type { Log } from '../../src/domain/log';
+import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
+import type { Driver, DutyEntry } from '../../src/domain/records';
 import {
   correctDefect,
   ITEM_CODES,
   signReport,
   type Report,
 } from '../../src/domain/report';
-import { groupBy } from '../../src/domain/lists';
-import type { Log } from '../../src/domain/log';
-import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
-import type { Driver, DutyEntry } from '../../src/domain/records';
 import {
   addDays,
   datesThrough,
-  HOUR,
   isoOf,
   minuteOf,
+  type LogDate,
   type Minute,
 } from '../../src/domain/time';
 import { allRecords } from '../../src/store/actions/changedRecords';
@@ -31,6 +31,7 @@ import {
 import { seededRandom, type Random } from './random';
 import { SAMPLE_TRUCK, sampleDriver } from './sampleDriver';
 import { sampleSignature } from './sampleSignature';
+import { ROUTINES, type Routine } from './workdays';
 
 export interface SampleOptions {
   now: Minute;
@@ -38,6 +39,7 @@ export interface SampleOptions {
   /** Adds a pre-trip and a post-trip to each day. */
   inspections?: boolean;
   seed?: number;
+  routine?: Routine;
 }
 
 const TOWNS = [
@@ -52,22 +54,6 @@ const TOWNS = [
   'Hope, AR',
   'Shreveport, LA',
   'Tyler, TX',
-];
-
-/** Twelve entries, with the least and most minutes of each. */
-const WORKDAY: [Duty, string, number, number][] = [
-  ['ON', 'Pre-trip inspection', 12, 20],
-  ['D', '', 80, 100],
-  ['ON', 'Loading', 20, 35],
-  ['D', '', 80, 100],
-  ['OFF', 'Meal', 35, 70],
-  ['D', '', 80, 100],
-  ['ON', 'Fuel', 10, 18],
-  ['D', '', 80, 100],
-  ['YM', 'Dock 4', 5, 12],
-  ['ON', 'Post-trip inspection', 10, 15],
-  ['OFF', '', 150, 260],
-  ['SB', '', 1, 1],
 ];
 
 const MILES_PER_MINUTE = 0.95;
@@ -97,6 +83,8 @@ function entryAfter(
 
 /** Today is cut short and ends off duty, so that it can be signed. */
 function workday(
+  { starts, dayOn }: Routine,
+  date: LogDate,
   previous: DutyEntry,
   midnight: Minute,
   now: Minute,
@@ -104,8 +92,8 @@ function workday(
 ): DutyEntry[] {
   const entries = [previous];
   const lastAt = now - 5;
-  let at = midnight + random.between(5 * HOUR, 8 * HOUR);
-  for (const [duty, remark, least, most] of WORKDAY) {
+  let at = midnight + random.between(...starts);
+  for (const [duty, remark, least, most] of dayOn(date)) {
     if (at < lastAt) {
       entries.push(entryAfter(entries.at(-1), at, duty, remark));
     }
@@ -153,13 +141,14 @@ export function sampleLogbook({
   days,
   inspections,
   seed = 1,
+  routine = ROUTINES.longHaul,
 }: SampleOptions): StoredRecord[] {
   const random = seededRandom(seed);
-  const { profile } = sampleDriver('America/Chicago', '70_8', now);
+  const { profile } = sampleDriver('America/Chicago', {}, now);
   const today = dateAt(profile, now);
   const dates = datesThrough(addDays(today, 1 - days), today);
   const began = dayStart(profile, dates[0]!);
-  const driver = sampleDriver(profile.homeTz, profile.cycle, began);
+  const driver = sampleDriver(profile.homeTz, {}, began);
   const log: Log = {
     driver,
     entries: [entryAfter(undefined, began, 'OFF', '')],
@@ -170,7 +159,9 @@ export function sampleLogbook({
   for (const date of dates) {
     const previous = log.entries.at(-1)!;
     const midnight = dayStart(profile, date);
-    log.entries.push(...workday(previous, midnight, now, random));
+    log.entries.push(
+      ...workday(routine, date, previous, midnight, now, random),
+    );
     const last = log.entries.at(-1)!;
     const miles = last.odometer! - previous.odometer!;
     log.days[date] = {
@@ -186,7 +177,7 @@ export function sampleLogbook({
         units: ['123'],
       },
     };
-    const lately = { ...log, entries: log.entries.slice(-2 * WORKDAY.length) };
+    const lately = { ...log, entries: log.entries.slice(-30) };
     log.days[date].signed = {
       at: isoOf(Math.max(midnight, minuteOf(last.startAt))),
       digest: digestOf(wholeDaysOf(lately)(date)),

@@ -4,12 +4,7 @@ import type { DayPage } from '../domain/day/dayPage';
 import { minutesOfKind } from '../domain/day/segments';
 import type { DutyEntry } from '../domain/records';
 import { formatDuration, minuteOf } from '../domain/time';
-import {
-  DUTY_NAMES,
-  timeOn,
-  VIOLATION_NAMES,
-  WITHOUT_PAIRING,
-} from './wording';
+import { DUTY_NAMES, timeOn, violationName } from './wording';
 
 const COLUMNS = [
   'Date',
@@ -82,12 +77,7 @@ function totalsRow(page: DayPage): CsvRow {
     'Co-driver': details.coDriver,
     'Short-haul': page.shortHaul?.standing === 'met' ? 'Yes' : '',
     Violations: page.violations
-      .map(
-        v =>
-          `${VIOLATION_NAMES[v.rule]}.${
-            v.withoutPairing ? ` ${WITHOUT_PAIRING}` : ''
-          }`,
-      )
+      .map(violation => `${violationName(page, violation)}.`)
       .join(' '),
     Certified: page.signedAt === null ? 'No' : 'Yes',
   };

@@ -1,9 +1,10 @@
 import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage, PageWithSignature } from '../domain/day/dayPage';
-import type { Segment } from '../domain/day/segments';
 import { hasRecord, minutesWorked } from '../domain/day/pageFacts';
-import { formatDuration, minuteOf } from '../domain/time';
+import type { Segment } from '../domain/day/segments';
 import { formatNumber } from '../domain/formatNumber';
+import { SHORT_HAUL } from '../domain/hours/ruleBooks';
+import { formatDuration, HOUR, minuteOf } from '../domain/time';
 import {
   block,
   boxes,
@@ -17,15 +18,15 @@ import { html, type Html } from './html';
 import { logGrid } from './logGrid';
 import {
   CERTIFICATION,
-  CYCLE_NAMES,
   DUTY_NAMES,
+  exceptionLines,
   EXEMPTION_CLAIMS,
   longDate,
   MANUAL_RECORD,
+  rulesName,
   shortDate,
   timeOn,
-  VIOLATION_NAMES,
-  WITHOUT_PAIRING,
+  violationName,
 } from './wording';
 
 const HATCHED = {
@@ -60,11 +61,11 @@ function heading(page: DayPage): Html {
         'Total miles driving today',
         miles === undefined ? '' : formatNumber(miles),
       ],
-      ['Cycle', CYCLE_NAMES[letterhead.cycle]],
+      ['Cycle', rulesName(letterhead), 1.4],
       [
         '24-hour period starts',
         `${startsAt}, home terminal time (${zoneAbbreviation(homeTz, start)})`,
-        2,
+        1.6,
       ],
     ],
   );
@@ -116,12 +117,10 @@ function notices(page: DayPage): Html[] {
 }
 
 function violations(page: DayPage): Html {
-  const lines = page.violations.map(({ rule, from, to, withoutPairing }) => {
+  const lines = page.violations.map(violation => {
+    const { from, to } = violation;
     const span = `${timeOn(page, from)} to ${timeOn(page, to)}`;
-    return html`<p>
-      <b>${span}:</b> ${VIOLATION_NAMES[rule]}.
-      ${withoutPairing && WITHOUT_PAIRING}
-    </p>`;
+    return html`<p><b>${span}:</b> ${violationName(page, violation)}.</p>`;
   });
   return lines.length > 0
     ? block('Violations', lines)
@@ -136,12 +135,13 @@ function timeRecord({
     shortHaul?.standing === 'met' &&
     block('Short-haul time record, 49 CFR 395.1(e)(1)', [
       html`<p>
-        Stayed within 150 air miles, returned, and was released within 14 hours.
+        Stayed within ${SHORT_HAUL.airMiles} air miles, returned, and was
+        released within ${SHORT_HAUL.span / HOUR} hours.
       </p>`,
-      ...shortHaul.shifts.map(shift =>
+      ...shortHaul.timeRecords.map(shift =>
         boxes([
           ['Reported for duty', dateAndTime(homeTz, shift.start)],
-          ['Released from duty', dateAndTime(homeTz, shift.lastWorkEnd)],
+          ['Released from duty', dateAndTime(homeTz, shift.release)],
           ['Total hours on duty', formatDuration(shift.minutesWorked)],
         ]),
       ),
@@ -153,7 +153,7 @@ function recapBox(page: DayPage): Html {
   const { cycleDays, usedInCycle, carriedToTomorrow, availableTomorrow } =
     page.recap;
   return block(
-    'Recap, counted from any 34-hour restart',
+    `Recap, counted from any ${page.letterhead.restartHours}-hour restart`,
     boxes([
       ['On duty today', formatDuration(minutesWorked(page))],
       [
@@ -201,6 +201,7 @@ export function logPage(signed: PageWithSignature): Html {
       ],
       page.segments.map(segment => changeRow(page, segment)),
     ),
+    exceptionLines(page).map(line => html`<p class="tight">${line}</p>`),
     hasRecord(page) && [violations(page), timeRecord(page), recapBox(page)],
     signatureBlock(signed),
   ]}`;

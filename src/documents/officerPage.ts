@@ -3,9 +3,9 @@ import type { LogDate } from '../domain/time';
 import { boxes } from './document';
 import { html, type Html } from './html';
 import {
-  CYCLE_NAMES,
   EXEMPTION_CLAIMS,
   MANUAL_RECORD,
+  rulesName,
   shortDate,
 } from './wording';
 
@@ -15,7 +15,7 @@ export function officerPage(
   first: LogDate,
   last: LogDate,
 ): Html {
-  const { driverName, licenseNo, licenseState, carrier, cycle, exemption } =
+  const { driverName, licenseNo, licenseState, carrier, exemption } =
     letterhead;
   return html`<div class="cover">
     <h1>For the inspecting officer</h1>
@@ -29,7 +29,7 @@ export function officerPage(
       [['Carrier', carrier.name]],
       [
         ['USDOT number', carrier.usdot],
-        ['Cycle', CYCLE_NAMES[cycle]],
+        ['Cycle', rulesName(letterhead)],
       ],
       [['Records of duty status', `${shortDate(first)} to ${shortDate(last)}`]],
     )}

@@ -51,6 +51,9 @@ export const STYLE = html`<style>
   p {
     margin: 4px 0;
   }
+  p.tight {
+    margin: 2px 0 0;
+  }
   .boxes {
     border: 1px solid #000;
     border-bottom: 0;

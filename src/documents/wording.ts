@@ -3,12 +3,22 @@ import moment from 'moment-timezone';
 import { formatTime, formatZonedTime } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import type { Duty } from '../domain/duty';
-import type { Rule } from '../domain/hours/limits';
+import {
+  FEDERAL_RULES,
+  figuresOf,
+  RULE_BOOKS,
+  SHORT_RESTART_SECTIONS,
+  type HoursRules,
+  type Rule,
+} from '../domain/hours/ruleBooks';
+import type { Violation } from '../domain/hours/violations';
 import type { Exemption } from '../domain/records';
-import { MS_PER_MINUTE, type LogDate, type Minute } from '../domain/time';
+import { HOUR, MS_PER_MINUTE, type LogDate, type Minute } from '../domain/time';
+import { describeClaim, describePair } from '../i18n/describeHours';
 import en from '../i18n/locales/en.json';
+import { translatorFor } from '../i18n/translator';
 
-export const CYCLE_NAMES = en.cycles;
+export const inEnglish = translatorFor('en').t;
 export const CERTIFICATION = en.certify.statement;
 export const REPORT_KINDS = en.inspection.kinds;
 export const REPORT_STATUSES = en.inspection.statuses;
@@ -22,16 +32,48 @@ export const DUTY_NAMES: Record<Duty, string> = {
   ON: 'On duty',
   PC: 'PC (personal conveyance)',
   YM: 'YM (yard move)',
+  AG: 'AG (agricultural exemption, 395.1(k))',
 };
 
-export const VIOLATION_NAMES: Record<Rule, string> = {
-  drive11: 'Driving beyond 11 hours, 395.3(a)(3)(i)',
-  window14: 'Driving after the 14-hour window, 395.3(a)(2)',
-  break: 'Driving beyond 8 hours without a 30-minute break, 395.3(a)(3)(ii)',
-  cycle: 'Driving beyond the weekly cycle limit, 395.3(b)',
-};
+export function violationName(
+  { letterhead }: DayPage,
+  { rule, limit }: Violation,
+): string {
+  const book = RULE_BOOKS[letterhead.book];
+  const hours = limit / HOUR;
+  const names: Record<Rule, string> = {
+    drive11: `Driving beyond ${hours} hours`,
+    window14:
+      book.windowCounts === 'work'
+        ? `Driving after ${hours} hours on duty`
+        : `Driving after the ${hours}-hour window`,
+    break: `Driving beyond ${hours} hours without a ${book.break?.length}-minute break`,
+    cycle: 'Driving beyond the weekly cycle limit',
+  };
+  return `${names[rule]}, ${book.sections[rule]}`;
+}
 
-export const WITHOUT_PAIRING = en.violations.withoutPairing;
+/** The cycle, and whatever departs from the usual federal rules. */
+export function rulesName(rules: HoursRules): string {
+  const { book, restartHours } = rules;
+  return [
+    inEnglish('rules.cycleName', figuresOf(rules)),
+    book !== FEDERAL_RULES.book &&
+      `${en.rules.books[book].name} rules, ${RULE_BOOKS[book].source}`,
+    restartHours !== FEDERAL_RULES.restartHours &&
+      `${restartHours}-hour restart, ${SHORT_RESTART_SECTIONS}`,
+  ]
+    .filter(Boolean)
+    .join('; ');
+}
+
+/** Each pair and claim of a day, with its section. */
+export function exceptionLines(page: DayPage): string[] {
+  return [
+    ...page.pairs.map(pair => describePair(page, pair, inEnglish)),
+    ...page.claims.map(claim => describeClaim(page, claim, inEnglish)),
+  ];
+}
 
 export const MANUAL_RECORD =
   'This is a manual record entered by the driver. It is not from an electronic logging device (ELD).';

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
-import type { Cycle, Profile } from './records';
+import { remembered } from './lists';
+import type { DriverRules, Profile } from './records';
 import {
   addDays,
   datesThrough,
@@ -13,11 +14,11 @@ import {
   type Minute,
 } from './time';
 
-/** Which zone and cycle each log day has. */
-export type Calendar = Pick<
-  Profile,
-  'homeTz' | 'cycle' | 'earlierZones' | 'earlierCycles'
->;
+/** Which zone each log day has. */
+export type Calendar = Pick<Profile, 'homeTz' | 'earlierZones'>;
+
+/** Which rules each log day has. */
+export type DatedRules = DriverRules & Pick<Profile, 'earlierRules'>;
 
 export interface Era<T> {
   through: LogDate;
@@ -32,15 +33,25 @@ export function zoneOn(calendar: Calendar, date: LogDate): string {
   return valueOn(calendar.earlierZones, calendar.homeTz, date);
 }
 
-export function cycleOn(calendar: Calendar, date: LogDate): Cycle {
-  return valueOn(calendar.earlierCycles, calendar.cycle, date);
+/** Picks the rules out of a record that holds more. */
+export function rulesOf({
+  book,
+  cycle,
+  restartHours,
+  exemption,
+}: DriverRules): DriverRules {
+  return { book, cycle, restartHours, exemption };
 }
 
-export function plainCalendar(homeTz: string, cycle: Cycle): Calendar {
-  return { homeTz, cycle, earlierZones: [], earlierCycles: [] };
+export function rulesOn(dated: DatedRules, date: LogDate): DriverRules {
+  return rulesOf(valueOn<DriverRules>(dated.earlierRules, dated, date));
 }
 
-function rulesOf(zone: string): moment.MomentZone {
+export function plainCalendar(homeTz: string): Calendar {
+  return { homeTz, earlierZones: [] };
+}
+
+function zoneNamed(zone: string): moment.MomentZone {
   const rules = moment.tz.zone(zone);
   if (!rules) {
     throw new Error(`Unknown time zone: ${zone}`);
@@ -48,15 +59,32 @@ function rulesOf(zone: string): moment.MomentZone {
   return rules;
 }
 
+const midnightsByZone = new Map<string, Map<LogDate, Minute>>();
+const noMidnights = (): Map<LogDate, Minute> => new Map();
+
 export function dayEnd(calendar: Calendar, date: LogDate): Minute {
-  const wallMidnight = minuteOf(date) + DAY;
-  const rules = rulesOf(zoneOn(calendar, date));
-  return wallMidnight + rules.parse(wallMidnight * MS_PER_MINUTE);
+  const zone = zoneOn(calendar, date);
+  const midnights = remembered(midnightsByZone, zone, noMidnights);
+  if (!midnights.has(date)) {
+    const wallMidnight = minuteOf(date) + DAY;
+    midnights.set(
+      date,
+      wallMidnight + zoneNamed(zone).parse(wallMidnight * MS_PER_MINUTE),
+    );
+  }
+  return midnights.get(date)!;
 }
 
 /** A day starts where the last one ended, so a new zone loses no minute. */
 export function dayStart(calendar: Calendar, date: LogDate): Minute {
   return dayEnd(calendar, addDays(date, -1));
+}
+
+export function daySpan(
+  calendar: Calendar,
+  date: LogDate,
+): { from: Minute; to: Minute } {
+  return { from: dayStart(calendar, date), to: dayEnd(calendar, date) };
 }
 
 export function dateAt(calendar: Calendar, at: Minute): LogDate {
@@ -69,7 +97,7 @@ export function dateAt(calendar: Calendar, at: Minute): LogDate {
 
 /** Minutes past midnight on a wall clock in `zone`. */
 export function timeOfDay(zone: string, at: Minute): number {
-  return (at - rulesOf(zone).utcOffset(at * MS_PER_MINUTE) + DAY) % DAY;
+  return (at - zoneNamed(zone).utcOffset(at * MS_PER_MINUTE) + DAY) % DAY;
 }
 
 /** Such as "6:05 PM". */
@@ -79,7 +107,7 @@ export function formatTime(zone: string, at: Minute): string {
 
 /** Such as "CST". */
 export function zoneAbbreviation(zone: string, at: Minute): string {
-  return rulesOf(zone).abbr(at * MS_PER_MINUTE);
+  return zoneNamed(zone).abbr(at * MS_PER_MINUTE);
 }
 
 /** Such as "6:05 PM CST". */

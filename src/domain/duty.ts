@@ -1,7 +1,7 @@
 import type { DutyEntry, Status } from './records';
 
-/** What a driver can choose: the four lines, and the two special categories. */
-export const DUTIES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM'] as const;
+/** What a driver can choose: the four lines, and the three special categories. */
+export const DUTIES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM', 'AG'] as const;
 export type Duty = (typeof DUTIES)[number];
 
 type DutyFields = Pick<DutyEntry, 'status' | 'special'>;
@@ -9,7 +9,8 @@ type DutyFields = Pick<DutyEntry, 'status' | 'special'>;
 export function dutyFields(duty: Duty): DutyFields {
   switch (duty) {
     case 'PC':
-      return { status: 'OFF', special: 'PC' };
+    case 'AG':
+      return { status: 'OFF', special: duty };
     case 'YM':
       return { status: 'ON', special: 'YM' };
     default:
@@ -19,6 +20,11 @@ export function dutyFields(duty: Duty): DutyFields {
 
 export function dutyOf({ status, special }: DutyFields): Duty {
   return special === 'none' ? status : special;
+}
+
+/** Whether the truck leaves the place where this status began. */
+export function movesTruck({ status, special }: DutyFields): boolean {
+  return status === 'D' || special === 'PC' || special === 'AG';
 }
 
 export function isRest(status: Status | null | undefined): boolean {

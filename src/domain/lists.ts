@@ -46,3 +46,20 @@ export function countLeading<T>(
   }
   return low;
 }
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
+
+/** The value kept under `key`, made the first time that it is asked for. */
+export function remembered<K, V>(
+  kept: Map<K, V>,
+  key: K,
+  make: (key: K) => V,
+): V {
+  let value = kept.get(key);
+  if (value === undefined) {
+    kept.set(key, (value = make(key)));
+  }
+  return value;
+}

@@ -1,10 +1,18 @@
 import { dateAt } from './calendar';
 import { readClocks, type Clocks } from './hours/clocks';
-import { readHistory, type History } from './hours/history';
-import type { HoursLog } from './hours/tally';
+import { judgeDays, type DayVerdict } from './hours/judgeDays';
+import type { HoursLog } from './hours/stretches';
+import { joinViolations, type Violation } from './hours/violations';
 import { countLeading } from './lists';
 import type { Driver, DutyEntry, LogDay, Status } from './records';
-import { earlierOf, isoOf, minuteOf, type LogDate, type Minute } from './time';
+import {
+  datesThrough,
+  earlierOf,
+  isoOf,
+  minuteOf,
+  type LogDate,
+  type Minute,
+} from './time';
 
 /** A run of days from the logbook, with enough before it to judge them. */
 export interface Log {
@@ -49,30 +57,55 @@ export function marksOf({
   return marks;
 }
 
-/** Unreadable time counts as on duty, so that it never passes for a rest. */
-export function hoursOf(log: Log, unreadableAs: Status = 'ON'): HoursLog {
+/** Unreadable time counts as driving, so that it never gives hours back. */
+export function hoursOf(log: Log, unreadableAs: Status = 'D'): HoursLog {
   return {
-    calendar: log.driver.profile,
+    profile: log.driver.profile,
+    days: log.days,
     priorMinutes: priorMinutesByDate(log.driver),
     changes: marksOf(log).map(({ at, entry }) => ({
       at,
       status: entry?.status ?? unreadableAs,
+      claims: entry?.claims,
     })),
   };
 }
 
-export function clocksOf(log: Log, now: Minute): Clocks {
-  return readClocks(hoursOf(log), now);
+/** Unreadable time proves no violation, so here it counts as sleep. Undefined if there is none. */
+function provableHoursOf(log: Log): HoursLog | undefined {
+  return log.gaps.length > 0 ? hoursOf(log, 'SB') : undefined;
 }
 
-/** Unreadable time gives no hours back, but neither does it prove a violation. */
-export function historyOf(log: Log, until: Minute): History {
-  const cautious = readHistory(hoursOf(log), until);
-  if (log.gaps.length === 0) {
+export function clocksOf(log: Log, now: Minute): Clocks {
+  return readClocks(hoursOf(log), now, provableHoursOf(log));
+}
+
+export function verdictsOf(
+  log: Log,
+  dates: LogDate[],
+  now: Minute,
+): DayVerdict[] {
+  const cautious = judgeDays(hoursOf(log), dates, now);
+  const provable = provableHoursOf(log);
+  if (!provable) {
     return cautious;
   }
-  const provable = readHistory(hoursOf(log, 'OFF'), until);
-  return { ...provable, workAtDayEnd: cautious.workAtDayEnd };
+  return judgeDays(provable, dates, now).map((verdict, index) => {
+    const { workByDay, pairs } = cautious[index]!;
+    return { ...verdict, workByDay, pairs };
+  });
+}
+
+/** Every violation so far, not cut at midnight. */
+export function violationsOf(log: Log, now: Minute): Violation[] {
+  const { profile } = log.driver;
+  const dates = datesThrough(
+    dateAt(profile, marksOf(log)[0]?.at ?? now),
+    dateAt(profile, now),
+  );
+  return joinViolations(
+    verdictsOf(log, dates, now).flatMap(({ violations }) => violations),
+  );
 }
 
 /** The entries that have begun by `at`. */
@@ -150,4 +183,8 @@ export function lastReading(
       entry => entry.vehicleId === vehicleId && entry.odometer !== undefined,
     )
     .at(-1);
+}
+
+export function usesSleeper({ entries }: Log): boolean {
+  return entries.some(({ status }) => status === 'SB');
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RULES } from './hours/limits';
+import { RULES } from './hours/ruleBooks';
 import { instantSchema, type Profile } from './records';
 import { DAY, minuteOf, type Minute } from './time';
 

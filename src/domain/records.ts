@@ -1,8 +1,13 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
+import {
+  BOOK_NAMES,
+  CLAIM_KINDS,
+  CYCLES,
+  RESTART_HOURS,
+} from './hours/ruleBooks';
 
 export const STATUSES = ['OFF', 'SB', 'D', 'ON'] as const;
-export const CYCLES = ['70_8', '60_7'] as const;
 export const EXEMPTIONS = [
   'short_haul',
   'pre2000',
@@ -13,7 +18,6 @@ export const EXEMPTIONS = [
 
 export type Status = (typeof STATUSES)[number];
 export type Special = DutyEntry['special'];
-export type Cycle = (typeof CYCLES)[number];
 export type Exemption = (typeof EXEMPTIONS)[number];
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -24,21 +28,28 @@ export const zoneSchema = z
   .string()
   .refine(name => moment.tz.zone(name) !== null, 'Unknown time zone');
 const dateSchema = z.iso.date();
-const cycleSchema = z.enum(CYCLES);
+export const driverRulesSchema = z.object({
+  book: z.enum(BOOK_NAMES),
+  cycle: z.enum(CYCLES),
+  restartHours: z.literal(RESTART_HOURS),
+  exemption: z.enum(EXEMPTIONS),
+});
 
-const profileSchema = z.object({
+const profileSchema = driverRulesSchema.extend({
   id: idSchema,
   driverName: z.string(),
   licenseNo: z.string(),
   licenseState: z.string(),
   homeTz: zoneSchema,
-  cycle: cycleSchema,
-  exemption: z.enum(EXEMPTIONS),
+  /** Whether the AG toggle is offered. */
+  farmWork: z.boolean(),
   eldNoticeAck: z.boolean(),
   createdAt: instantSchema,
-  /** What applied before today's zone and cycle, oldest first. */
+  /** What applied before today's zone and rules, oldest first. */
   earlierZones: z.array(z.object({ through: dateSchema, value: zoneSchema })),
-  earlierCycles: z.array(z.object({ through: dateSchema, value: cycleSchema })),
+  earlierRules: z.array(
+    z.object({ through: dateSchema, value: driverRulesSchema }),
+  ),
 });
 
 export const carrierSchema = z.object({
@@ -70,11 +81,18 @@ export const driverSchema = z.object({
   priorHours: priorHoursSchema.optional(),
 });
 
+/** The driver's own statement that an exception applies. */
+const claimSchema = z.object({
+  kind: z.enum(CLAIM_KINDS),
+  reason: z.string().optional(),
+});
+
 export const dutyEntrySchema = z.object({
   id: idSchema,
   startAt: instantSchema,
   status: z.enum(STATUSES),
-  special: z.enum(['none', 'PC', 'YM']),
+  special: z.enum(['none', 'PC', 'YM', 'AG']),
+  claims: z.array(claimSchema).optional(),
   location: z.string(),
   /** Set while the location is a copy that the driver hasn't looked over. */
   locationCopiedBy: z.enum(['voice', 'prefill']).optional(),
@@ -103,10 +121,8 @@ const letterheadSchema = profileSchema
     licenseNo: true,
     licenseState: true,
     homeTz: true,
-    cycle: true,
-    exemption: true,
   })
-  .extend({ carrier: carrierSchema });
+  .extend({ ...driverRulesSchema.shape, carrier: carrierSchema });
 
 export const logDaySchema = z.object({
   date: dateSchema,
@@ -121,6 +137,8 @@ export const logDaySchema = z.object({
     .optional(),
 });
 
+export type Claim = z.infer<typeof claimSchema>;
+export type DriverRules = z.infer<typeof driverRulesSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Carrier = z.infer<typeof carrierSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;

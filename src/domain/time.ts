@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { remembered } from './lists';
 
 /** An instant, as whole minutes since the epoch. Durations are plain minutes. */
 export type Minute = number;
@@ -28,12 +29,21 @@ export function isoOf(minute: Minute): string {
   return new Date(minute * MS_PER_MINUTE).toISOString();
 }
 
+// The hours rules step through the same few dates over and over, and Date is slow at it.
+const datesByDayNumber = new Map<number, LogDate>();
+const minutesByDate = new Map<LogDate, Minute>();
+const dateOfDayNumber = (day: number): LogDate => isoOf(day * DAY).slice(0, 10);
+
 export function utcDateOf(minute: Minute): LogDate {
-  return isoOf(minute).slice(0, 10);
+  return remembered(
+    datesByDayNumber,
+    Math.floor(minute / DAY),
+    dateOfDayNumber,
+  );
 }
 
 export function addDays(date: LogDate, days: number): LogDate {
-  return utcDateOf(minuteOf(date) + days * DAY);
+  return utcDateOf(remembered(minutesByDate, date, minuteOf) + days * DAY);
 }
 
 /** How many dates there are from `first` through `last`. */

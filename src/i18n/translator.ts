@@ -1,4 +1,9 @@
 import { createInstance, type i18n } from 'i18next';
+import {
+  FEDERAL_RULES,
+  figuresOf,
+  type HoursRules,
+} from '../domain/hours/ruleBooks';
 import en from './locales/en.json';
 import es from './locales/es.json';
 
@@ -10,7 +15,11 @@ declare module 'i18next' {
 
 export type Language = 'en' | 'es';
 
-export function translatorFor(language: Language): i18n {
+/** Every text can name the figures of `rules`, such as `{{driveHours}}`, without being handed them. */
+export function translatorFor(
+  language: Language,
+  rules: HoursRules = FEDERAL_RULES,
+): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -18,7 +27,7 @@ export function translatorFor(language: Language): i18n {
     resources: { en: { translation: en }, es: { translation: es } },
     initAsync: false,
     // The `html` tag escapes whatever goes into a document.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, defaultVariables: figuresOf(rules) },
   });
   return instance;
 }

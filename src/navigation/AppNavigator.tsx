@@ -7,6 +7,7 @@ import {
   DamagedRecordsScreen,
   RestoreScreen,
 } from '../features/backup';
+import { ExceptionsScreen } from '../features/exceptions';
 import { ExportScreen, RoadsideScreen } from '../features/export';
 import {
   CorrectionScreen,
@@ -97,6 +98,7 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="DayDetails" component={DayDetailsScreen} />
     <Stack.Screen name="UnsignedDays" component={UnsignedDaysScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />
+    <Stack.Screen name="Exceptions" component={ExceptionsScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     {/* A stroke on a signature pad, or an officer's swipe, must not go back. */}

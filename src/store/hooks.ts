@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { dateAt } from '../domain/calendar';
 import { hasPro } from '../domain/entitlement';
@@ -87,10 +87,23 @@ export function useCurrentEntry(): DutyEntry | undefined {
   return useFromNow(now => currentEntry(log, now));
 }
 
-export function useClocks(): Clocks {
+const latestClocks = new WeakMap<Log, { now: Minute; clocks: Clocks }>();
+
+/** Re-renders only when what is derived from the clocks changes. They are worked out once for all who ask. */
+export function useFromClocks<T>(
+  derive: (clocks: Clocks, now: Minute) => T,
+): T {
   const log = useRecentLog();
-  const now = useNow();
-  return useMemo(() => clocksOf(log, now), [log, now]);
+  return useFromNow(now => {
+    if (latestClocks.get(log)?.now !== now) {
+      latestClocks.set(log, { now, clocks: clocksOf(log, now) });
+    }
+    return derive(latestClocks.get(log)!.clocks, now);
+  });
+}
+
+export function useClocks(): Clocks {
+  return useFromClocks(clocks => clocks);
 }
 
 export function useHasPro(): boolean {

@@ -15,7 +15,7 @@ test('a new zone, cycle, carrier and truck say so first and leave signed days al
     'applies after your last signed day',
   );
   await phone.tap('Change');
-  await phone.tap(/^Cycle and exemption/);
+  await phone.tap(/^Rules and exemption/);
   await phone.choose('60 hours / 7 days');
   await phone.tap('Save');
   await expect(phone.question).toContainText('applies from today');

@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { replayInputSchema, replayLog } from '../../dev/replayLog';
-import cases from '../fixtures/hours-cases.json';
+import exceptionCases from '../fixtures/exception-cases.json';
+import hoursCases from '../fixtures/hours-cases.json';
+
+const cases = [...hoursCases, ...exceptionCases];
 
 const ISO_TIME = /^\d{4}-\d\d-\d\dT/;
 const withInstants = value =>
@@ -26,10 +29,13 @@ test.each(cases.map((each, index) => [each.name, each.expect, results[index]]))(
 );
 
 test('the replay command prints the same results, whatever the machine’s zone', () => {
-  const { stdout } = replay('test/fixtures/hours-cases.json', {
-    TZ: 'Pacific/Chatham',
-  });
-  expect(JSON.parse(stdout)).toEqual(results);
+  const printed = ['hours', 'exception'].flatMap(name =>
+    JSON.parse(
+      replay(`test/fixtures/${name}-cases.json`, { TZ: 'Pacific/Chatham' })
+        .stdout,
+    ),
+  );
+  expect(printed).toEqual(results);
 });
 
 test('the replay command names what is wrong with a file', () => {

@@ -1,5 +1,7 @@
 import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
 import { planReminders } from '../../src/domain/hours/reminders';
+import { restOutlook } from '../../src/domain/hours/restOutlook';
+import { hoursOf } from '../../src/domain/log';
 import { vehicleHistory } from '../../src/store/queries/reportQueries';
 import {
   countUnsignedDays,
@@ -36,7 +38,9 @@ test('the 10-hour rest counts no on-duty time', async () => {
     ['04 12:00', 'ON'],
     ['04 16:00', 'OFF'],
   ]);
-  expect(app.clocks().restEndsAt).toBe(at('05 02:00'));
+  expect(restOutlook(hoursOf(app.state().recent), at('04 16:30'))).toEqual([
+    { at: at('05 02:00'), minutes: 660 },
+  ]);
 });
 
 test('a 30-minute break isn’t advised when 10 hours are needed', async () => {

@@ -5,9 +5,10 @@ import { sampleLogbook } from '../../dev/scenarios/sampleLogbook';
 import { sampleSignature } from '../../dev/scenarios/sampleSignature';
 import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
 import { pickedBlob } from '../../dev/standIns/pickedBlob';
-import { ITEM_CODES } from '../../src/domain/report';
+import { FEDERAL_RULES } from '../../src/domain/hours/ruleBooks';
 import { clocksOf } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
+import { ITEM_CODES } from '../../src/domain/report';
 import { MS_PER_MINUTE } from '../../src/domain/time';
 import { allRecords } from '../../src/store/actions/changedRecords';
 import { createStores } from '../../src/store/createStores';
@@ -108,12 +109,18 @@ export const details = (more = {}) => ({
 
 export function onboarding(firstDay) {
   const { profile, carrier } = logOf([]).driver;
-  const { driverName, licenseNo, licenseState, homeTz, cycle, exemption } =
-    profile;
+  const { driverName, licenseNo, licenseState, homeTz } = profile;
   return {
     identity: { driverName, licenseNo, licenseState, homeTz },
     carrier,
-    rules: { cycle, exemption },
+    rules: rulesInput(),
     firstDay,
   };
 }
+
+export const rulesInput = (more = {}) => ({
+  ...FEDERAL_RULES,
+  exemption: 'pre2000',
+  farmWork: false,
+  ...more,
+});

@@ -23,7 +23,7 @@ export const entry = (minute, duty, more = {}) => ({
 
 /** Takes changes such as `['04 06:00', 'D']`. */
 export const logOf = (changes, more = {}) => ({
-  driver: sampleDriver('America/Chicago', '70_8', at('01 00:00')),
+  driver: sampleDriver('America/Chicago', {}, at('01 00:00')),
   entries: changes.map(([time, duty, fields]) => entry(at(time), duty, fields)),
   days: {},
   gaps: [],

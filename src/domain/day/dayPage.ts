@@ -1,19 +1,11 @@
-import { cycleOn, dayEnd, dayStart, zoneOn } from '../calendar';
-import { countedWithoutPairing, type Violation } from '../hours/history';
-import type { Rule } from '../hours/limits';
+import { dayEnd, dayStart, rulesOn, zoneOn } from '../calendar';
+import { timeSeen, type DayVerdict } from '../hours/judgeDays';
 import { dayRecap, type DayRecap } from '../hours/recap';
 import {
-  judgeShortHauls,
-  withoutExcusedBreaks,
-  type ShortHaul,
-} from '../hours/shortHaul';
-import { priorHoursByDay } from '../hours/tally';
-import { countLeading } from '../lists';
-import {
   dayRecord,
-  historyOf,
   marksOf,
   priorMinutesByDate,
+  verdictsOf,
   type Log,
 } from '../log';
 import type { DayDetails, Driver, DutyEntry, Letterhead } from '../records';
@@ -35,15 +27,8 @@ import {
   type Totals,
 } from './segments';
 
-export interface DayViolation {
-  rule: Rule;
-  from: Minute;
-  to: Minute;
-  withoutPairing: boolean;
-}
-
 /** One day as every screen and document draws it. */
-export interface DayPage {
+export interface DayPage extends Omit<DayVerdict, 'workByDay'> {
   date: LogDate;
   start: Minute;
   end: Minute;
@@ -58,11 +43,9 @@ export interface DayPage {
   damaged: boolean;
   /** This day's prior hours: work before the first entry. */
   priorMinutes: number;
-  violations: DayViolation[];
   details: DayDetails;
   /** Those of the last day before this one that had any. */
   earlierDetails?: DayDetails;
-  shortHaul: ShortHaul | null;
   recap: DayRecap;
   signedAt: Minute | null;
 }
@@ -81,29 +64,9 @@ export function letterheadOn(
     licenseNo: profile.licenseNo,
     licenseState: profile.licenseState,
     homeTz: zoneOn(profile, date),
-    cycle: cycleOn(profile, date),
-    exemption: profile.exemption,
+    ...rulesOn(profile, date),
     carrier,
   };
-}
-
-function violationsWithin(
-  violations: Violation[],
-  start: Minute,
-  end: Minute,
-): DayViolation[] {
-  return violations
-    .slice(
-      countLeading(violations, ({ shift }) => shift.lastWorkEnd < start),
-      countLeading(violations, ({ from }) => from < end),
-    )
-    .filter(({ from, to }) => to > start || from >= start)
-    .map(violation => ({
-      rule: violation.rule,
-      from: Math.max(violation.from, start),
-      to: Math.min(violation.to, end),
-      withoutPairing: countedWithoutPairing(violation),
-    }));
 }
 
 function detailsBefore(log: Log, date: LogDate): DayDetails | undefined {
@@ -112,29 +75,6 @@ function detailsBefore(log: Log, date: LogDate): DayDetails | undefined {
     .sort()
     .at(-1);
   return latest ? log.days[latest]?.details : undefined;
-}
-
-/** A day signed before that day's change of cycle is still judged by the old one. */
-function judgedAsSigned(log: Log): Log {
-  const { profile } = log.driver;
-  const exceptions = Object.values(log.days).flatMap(({ date, signed }) => {
-    const value = signed?.letterhead.cycle;
-    return value && value !== cycleOn(profile, date)
-      ? [{ through: date, value }]
-      : [];
-  });
-  const earlierCycles = [...exceptions, ...profile.earlierCycles].sort(
-    (a, b) => minuteOf(a.through) - minuteOf(b.through),
-  );
-  return {
-    ...log,
-    driver: { ...log.driver, profile: { ...profile, earlierCycles } },
-  };
-}
-
-function signedAtOf(log: Log, date: LogDate): Minute | null {
-  const signed = log.days[date]?.signed;
-  return signed ? minuteOf(signed.at) : null;
 }
 
 export function dayPages(
@@ -147,27 +87,17 @@ export function dayPages(
   const marks = marksOf(log);
   const dates = datesThrough(first, last);
   const priorMinutes = priorMinutesByDate(log.driver);
-  // What was signed stays on the page even if the phone's clock goes back.
-  const seenAt = (date: LogDate): Minute =>
-    Math.max(now, signedAtOf(log, date) ?? now);
-  // Far enough to see how the last shift ended, which may be long before now.
-  const horizon = Math.max(dayEnd(profile, last), marks.at(-1)?.at ?? 0);
-  const history = historyOf(
-    judgedAsSigned(log),
-    Math.min(Math.max(now, ...dates.map(seenAt)), horizon + DAY),
-  );
-  const shortHauls = judgeShortHauls(log.days, history.shifts);
-  const violations = withoutExcusedBreaks(history.violations, shortHauls);
+  const verdicts = verdictsOf(log, dates, now);
   let latestDetails = detailsBefore(log, first);
 
-  return dates.map(date => {
+  return dates.map((date, index) => {
+    const { workByDay, ...verdict } = verdicts[index]!;
     const day = dayRecord(log, date);
     const start = dayStart(profile, date);
     const end = dayEnd(profile, date);
-    const segments = segmentsOf(marks, start, end, seenAt(date));
+    const segments = segmentsOf(marks, start, end, timeSeen(log, date, now));
     const unreadable = minutesOfKind(segments, 'unreadable');
     const letterhead = day.signed?.letterhead ?? letterheadOn(log.driver, date);
-    const shortHaul = shortHauls.get(date);
     const earlierDetails = latestDetails;
     latestDetails = day.details ?? latestDetails;
 
@@ -183,23 +113,11 @@ export function dayPages(
       unreadable,
       damaged: isDamaged(log, date, segments),
       priorMinutes: priorMinutes[date] ?? 0,
-      violations: violationsWithin(violations, start, end).filter(
-        ({ from }) => from <= seenAt(date),
-      ),
+      ...verdict,
       details: detailsOf(day, earlierDetails, segments, vehicles),
       earlierDetails,
-      // Only a finished shift is printed. One still running would differ with how much was read.
-      shortHaul: shortHaul
-        ? {
-            ...shortHaul,
-            shifts: shortHaul.standing === 'met' ? shortHaul.shifts : [],
-          }
-        : null,
-      recap: dayRecap(
-        history.workAtDayEnd.get(date) ?? priorHoursByDay(priorMinutes, date),
-        letterhead.cycle,
-      ),
-      signedAt: signedAtOf(log, date),
+      recap: dayRecap(workByDay, letterhead.cycle),
+      signedAt: day.signed ? minuteOf(day.signed.at) : null,
     };
   });
 }

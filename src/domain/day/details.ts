@@ -1,4 +1,4 @@
-import { isWork } from '../duty';
+import { isWork, movesTruck } from '../duty';
 import { groupBy, sum, unique } from '../lists';
 import type { DayDetails, LogDay, Vehicle } from '../records';
 import type { Minute } from '../time';
@@ -51,7 +51,7 @@ export function detailsOf(
   fleet: Vehicle[],
 ): DayDetails {
   const inTruck = segments.filter(
-    ({ line, entry }) => isWork(line) || entry?.special === 'PC',
+    ({ line, entry }) => isWork(line) || (entry && movesTruck(entry)),
   );
   if (day.signed || inTruck.length === 0) {
     return day.details ?? NO_DETAILS;

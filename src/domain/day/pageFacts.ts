@@ -1,6 +1,7 @@
 import { isWork } from '../duty';
+import type { Violation } from '../hours/violations';
 import { sum } from '../lists';
-import type { DayPage, DayViolation } from './dayPage';
+import type { DayPage } from './dayPage';
 import type { Segment } from './segments';
 
 export function minutesWorked({ totals, priorMinutes }: DayPage): number {
@@ -35,9 +36,9 @@ export function dayTotal({ totals, unreadable, clockChange }: DayPage): number {
 export function violationsDuring(
   { violations }: DayPage,
   { line, from, to }: Segment,
-): DayViolation[] {
+): Violation[] {
   // Driving entered this very minute has no length yet, and is marked at once.
-  const overlaps = (violation: DayViolation): boolean =>
+  const overlaps = (violation: Violation): boolean =>
     from === to
       ? violation.to === to
       : violation.from < to && violation.to > from;

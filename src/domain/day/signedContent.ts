@@ -9,7 +9,16 @@ import { changesIn, segmentsOf, type Segment } from './segments';
 /** What an entry says on the page. Two that agree in this read the same. */
 export function printedPart(entry: DutyEntry): string {
   const { startAt, status, special, location, odometer, remark } = entry;
-  return JSON.stringify([startAt, status, special, location, odometer, remark]);
+  const claims = (entry.claims ?? []).map(({ kind, reason }) => [kind, reason]);
+  return JSON.stringify([
+    startAt,
+    status,
+    special,
+    location,
+    odometer,
+    remark,
+    ...claims,
+  ]);
 }
 
 /**

@@ -33,11 +33,7 @@ export function affectedTimeRecords(
   now: Minute,
 ): LogDate[] {
   function timeRecord(log: Log, date: LogDate): string {
-    const { shortHaul } = dayPage(log, date, now);
-    const shifts = shortHaul?.standing === 'met' ? shortHaul.shifts : [];
-    return shifts
-      .map(shift => [shift.start, shift.lastWorkEnd, shift.minutesWorked])
-      .join();
+    return JSON.stringify(dayPage(log, date, now).shortHaul?.timeRecords);
   }
   return Object.values(before.days)
     .filter(day => day.shortHaul && day.signed)

@@ -1,6 +1,12 @@
-import { dateAt, plainCalendar, valueOn, type Era } from '../calendar';
+import { dateAt, plainCalendar, rulesOf, valueOn, type Era } from '../calendar';
 import type { Log } from '../log';
-import type { Carrier, Cycle, Driver, Profile, Vehicle } from '../records';
+import type {
+  Carrier,
+  Driver,
+  DriverRules,
+  Profile,
+  Vehicle,
+} from '../records';
 import { addDays, isoOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext, type EntryInput } from './entries';
 import { setPriorHours, type PriorHoursInput } from './priorHours';
@@ -9,7 +15,7 @@ export type IdentityInput = Pick<
   Profile,
   'driverName' | 'licenseNo' | 'licenseState' | 'homeTz'
 >;
-export type RulesInput = Pick<Profile, 'cycle' | 'exemption'>;
+export type RulesInput = DriverRules & Pick<Profile, 'farmWork'>;
 export type VehicleInput = Pick<Vehicle, 'unit' | 'plate' | 'vinLast6'>;
 
 export interface OnboardingInput {
@@ -28,7 +34,8 @@ export function startLogbook(
     id: context.newId(),
     ...identity,
     ...rules,
-    ...plainCalendar(identity.homeTz, rules.cycle),
+    ...plainCalendar(identity.homeTz),
+    earlierRules: [],
     eldNoticeAck: true,
     createdAt: isoOf(context.now),
   };
@@ -73,7 +80,7 @@ export function setIdentity(
   return { ...driver, profile };
 }
 
-/** A new cycle applies from today. */
+/** New rules apply from today. */
 export function setRules(
   driver: Driver,
   rules: RulesInput,
@@ -81,11 +88,12 @@ export function setRules(
 ): Driver {
   const { profile } = driver;
   const yesterday = addDays(dateAt(profile, now), -1);
-  const earlierCycles: Era<Cycle>[] =
-    rules.cycle === profile.cycle
-      ? profile.earlierCycles
-      : closeEras(profile.earlierCycles, profile.cycle, yesterday);
-  return { ...driver, profile: { ...profile, ...rules, earlierCycles } };
+  const earlierRules = closeEras(
+    profile.earlierRules,
+    rulesOf(profile),
+    yesterday,
+  );
+  return { ...driver, profile: { ...profile, ...rules, earlierRules } };
 }
 
 /** The new vehicle becomes the current one if there is none. */

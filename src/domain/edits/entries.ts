@@ -1,6 +1,7 @@
 import { dateAt } from '../calendar';
 import { printedPart } from '../day/signedContent';
-import { dutyFields, dutyOf, type Duty } from '../duty';
+import { dutyFields, dutyOf, movesTruck, type Duty } from '../duty';
+import type { ClaimKind } from '../hours/ruleBooks';
 import {
   currentEntry,
   entriesThrough,
@@ -8,7 +9,7 @@ import {
   inOrder,
   type Log,
 } from '../log';
-import type { DutyEntry } from '../records';
+import type { Claim, DutyEntry } from '../records';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { VOICE_ACTIONS, type VoiceActionKey } from '../voiceActions';
@@ -109,10 +110,6 @@ export function changeStatus(
     throw new Refusal('beforeLatestEntry');
   }
   return put(log, newEntry(log, input, 'tap', context));
-}
-
-function movesTruck({ status, special }: DutyEntry): boolean {
-  return status === 'D' || special === 'PC';
 }
 
 /** Whether the truck has moved since the driver last gave a location. */
@@ -234,4 +231,22 @@ export function editEntry(
 
 export function deleteEntry(log: Log, id: string): Edited {
   return { log: without(log, [findEntry(log, id)]), replaced: [] };
+}
+
+/** Makes a claim on an entry or, given none, withdraws the entry's claim of that kind. */
+export function setClaim(
+  log: Log,
+  id: string,
+  kind: ClaimKind,
+  claim: Claim | null,
+): Edited {
+  const old = findEntry(log, id);
+  const claims = [
+    ...(old.claims ?? []).filter(each => each.kind !== kind),
+    ...(claim ? [claim] : []),
+  ];
+  return put(without(log, [old]), {
+    ...old,
+    claims: claims.length > 0 ? claims : undefined,
+  });
 }

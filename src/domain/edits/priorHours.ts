@@ -1,5 +1,6 @@
+import { dateAt, rulesOn } from '../calendar';
 import { dutyOf, isRest, isWork } from '../duty';
-import { DAILY_REST } from '../hours/limits';
+import { RULE_BOOKS, type HoursRules } from '../hours/ruleBooks';
 import type { Log } from '../log';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
@@ -12,8 +13,12 @@ export interface PriorHoursInput {
 }
 
 /** Only a rest that refilled the daily clocks can start the log, since they start full. */
-export function isFullRest(began: Minute, until: Minute): boolean {
-  return until - began >= DAILY_REST;
+export function isFullRest(
+  { book }: HoursRules,
+  began: Minute,
+  until: Minute,
+): boolean {
+  return until - began >= RULE_BOOKS[book].dailyRest;
 }
 
 /** `log` must start at the first entry, the opening rest, which this makes or moves. */
@@ -33,7 +38,13 @@ export function setPriorHours(
     throw new Refusal('restAfterFirstEntry');
   }
   const work = log.entries.find(({ status }) => isWork(status));
-  if (!isFullRest(at, work ? minuteOf(work.startAt) : context.now)) {
+  if (
+    !isFullRest(
+      rulesOn(log.driver.profile, dateAt(log.driver.profile, at)),
+      at,
+      work ? minuteOf(work.startAt) : context.now,
+    )
+  ) {
     throw new Refusal('restTooShort');
   }
   const edited = owned

@@ -1,35 +1,39 @@
-import { cycleOn } from '../calendar';
+import { dateAt, rulesOn } from '../calendar';
 import { isRest, isWork } from '../duty';
+import { clamp, countLeading } from '../lists';
 import type { Status } from '../records';
-import { DAY, type Minute } from '../time';
+import { HOUR, type Minute } from '../time';
+import { countBreak } from './breaks';
+import type { DailyMinutes, DailyRule } from './counts';
 import {
-  BREAK_LENGTH,
+  countCycle,
+  cycleAllows,
+  cycleOverBy,
+  cycleRunOuts,
+  type CycleCount,
+} from './cycle';
+import { dailyClocksOf, dailyRunOuts, type DailyClocks } from './dailyClocks';
+import type { Pair } from './pairs';
+import {
   CYCLE_LIMITS,
-  DAILY_REST,
-  DRIVE_LIMIT,
-  DRIVING_BEFORE_BREAK,
-  LONGEST_CYCLE_DAYS,
-  PAIRING_RULES,
-  PLAUSIBLE_STRETCH,
+  RULE_BOOKS,
   RULES,
+  SIXTEEN_HOUR_DAY,
   WARNING_LEAD,
-  WINDOW_LIMIT,
+  type HoursRules,
   type Rule,
-} from './limits';
-import {
-  advance,
-  minutesLeft,
-  suppose,
-  tallyAt,
-  type HoursLog,
-  type Tally,
-} from './tally';
+} from './ruleBooks';
+import { hasClaim, ledgerOf, type Ledger } from './shifts';
+import { isSixteenHourDay } from './sixteenHourDay';
+import type { HoursLog, Span } from './stretches';
 
+/** "out" is for a limit that was broken or is about to be. A lawful rest is always "fine". */
 export type Urgency = 'fine' | 'near' | 'out';
 
 export interface ClockReading {
   limit: number;
   remaining: number;
+  /** Driving past the limit, and no other time. */
   overBy: number;
   urgency: Urgency;
 }
@@ -40,19 +44,27 @@ export interface RunOut {
 }
 
 export interface Clocks {
+  rules: HoursRules;
   status: Status | null;
-  readings: Record<Rule, ClockReading>;
-  canDrive: { minutes: number; until: Minute; rule: Rule; urgency: Urgency };
+  readings: Record<Exclude<Rule, 'break'>, ClockReading> & {
+    break: ClockReading | null;
+  };
+  canDrive: {
+    minutes: number;
+    until: Minute;
+    rule: Rule;
+    urgency: Urgency;
+    /** The same with breaks taken as they fall due. */
+    withBreaks: number;
+  };
+  /** How drive and window are counted. Null when no shift is open. */
+  count: { from: Minute; leftOut: Span | null; pair: Pair | null } | null;
   /** When clocks will reach 0:00 if the current status goes on. */
   runOuts: RunOut[];
-  /** When the stop under way will count as the 30-minute break. */
+  /** When the stop under way will count as the break. */
   breakEndsAt: Minute | null;
-  /** When the rest under way reaches 10 hours. */
-  restEndsAt: Minute | null;
   /** Rest so far toward a restart, while cycle hours are in use. */
   restart: number | null;
-  /** A clock has run out that split-sleeper pairing might have saved. */
-  withoutPairing: boolean;
   /** When the current status began, if it has gone on too long to believe. */
   leftRunningSince: Minute | null;
 }
@@ -60,104 +72,162 @@ export interface Clocks {
 /** Of limits that fall together, the one that takes longest to clear is named. */
 const HARDEST_FIRST: Rule[] = ['cycle', 'window14', 'drive11', 'break'];
 
-function urgencyOf(minutes: number): Urgency {
-  if (minutes <= 0) {
+/** Longer than this, a status was more likely left running than worked. */
+function plausibleStretch(
+  { drive11, window14 }: DailyMinutes,
+  status: 'D' | 'ON',
+): number {
+  return status === 'D' ? drive11 + HOUR : window14 + 2 * HOUR;
+}
+
+function urgencyOf(
+  status: Status | null,
+  left: number,
+  overBy: number = 0,
+): Urgency {
+  if (overBy > 0 || (status === 'D' && left <= 0)) {
     return 'out';
   }
-  return minutes <= WARNING_LEAD ? 'near' : 'fine';
+  return isWork(status) && left <= WARNING_LEAD ? 'near' : 'fine';
 }
 
-function reading(limit: number, left: number): ClockReading {
+/** How long the driver could drive from a ledger's end, and which limit would stop them. */
+export function drivingAllowed(
+  ledger: Ledger,
+  { left, limit }: DailyClocks,
+  cycle: CycleCount,
+): Pick<Clocks['canDrive'], 'minutes' | 'rule' | 'withBreaks'> {
+  const { book, shifts, until } = ledger;
+  const shift = shifts.at(-1);
+  let window14 = left.window14;
+  if (
+    shift &&
+    !shift.closed &&
+    isSixteenHourDay(ledger, shift) &&
+    !hasClaim(shift, 'adverse')
+  ) {
+    // Work past hour 16 would void the claim, and take its hours back.
+    const unclaimed = Math.max(0, window14 - limit.window14 + book.window);
+    window14 = clamp(
+      shift.start + SIXTEEN_HOUR_DAY.window - until,
+      unclaimed,
+      window14,
+    );
+  }
+  const allowed = {
+    drive11: left.drive11,
+    window14,
+    break: book.break
+      ? Math.max(0, book.break.after - countBreak(ledger)!.driven)
+      : Infinity,
+    cycle: cycleAllows(cycle, left.drive11 + 1),
+  };
+  const minutes = Math.min(
+    allowed.drive11,
+    window14,
+    allowed.break,
+    allowed.cycle,
+  );
+  const afterBreak = Math.min(
+    allowed.drive11,
+    window14 - (book.break?.length ?? 0),
+    allowed.cycle,
+  );
   return {
-    limit,
-    remaining: Math.max(0, left),
-    overBy: Math.max(0, -left),
-    urgency: urgencyOf(left),
+    minutes,
+    rule: HARDEST_FIRST.find(rule => allowed[rule] <= minutes)!,
+    withBreaks: Math.max(minutes, afterBreak),
   };
 }
 
-/**
- * When the cycle runs out under unbroken work. Hours return each midnight, so
- * it can run out again; the search ends at the first time far enough off for a
- * reminder.
- */
-function cycleRunOuts(now: Tally): Minute[] {
-  const times: Minute[] = [];
-  const ahead = suppose(now, 'ON');
-  let left = minutesLeft(ahead).cycle;
-  while (ahead.at < now.at + LONGEST_CYCLE_DAYS * DAY) {
-    const hadHours = left > 0;
-    const spentAt = ahead.at + left;
-    advance(ahead, ahead.midnight);
-    left = minutesLeft(ahead).cycle;
-    if (hadHours && (spentAt < ahead.at || left <= 0)) {
-      times.push(Math.min(spentAt, ahead.at));
-      if (spentAt > now.at + WARNING_LEAD) {
-        break;
-      }
-    }
-  }
-  return times;
+/** A log as far as it had come at `now`. Later entries don't count yet. */
+export function logUntil(log: HoursLog, now: Minute): HoursLog {
+  return {
+    ...log,
+    changes: log.changes.slice(
+      0,
+      countLeading(log.changes, ({ at }) => at <= now),
+    ),
+  };
 }
 
-/** A daily clock runs out only if it still reads 0:00 when that time comes. */
-function dailyRunOuts(now: Tally, rule: Rule, left: number): Minute[] {
-  if (now.status === null || left <= 0) {
-    return [];
+/** `provable` is the log without its unreadable time, if it has any: only that can put a driver over. */
+export function readClocks(
+  wholeLog: HoursLog,
+  now: Minute,
+  provable?: HoursLog,
+): Clocks {
+  const log = logUntil(wholeLog, now);
+  const rules = rulesOn(log.profile, dateAt(log.profile, now));
+  const book = RULE_BOOKS[rules.book];
+  const ledger = ledgerOf(log, book, now);
+  const { status = null, from: statusSince = now } =
+    ledger.stretches.at(-1) ?? {};
+  const daily = dailyClocksOf(ledger);
+  const pause = countBreak(ledger);
+  const cycle = countCycle(log, rules, ledger.stretches, now);
+  const cycleLimit = CYCLE_LIMITS[rules.cycle].minutes;
+  const allowed = drivingAllowed(ledger, daily, cycle);
+  const proven = provable && readClocks(provable, now).readings;
+
+  function reading(
+    rule: Rule,
+    limit: number,
+    left: number,
+    driven: number,
+  ): ClockReading {
+    const overBy = proven?.[rule]?.overBy ?? Math.max(0, driven);
+    return {
+      limit,
+      remaining: Math.max(0, left),
+      overBy,
+      urgency: urgencyOf(status, left, overBy),
+    };
   }
-  const ahead = suppose(now, now.status);
-  advance(ahead, now.at + left);
-  return minutesLeft(ahead)[rule] <= 0 ? [ahead.at] : [];
-}
-
-export function readClocks(log: HoursLog, now: Minute): Clocks {
-  const tally = tallyAt(log, now);
-  const { status, statusSince } = tally;
-  const left = minutesLeft(tally);
-  const cycle = cycleOn(log.calendar, tally.date);
-  const cycleLimit = CYCLE_LIMITS[cycle].minutes;
-  const working = isWork(status);
-
-  const cycleEnds = cycleRunOuts(tally);
-  const drivable = { ...left, cycle: left.cycle > 0 ? cycleEnds[0]! - now : 0 };
-  const minutes = Math.max(0, Math.min(...RULES.map(rule => drivable[rule])));
-  const endingRule = HARDEST_FIRST.find(rule => drivable[rule] <= minutes)!;
-
-  const runOutTimes = (rule: Rule): Minute[] => {
-    if (rule === 'cycle') {
-      return working ? cycleEnds : [];
-    }
-    return dailyRunOuts(tally, rule, left[rule]);
+  const dailyReading = (rule: DailyRule): ClockReading =>
+    reading(rule, daily.limit[rule], daily.left[rule], daily.overBy[rule]);
+  const breakLeft = pause && book.break ? book.break.after - pause.driven : 0;
+  const runOutTimes: Record<Rule, Minute[]> = {
+    drive11: dailyRunOuts(log, ledger, daily, 'drive11'),
+    window14: dailyRunOuts(log, ledger, daily, 'window14'),
+    break: status === 'D' && breakLeft > 0 ? [now + breakLeft] : [],
+    cycle: isWork(status) ? cycleRunOuts(cycle) : [],
   };
 
   return {
+    rules,
     status,
     readings: {
-      drive11: reading(DRIVE_LIMIT, left.drive11),
-      window14: reading(WINDOW_LIMIT, left.window14),
-      break: reading(DRIVING_BEFORE_BREAK, left.break),
-      cycle: reading(cycleLimit, left.cycle),
+      drive11: dailyReading('drive11'),
+      window14: dailyReading('window14'),
+      break:
+        book.break && reading('break', book.break.after, breakLeft, -breakLeft),
+      cycle: reading(
+        'cycle',
+        cycleLimit,
+        cycle.left,
+        cycleOverBy(cycle, ledger.stretches),
+      ),
     },
     canDrive: {
-      minutes,
-      until: now + minutes,
-      rule: endingRule,
-      urgency: urgencyOf(minutes),
+      ...allowed,
+      until: now + allowed.minutes,
+      urgency: urgencyOf(status, allowed.minutes),
     },
-    runOuts: RULES.flatMap(rule => runOutTimes(rule).map(at => ({ rule, at }))),
+    count: daily.reading && {
+      from: daily.reading.count.from,
+      leftOut: daily.reading.count.leftOut,
+      pair: daily.reading.pair,
+    },
+    runOuts: RULES.flatMap(rule => runOutTimes[rule].map(at => ({ rule, at }))),
     breakEndsAt:
-      status !== 'D' && tally.drivenSinceBreak > 0
-        ? now + BREAK_LENGTH - tally.notDriven
+      book.break && pause?.driven && status !== 'D'
+        ? now + book.break.length - pause.stopped
         : null,
-    restEndsAt:
-      isRest(status) && tally.rested < DAILY_REST
-        ? now + DAILY_REST - tally.rested
-        : null,
-    restart: isRest(status) && left.cycle < cycleLimit ? tally.rested : null,
-    withoutPairing:
-      tally.pairableSleeper && PAIRING_RULES.some(rule => left[rule] <= 0),
+    restart: isRest(status) && cycle.left < cycleLimit ? cycle.rested : null,
     leftRunningSince:
-      working && now - statusSince > PLAUSIBLE_STRETCH[status]
+      isWork(status) &&
+      now - statusSince > plausibleStretch(daily.limit, status)
         ? statusSince
         : null,
   };

@@ -1,48 +1,110 @@
-import { dayEnd, dayStart, type Calendar } from '../calendar';
-import { isRest } from '../duty';
-import { addDays, type LogDate, type Minute } from '../time';
-import { DAILY_REST, LONGEST_CYCLE_DAYS } from './limits';
-import type { HoursLog, StatusChange } from './tally';
+// How much of a log must be read for some days to be judged as the whole log would judge them.
+import { dateAt, daySpan, dayStart, type Calendar } from '../calendar';
+import { unique } from '../lists';
+import {
+  addDays,
+  DAY,
+  type DateRange,
+  type LogDate,
+  type Minute,
+} from '../time';
+import { cutAfter, cutBefore } from './longShifts';
+import {
+  LONGEST_CYCLE_DAYS,
+  RULE_BOOKS,
+  SIXTEEN_HOUR_DAY,
+  type RuleBook,
+} from './ruleBooks';
+import { hasClaim, ledgerOf, shiftAt, type Ledger } from './shifts';
+import { lengthOf, type HoursLog } from './stretches';
 
 /** The earliest minute that counts toward the cycle on `date`. */
 export function cycleLookback(calendar: Calendar, date: LogDate): Minute {
   return dayStart(calendar, addDays(date, 1 - LONGEST_CYCLE_DAYS));
 }
 
-/** Whether the driver has 10 hours of rest behind them at some time in a span. */
-function isRestedWithin(
-  changes: StatusChange[],
-  from: Minute,
-  to: Minute,
-): boolean {
-  let restBegan: Minute | null = null;
-  return changes.some(({ at, status }, index) => {
-    restBegan = isRest(status) ? restBegan ?? at : null;
-    const end = Math.min(changes[index + 1]?.at ?? to, to);
-    return restBegan !== null && end >= from && end - restBegan >= DAILY_REST;
-  });
+/** The rule books that judge `first` and the days after it. */
+function booksFrom({ profile, days }: HoursLog, first: LogDate): RuleBook[] {
+  return unique([
+    profile.book,
+    ...profile.earlierRules
+      .filter(({ through }) => through >= first)
+      .map(({ value }) => value.book),
+    ...Object.values(days).flatMap(
+      ({ signed }) => signed?.letterhead.book ?? [],
+    ),
+  ]).map(name => RULE_BOOKS[name]);
 }
 
-/**
- * Whether part of a log gives the same results from `date` on as the whole
- * log: it spans the cycle, and holds a rest that reset the daily clocks.
- */
-export function beginsEarlyEnough(
-  { calendar, changes }: HoursLog,
+/** A 16-hour claim depends on the last one, which depends on the one before, back to a long rest. */
+function sixteenHourLookback(
+  { shifts, calendar }: Ledger,
   date: LogDate,
-): boolean {
-  const first = changes[0]?.at ?? Infinity;
+): Minute {
+  let mattersFrom = cycleLookback(calendar, date);
+  let needed = Infinity;
+  for (
+    let index = shifts.length - 1;
+    shifts[index] && shifts[index]!.start >= mattersFrom;
+    index--
+  ) {
+    const shift = shifts[index]!;
+    if (
+      shift.start < dayStart(calendar, date) &&
+      shift.opening &&
+      lengthOf(shift.opening) >= SIXTEEN_HOUR_DAY.restoredBy
+    ) {
+      return Infinity;
+    }
+    if (hasClaim(shift, 'sixteen')) {
+      const weekStart = dayStart(
+        calendar,
+        addDays(dateAt(calendar, shift.start), -SIXTEEN_HOUR_DAY.daysBetween),
+      );
+      mattersFrom = Math.min(mattersFrom, weekStart);
+      // A day more shows where the shifts of that time really began.
+      needed = mattersFrom - DAY;
+    }
+  }
+  return needed;
+}
+
+/** Whether part of a log spans the cycle before `first`, and shows how the shift under way began. */
+export function beginsEarlyEnough(log: HoursLog, first: LogDate): boolean {
+  const begins = log.changes[0]?.at ?? Infinity;
+  const day = daySpan(log.profile, first);
   return (
-    first <= cycleLookback(calendar, date) &&
-    isRestedWithin(changes, first, dayStart(calendar, date))
+    begins <= cycleLookback(log.profile, first) &&
+    booksFrom(log, first).every(book => {
+      const ledger = ledgerOf(
+        log,
+        book,
+        Math.max(day.from, log.changes.at(-1)!.at),
+      );
+      const [shift] = ledger.shifts;
+      const settled =
+        !shift ||
+        (shift.closed && shift.lastWorkEnd + book.dailyRest <= day.from) ||
+        (shift.opening && lengthOf(shift.opening) >= book.dailyRest) ||
+        cutBefore(book, shift, day) >= 0;
+      return settled && begins <= sixteenHourLookback(ledger, first);
+    })
   );
 }
 
-/** Whether part of a log, known up to `end`, shows how `date`'s last shift ended. */
+/** Whether part of a log, known up to `end`, shows enough of how the last day's last shift went on. */
 export function endsLateEnough(
-  { calendar, changes }: HoursLog,
-  date: LogDate,
+  log: HoursLog,
+  { first, last }: DateRange,
   end: Minute,
 ): boolean {
-  return isRestedWithin(changes, dayEnd(calendar, date), end);
+  const day = daySpan(log.profile, last);
+  return booksFrom(log, first).every(book => {
+    const shift = shiftAt(ledgerOf(log, book, end).shifts, day.to);
+    return (
+      !shift ||
+      (shift.closed && shift.rests.at(-1)!.to < end) ||
+      cutAfter(book, shift, day) >= 0
+    );
+  });
 }

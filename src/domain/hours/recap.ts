@@ -1,10 +1,9 @@
-import { cycleOn } from '../calendar';
-import { isWork } from '../duty';
+import { dateAt, daySpan, rulesOn } from '../calendar';
 import { sum } from '../lists';
-import type { Cycle } from '../records';
-import { addDays, type LogDate, type Minute } from '../time';
-import { CYCLE_LIMITS, RESTART_REST } from './limits';
-import { tallyAt, type HoursLog } from './tally';
+import { addDays, HOUR, type LogDate, type Minute } from '../time';
+import { countCycle } from './cycle';
+import { CYCLE_LIMITS, type Cycle } from './ruleBooks';
+import { stretchesOf, workedBy, type HoursLog, type Span } from './stretches';
 
 /** The recap box of a paper log. */
 export interface DayRecap {
@@ -21,11 +20,11 @@ export interface CycleRecap {
     date: LogDate;
     worked: number;
     counted: number;
-    priorMinutes: boolean;
+    priorMinutes: number;
   }[];
   /** The midnights that begin each `date`, if no more work is done. */
   midnights: { date: LogDate; comesBack: number; available: number }[];
-  /** When the rest under way, or one begun now, reaches 34 hours. */
+  /** When the rest under way, or one begun now, is long enough to restart the cycle. */
   restartEndsAt: Minute;
 }
 
@@ -49,32 +48,33 @@ export function dayRecap(workByDay: number[], cycle: Cycle): DayRecap {
 }
 
 export function cycleRecap(log: HoursLog, now: Minute): CycleRecap {
-  const worked = { ...log.priorMinutes };
-  const {
-    date: today,
-    workByDay,
-    rested,
-  } = tallyAt(log, now, {
-    stretch({ status, date, at }, end) {
-      if (isWork(status)) {
-        worked[date] = (worked[date] ?? 0) + end - at;
-      }
-    },
-  });
-  const cycle = cycleOn(log.calendar, today);
+  const today = dateAt(log.profile, now);
+  const rules = rulesOn(log.profile, today);
+  const { cycle, restartHours } = rules;
+  const stretches = stretchesOf(log.changes, now);
+  const { workByDay, rested } = countCycle(log, rules, stretches, now);
+  const loggedOn = ({ from, to }: Span): number =>
+    stretches.length > 0
+      ? workedBy(stretches, to) - workedBy(stretches, from)
+      : 0;
   const oldestFirst = workByDay.slice(0, CYCLE_LIMITS[cycle].days).reverse();
   const restSoFar = sum(oldestFirst) > 0 ? rested : 0;
   return {
     days: oldestFirst.map((counted, index) => {
       const date = addDays(today, index + 1 - oldestFirst.length);
-      const priorMinutes = Boolean(log.priorMinutes[date]);
-      return { date, worked: worked[date] ?? 0, counted, priorMinutes };
+      const priorMinutes = log.priorMinutes[date] ?? 0;
+      return {
+        date,
+        worked: priorMinutes + loggedOn(daySpan(log.profile, date)),
+        counted,
+        priorMinutes,
+      };
     }),
     midnights: oldestFirst.map((comesBack, index) => ({
       date: addDays(today, index + 1),
       comesBack,
       available: availableAfter(index + 1, workByDay, cycle),
     })),
-    restartEndsAt: now + RESTART_REST - restSoFar,
+    restartEndsAt: now + restartHours * HOUR - restSoFar,
   };
 }

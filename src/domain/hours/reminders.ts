@@ -1,12 +1,14 @@
 import { isRest } from '../duty';
 import type { Minute } from '../time';
 import type { Clocks } from './clocks';
-import { WARNING_LEAD, type Rule } from './limits';
+import { WARNING_LEAD, type Rule } from './ruleBooks';
 
 export interface PlannedReminder {
   rule: Rule;
   firesAt: Minute;
   limitAt: Minute;
+  /** The limit itself, with whatever a claim adds. */
+  limit: number;
   /** A reminder during rest must wake nobody. */
   silent: boolean;
 }
@@ -28,6 +30,7 @@ export function planReminders(
       rule,
       firesAt: at - WARNING_LEAD,
       limitAt: at,
+      limit: clocks.readings[rule]!.limit,
       silent: isRest(clocks.status),
     }));
   return {

@@ -1,64 +1,74 @@
-import { groupBy, unique } from '../lists';
-import type { Exemption, LogDay } from '../records';
-import { addDays, type LogDate } from '../time';
-import type { Shift, Violation } from './history';
-import { PAPER_ALLOWANCE, SHORT_HAUL_SPAN } from './limits';
+import { dateAt, daySpan } from '../calendar';
+import type { Exemption } from '../records';
+import { addDays, type LogDate, type Minute } from '../time';
+import { PAPER_ALLOWANCE, SHORT_HAUL } from './ruleBooks';
+import { shiftsDuring, type Ledger, type Shift } from './shifts';
+import { workedBy, type HoursLog } from './stretches';
+
+/** One shift as a time record has it. */
+export interface TimeRecord {
+  start: Minute;
+  release: Minute;
+  minutesWorked: number;
+}
 
 /** What became of a day's mark under 49 CFR 395.1(e)(1). */
 export interface ShortHaul {
   standing: 'awaitingRelease' | 'met' | 'lapsed';
-  shifts: Shift[];
+  /** Empty unless the mark is met. */
+  timeRecords: TimeRecord[];
 }
 
-export type ShortHauls = Map<LogDate, ShortHaul>;
+/** A day's mark covers the shifts begun that day or, if none was, the one under way. */
+function shiftsMarkedOn({ shifts, calendar }: Ledger, date: LogDate): Shift[] {
+  const day = daySpan(calendar, date);
+  const worked = shiftsDuring(shifts, day);
+  const begun = worked.filter(({ start }) => start >= day.from);
+  return begun.length > 0 ? begun : worked;
+}
 
-function standingOf(shifts: Shift[]): ShortHaul['standing'] {
-  if (shifts.some(shift => shift.lastWorkEnd - shift.start > SHORT_HAUL_SPAN)) {
-    return 'lapsed';
+export function judgeShortHaul(
+  { days }: HoursLog,
+  ledger: Ledger,
+  date: LogDate,
+): ShortHaul | null {
+  if (!days[date]?.shortHaul) {
+    return null;
   }
-  const released =
-    shifts.length > 0 && shifts.every(shift => !shift.stillWorking);
-  return released ? 'met' : 'awaitingRelease';
-}
-
-/** A mark covers the shifts begun that day or, failing any, the one under way. */
-export function judgeShortHauls(
-  days: Record<LogDate, LogDay>,
-  allShifts: Shift[],
-): ShortHauls {
-  const begunOn = groupBy(allShifts, shift => shift.workDates[0]);
-  const judged: ShortHauls = new Map();
-  for (const { date, shortHaul } of Object.values(days)) {
-    if (shortHaul) {
-      const shifts =
-        begunOn.get(date) ??
-        allShifts.filter(shift => shift.workDates.includes(date));
-      judged.set(date, { standing: standingOf(shifts), shifts });
-    }
+  const { stretches } = ledger;
+  const shifts = shiftsMarkedOn(ledger, date);
+  if (shifts.some(shift => shift.lastWorkEnd - shift.start > SHORT_HAUL.span)) {
+    return { standing: 'lapsed', timeRecords: [] };
   }
-  return judged;
+  const released = (shift: Shift): boolean =>
+    shift.rests.at(-1)?.from === shift.lastWorkEnd;
+  if (shifts.length === 0 || !shifts.every(released)) {
+    return { standing: 'awaitingRelease', timeRecords: [] };
+  }
+  return {
+    standing: 'met',
+    timeRecords: shifts.map(({ start, lastWorkEnd: release }) => ({
+      start,
+      release,
+      minutesWorked: workedBy(stretches, release) - workedBy(stretches, start),
+    })),
+  };
 }
 
-function shiftsStanding(
-  shortHauls: ShortHauls,
-  standings: ShortHaul['standing'][],
-): Set<Shift> {
-  return new Set(
-    [...shortHauls.values()].flatMap(({ standing, shifts }) =>
-      standings.includes(standing) ? shifts : [],
-    ),
-  );
-}
-
-/** A short-haul shift needs no 30-minute break, 395.3(a)(3)(ii). */
-export function withoutExcusedBreaks(
-  violations: Violation[],
-  shortHauls: ShortHauls,
-): Violation[] {
-  const excused = shiftsStanding(shortHauls, ['met']);
-  return violations.filter(
-    ({ rule, shift }) => rule !== 'break' || !excused.has(shift),
-  );
+/** The standing of the mark that covers a shift, if any does. */
+export function shortHaulStandingOf(
+  log: HoursLog,
+  ledger: Ledger,
+  shift: Shift,
+): ShortHaul['standing'] | undefined {
+  const date = [shift.start, shift.lastWorkEnd]
+    .map(at => dateAt(log.profile, at))
+    .find(
+      each =>
+        log.days[each]?.shortHaul &&
+        shiftsMarkedOn(ledger, each).includes(shift),
+    );
+  return date ? judgeShortHaul(log, ledger, date)?.standing : undefined;
 }
 
 export function hasPaperAllowance(exemption: Exemption): boolean {
@@ -67,32 +77,4 @@ export function hasPaperAllowance(exemption: Exemption): boolean {
 
 export function allowanceStart(today: LogDate): LogDate {
   return addDays(today, 1 - PAPER_ALLOWANCE.within);
-}
-
-/** How many of the last 30 days have driving that isn't short-haul. */
-export function countLogDays(
-  days: Record<LogDate, LogDay>,
-  shifts: Shift[],
-  today: LogDate,
-): number {
-  const shortHaul = shiftsStanding(judgeShortHauls(days, shifts), [
-    'met',
-    'awaitingRelease',
-  ]);
-  const first = allowanceStart(today);
-  return unique(
-    shifts.flatMap(shift => (shortHaul.has(shift) ? [] : shift.drivingDates)),
-  ).filter(date => date >= first).length;
-}
-
-/** The standing of a day's own mark, or of the mark on a shift that runs into it. */
-export function standingOn(
-  date: LogDate,
-  days: Record<LogDate, LogDay>,
-  allShifts: Shift[],
-): ShortHaul['standing'] | undefined {
-  const judged = judgeShortHauls(days, allShifts);
-  const runsIn = ({ shifts }: ShortHaul): boolean =>
-    shifts.some(shift => shift.workDates.includes(date));
-  return (judged.get(date) ?? [...judged.values()].find(runsIn))?.standing;
 }

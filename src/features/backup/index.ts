@@ -1,4 +1,4 @@
-export { BackupNotice, DamageNotice } from './components/BackupNotices';
+export { useBackupNotice, useDamageNotice } from './hooks/useBackupNotices';
 export { useLastBackup } from './hooks/useLastBackup';
 export { BackupScreen } from './screens/BackupScreen';
 export { DamagedRecordsScreen } from './screens/DamagedRecordsScreen';

@@ -1,4 +1,4 @@
-export { OpenDefectsNotice } from './components/OpenDefects';
+export { useOpenDefectsNotice } from './hooks/useOpenDefectsNotice';
 export { useOpenDefectCount } from './hooks/useOpenDefectCount';
 export { CorrectionScreen } from './screens/CorrectionScreen';
 export { ReportScreen } from './screens/ReportScreen';

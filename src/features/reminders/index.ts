@@ -1,3 +1,3 @@
-export { ReminderNotice } from './components/ReminderNotice';
+export { useReminderNotice } from './hooks/useReminderNotice';
 export { ReminderSync } from './components/ReminderSync';
 export { RemindersScreen } from './screens/RemindersScreen';

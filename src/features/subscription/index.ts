@@ -1,4 +1,4 @@
-export { ProNotice } from './components/ProNotice';
+export { ProNotice, useProNotice } from './components/ProNotice';
 export { usePlanName } from './hooks/usePlanName';
 export { GoProScreen } from './screens/GoProScreen';
 export { SubscriptionScreen } from './screens/SubscriptionScreen';

@@ -14,7 +14,7 @@ const TONES = {
   danger: { border: 'over', icon: 'overText' },
 } as const;
 
-interface BannerProps {
+export interface Notice {
   icon: IconName;
   message: string;
   tone?: keyof typeof TONES;
@@ -26,7 +26,7 @@ export function Banner({
   message,
   tone = 'info',
   action,
-}: BannerProps): ReactElement {
+}: Notice): ReactElement {
   const borderColor = useColors()[TONES[tone].border];
   return (
     <View style={[useCardSurface(), styles.banner, { borderColor }]}>

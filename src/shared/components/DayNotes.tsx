@@ -1,21 +1,17 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayPage } from '../../domain/day/dayPage';
 import type { ShortHaul } from '../../domain/hours/shortHaul';
 import { formatDuration } from '../../domain/time';
-import { Banner } from './Banner';
+import { Banner, type Notice } from './Banner';
 
-export function ShortHaulNote({
-  standing,
-}: Pick<ShortHaul, 'standing'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      icon="map-marker-radius-outline"
-      tone={standing === 'lapsed' ? 'warning' : 'info'}
-      message={t(`day.shortHaul.${standing}`)}
-    />
-  );
+export function shortHaulNotice({ standing }: ShortHaul, t: TFunction): Notice {
+  return {
+    icon: 'map-marker-radius-outline',
+    tone: standing === 'lapsed' ? 'warning' : 'info',
+    message: t(`day.shortHaul.${standing}`),
+  };
 }
 
 /** What a day holds that its grid doesn't show. */
@@ -38,7 +34,7 @@ export function DayNotes({ page }: { page: DayPage }): ReactElement {
           })}
         />
       )}
-      {page.shortHaul && <ShortHaulNote standing={page.shortHaul.standing} />}
+      {page.shortHaul && <Banner {...shortHaulNotice(page.shortHaul, t)} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { FEDERAL_RULES } from '../../domain/hours/ruleBooks';
 import { translatorFor, type Language } from '../../i18n/translator';
 import { useServices } from '../../services/ServicesContext';
 import { useLogbook } from '../../store/hooks';
@@ -19,6 +20,12 @@ export function LanguageProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const language = useLanguage();
-  const translator = useMemo(() => translatorFor(language), [language]);
+  const { book, cycle, restartHours } = useLogbook(
+    state => state.recent?.driver.profile ?? FEDERAL_RULES,
+  );
+  const translator = useMemo(
+    () => translatorFor(language, { book, cycle, restartHours }),
+    [language, book, cycle, restartHours],
+  );
   return <I18nextProvider i18n={translator}>{children}</I18nextProvider>;
 }

@@ -8,5 +8,6 @@ export const DUTY_LOOK: Record<Duty, { icon: IconName; color: ColorName }> = {
   D: { icon: 'steering', color: 'driving' },
   ON: { icon: 'account-hard-hat-outline', color: 'onDuty' },
   PC: { icon: 'home-import-outline', color: 'off' },
+  AG: { icon: 'barn', color: 'off' },
   YM: { icon: 'warehouse', color: 'onDuty' },
 };

@@ -22,6 +22,7 @@ export type StackParams = {
   UnsignedDays: undefined;
   SignDaysOff: { dates: LogDate[] };
   Recap: undefined;
+  Exceptions: { at: Minute };
   Export: undefined;
   Roadside: undefined;
   NewReport: Pick<Report, 'kind'>;

@@ -35,12 +35,13 @@ const COMMON_REMARKS = {
   D: ['loaded', 'empty', 'bobtail'],
   ON: ['preTrip', 'fuel', 'loading', 'unloading', 'postTrip', 'dropAndHook'],
   PC: ['toLodging', 'toMeal', 'toParking'],
+  AG: ['livestock', 'crops', 'farmSupplies'],
   YM: ['toDock', 'dropAndHook'],
 } as const;
 
 const RECENT_PLACES = 6;
 
-function Suggestions({
+export function Suggestions({
   name,
   choices,
 }: {
@@ -70,16 +71,19 @@ function Suggestions({
 export function DutyField({
   name,
   label,
+  farmWork,
 }: {
   name: string;
   label?: string;
+  farmWork: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const offered = DUTIES.filter(duty => farmWork || duty !== 'AG');
   return (
     <ChipsField
       name={name}
       label={label ?? t('entry.status')}
-      choices={DUTIES.map(value => ({
+      choices={offered.map(value => ({
         value,
         label: t(`duty.${value}`),
         icon: DUTY_LOOK[value].icon,

@@ -3,7 +3,7 @@ import { dayPage, type DayPage } from '../../domain/day/dayPage';
 import { requireUnlocked } from '../../domain/entitlement';
 import type { Log } from '../../domain/log';
 import type { LogDate, Minute } from '../../domain/time';
-import { useHasPro, useNow, useToday } from '../../store/hooks';
+import { useHasPro, useNow, useRecentLog, useToday } from '../../store/hooks';
 import { dayWithLog } from '../../store/queries/dayQueries';
 import { useQuery, type Query } from '../../store/useQuery';
 import { useAttempt } from './useAttempt';
@@ -42,4 +42,9 @@ export function useChangeDay(): (page: DayPage, proceed: () => void) => void {
       requireUnlocked([page], today, pro);
       proceed();
     });
+}
+
+export function useTodayPage(): DayPage {
+  const [log, date, now] = [useRecentLog(), useToday(), useNow()];
+  return useMemo(() => dayPage(log, date, now), [log, date, now]);
 }

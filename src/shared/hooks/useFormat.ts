@@ -1,74 +1,16 @@
-import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dateAt, formatZonedTime, zoneOn } from '../../domain/calendar';
 import {
-  countDates,
-  HOUR,
-  weekdayOf,
-  type LogDate,
-  type Minute,
-} from '../../domain/time';
-import { useDriver, useToday } from '../../store/hooks';
-
-export interface Format {
-  /** "Fri", for 5. */
-  weekday(index: number): string;
-  /** "January 2027". */
-  month(date: LogDate): string;
-  /** "Fri, Jan 8". */
-  date(date: LogDate): string;
-  /** "Jan 8, 2027". */
-  fullDate(date: LogDate): string;
-  /** "Jan 6, Jan 7, Jan 8 and 4 more". */
-  dates(dates: LogDate[]): string;
-  /** "7 hours 10 minutes", for screen readers. */
-  inWords(minutes: number): string;
-}
-
-const DATES_NAMED = 3;
-
-function createFormat(t: TFunction): Format {
-  const name = (
-    list: 'weekdays' | 'months' | 'shortMonths',
-    index: number,
-  ): string => t(`calendar.${list}`).split(' ')[index] ?? '';
-  const written =
-    (pattern: 'month' | 'date' | 'fullDate' | 'shortDate') =>
-    (date: LogDate): string => {
-      const [year, month = 1, day] = date.split('-').map(Number);
-      return t(`calendar.patterns.${pattern}`, {
-        year,
-        day,
-        month: name(pattern === 'month' ? 'months' : 'shortMonths', month - 1),
-        weekday: name('weekdays', weekdayOf(date)),
-      });
-    };
-  return {
-    weekday: index => name('weekdays', index),
-    month: written('month'),
-    date: written('date'),
-    fullDate: written('fullDate'),
-    dates(dates) {
-      const list = [...dates]
-        .sort()
-        .slice(0, DATES_NAMED)
-        .map(written('shortDate'))
-        .join(', ');
-      const more = dates.length - DATES_NAMED;
-      return more > 0 ? t('calendar.andMore', { list, more }) : list;
-    },
-    inWords(total) {
-      const [hours, minutes] = [Math.floor(total / HOUR), total % HOUR];
-      return [
-        hours > 0 && t('units.hours', { count: hours }),
-        (minutes > 0 || hours === 0) && t('units.minutes', { count: minutes }),
-      ]
-        .filter(Boolean)
-        .join(' ');
-    },
-  };
-}
+  dateAt,
+  formatTime,
+  formatZonedTime,
+  zoneOn,
+} from '../../domain/calendar';
+import { homeZoneLike } from '../../domain/input/zones';
+import { countDates, DAY, weekdayOf, type Minute } from '../../domain/time';
+import { createFormat, type Format } from '../../i18n/format';
+import { useServices } from '../../services/ServicesContext';
+import { useDriver, useNow, useToday } from '../../store/hooks';
 
 export function useFormat(): Format {
   const { t } = useTranslation();
@@ -93,5 +35,23 @@ export function useWhen(): (at: Minute) => string {
     return `${
       thisWeek ? format.weekday(weekdayOf(date)) : format.fullDate(date)
     } ${time}`;
+  };
+}
+
+/** A time ahead, as short as can be: its day only if a day or more off, its zone only if the phone is in another. */
+export function useSoon(): (at: Minute) => string {
+  const format = useFormat();
+  const { profile } = useDriver();
+  const { clock } = useServices();
+  const now = useNow();
+  const away = useMemo(
+    () => homeZoneLike(clock.phoneZone(), now) !== profile.homeTz,
+    [clock, now, profile.homeTz],
+  );
+  return at => {
+    const time = (away ? formatZonedTime : formatTime)(profile.homeTz, at);
+    return at - now < DAY
+      ? time
+      : `${format.weekday(weekdayOf(dateAt(profile, at)))} ${time}`;
   };
 }

@@ -5,9 +5,11 @@ import {
   deleteEntry,
   editEntry,
   insertStretch,
+  setClaim,
   type EntryInput,
 } from '../../domain/edits/entries';
-import type { DutyEntry } from '../../domain/records';
+import type { ClaimKind } from '../../domain/hours/ruleBooks';
+import type { Claim, DutyEntry } from '../../domain/records';
 import { minuteOf, type Minute } from '../../domain/time';
 import type { VoiceActionKey } from '../../domain/voiceActions';
 import { changeLog, type SavedChange } from './changeLog';
@@ -28,10 +30,25 @@ export interface EntryActions {
     mayReplace?: boolean,
   ): Promise<SavedChange>;
   deleteEntry(entry: DutyEntry): Promise<SavedChange>;
+  makeClaim(entry: DutyEntry, claim: Claim): Promise<SavedChange>;
+  withdrawClaim(entry: DutyEntry, kind: ClaimKind): Promise<SavedChange>;
 }
 
 export function createEntryActions(deps: ActionDeps): EntryActions {
+  const changeClaim = (
+    entry: DutyEntry,
+    kind: ClaimKind,
+    claim: Claim | null,
+  ): Promise<SavedChange> =>
+    changeLog(deps, {
+      touches: () => [minuteOf(entry.startAt)],
+      apply: log => setClaim(log, entry.id, kind, claim),
+    });
+
   return {
+    makeClaim: (entry, claim) => changeClaim(entry, claim.kind, claim),
+
+    withdrawClaim: (entry, kind) => changeClaim(entry, kind, null),
     changeStatus: input =>
       changeLog(deps, {
         touches: (_, now) => [input.at, now],

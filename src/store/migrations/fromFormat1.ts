@@ -4,14 +4,37 @@ import { z } from 'zod';
 import type { Database } from '../../services/storage';
 import { dateSetSchema, datesIn } from '../storage/dateSet';
 
+const FORMAT_1_RULES = { book: 'federal', restartHours: 34 };
+
+const profile = z
+  .looseObject({
+    exemption: z.string(),
+    earlierCycles: z.array(
+      z.object({ through: z.string(), value: z.string() }),
+    ),
+  })
+  .transform(({ earlierCycles, ...rest }) => ({
+    ...rest,
+    ...FORMAT_1_RULES,
+    farmWork: false,
+    earlierRules: earlierCycles.map(({ through, value: cycle }) => ({
+      through,
+      value: { ...FORMAT_1_RULES, cycle, exemption: rest.exemption },
+    })),
+  }));
+
 const driver = z
-  .looseObject({ statement: z.unknown().optional() })
+  .looseObject({ profile, statement: z.unknown().optional() })
   .transform(({ statement, ...rest }) => ({ ...rest, priorHours: statement }));
+
+const letterhead = z
+  .looseObject({})
+  .transform(old => ({ ...old, ...FORMAT_1_RULES }));
 
 const day = z
   .looseObject({
     certification: z
-      .looseObject({ certifiedAt: z.string() })
+      .looseObject({ certifiedAt: z.string(), letterhead })
       .transform(({ certifiedAt, ...rest }) => ({ ...rest, at: certifiedAt }))
       .optional(),
   })

@@ -5,7 +5,10 @@ import {
   type PageWithSignature,
 } from '../../domain/day/dayPage';
 import { milesBetween } from '../../domain/day/details';
-import { allowanceStart } from '../../domain/hours/shortHaul';
+import {
+  allowanceStart,
+  hasPaperAllowance,
+} from '../../domain/hours/shortHaul';
 import type { Log } from '../../domain/log';
 import { minuteOf, type LogDate } from '../../domain/time';
 import { daySignatureKey } from '../storage/records';
@@ -59,11 +62,14 @@ export async function pagesOn(
   return pages;
 }
 
-export function allowanceLog(
+/** The last 30 days. Null for a driver who has no limit on log days. */
+export async function allowanceLog(
   logbook: OpenLogbook,
   today: LogDate,
-): Promise<Log> {
-  return readLog(logbook, allowanceStart(today), today);
+): Promise<Log | null> {
+  return hasPaperAllowance(logbook.driver.profile.exemption)
+    ? readLog(logbook, allowanceStart(today), today)
+    : null;
 }
 
 export interface MilesSuggestion {

@@ -175,7 +175,7 @@ export async function readLog(
   while (
     last &&
     later &&
-    !endsLateEnough(hoursOf(log), last, minuteOf(later))
+    !endsLateEnough(hoursOf(log), { first, last }, minuteOf(later))
   ) {
     dates = [...dates, later];
     log = { ...log, ...(await readEntries(logbook, dates)) };

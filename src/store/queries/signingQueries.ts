@@ -1,6 +1,6 @@
 import { dateAt } from '../../domain/calendar';
 import type { DayPage } from '../../domain/day/dayPage';
-import { ROADSIDE_DAYS } from '../../domain/hours/limits';
+import { ROADSIDE_DAYS } from '../../domain/hours/ruleBooks';
 import { unique } from '../../domain/lists';
 import {
   addDays,

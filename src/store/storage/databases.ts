@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { entitlementSchema } from '../../domain/entitlement';
-import { RULES } from '../../domain/hours/limits';
+import { RULES } from '../../domain/hours/ruleBooks';
 import { instantSchema } from '../../domain/records';
 import type { Database, StorageService } from '../../services/storage';
 import { FORMAT_KEY, saveBatch } from './recordStore';

@@ -9,6 +9,11 @@ export class Today {
     this.status = phone.screen.getByTestId('current-status');
   }
 
+  /** Brings every notice into view, where some are behind the count. */
+  async showNotices() {
+    await this.phone.tap(/more notices?$|avisos? más$/);
+  }
+
   clock(rule) {
     return this.phone.screen
       .getByTestId(`clock-${rule}`)
@@ -16,7 +21,7 @@ export class Today {
   }
 
   button(status) {
-    return ['PC', 'YM'].includes(status)
+    return ['PC', 'YM', 'AG'].includes(status)
       ? this.phone.control('switch', new RegExp(`^${status},`))
       : this.phone.control(
           'button',

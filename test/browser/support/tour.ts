@@ -47,10 +47,10 @@ export class Tour {
     await this.phone.page.goto(`/?textScale=${this.textScale}`);
   }
 
-  async beginWithWeek() {
+  async beginWith(scenario) {
     await this.phone.switchOn(
       '08 20:00',
-      `/?scenario=week&textScale=${this.textScale}`,
+      `/?scenario=${scenario}&textScale=${this.textScale}`,
     );
     await this.openTab('settings');
     await this.choose(`settings.choices.${this.theme}`);

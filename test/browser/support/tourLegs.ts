@@ -34,7 +34,7 @@ async function onboarding(tour, phone) {
 }
 
 async function logging(tour, phone) {
-  await tour.beginWithWeek();
+  await tour.beginWith('week');
   await tour.stop('resting');
   await tour.visit('recap.title', 'recap');
   await tour.visit('certify.title', 'certified day');
@@ -76,6 +76,9 @@ async function logging(tour, phone) {
   await tour.stop('left running');
   await tour.tap('common.close');
   await tour.stop('over the limits');
+  await tour.tap('notices.more_other');
+  await tour.stop('notices');
+  await tour.tap('common.close');
   await tour.visit('today.timeline', 'violations');
   await tour.tap('certify.title');
   await tour.stop('still driving');
@@ -84,7 +87,7 @@ async function logging(tour, phone) {
 }
 
 async function documents(tour, phone, exporting) {
-  await tour.beginWithWeek();
+  await tour.beginWith('week');
   await phone.waitUntil('09 06:00');
   await tour.tap('roadside.open');
   await tour.stop('roadside');
@@ -123,7 +126,7 @@ async function documents(tour, phone, exporting) {
 }
 
 async function settings(tour, phone) {
-  await tour.beginWithWeek();
+  await tour.beginWith('week');
   await tour.openTab('settings');
   await tour.stop('settings');
   for (const key of [
@@ -153,7 +156,7 @@ async function settings(tour, phone) {
 }
 
 async function accountAndBackup(tour, phone) {
-  await tour.beginWithWeek();
+  await tour.beginWith('week');
   await tour.openTab('settings');
   await tour.tap('account.title');
   await phone.setStandIn('Sign-in', 'timeout');
@@ -191,7 +194,29 @@ async function accountAndBackup(tour, phone) {
   await tour.stop('cannot open');
 }
 
+async function exceptions(tour, phone) {
+  await tour.beginWith('splits');
+  await tour.stop('asleep on a split');
+  await tour.visit('today.timeline', 'paired rests');
+  await phone.waitUntil('09 04:00');
+  await tour.tap('counting.open');
+  await tour.stop('how hours are counted');
+  await tour.visit('claims.title', 'exceptions');
+  await tour.openTab('settings');
+  await tour.tap('rules.title');
+  await tour.tap('rules.book');
+  await tour.stop('rule books');
+  await tour.choose('rules.books.texas.name');
+  await phone.control('checkbox', tour.label('duty.AG')).click();
+  await tour.tap('common.save');
+  await tour.stop('changing rules');
+  await tour.tap('common.change');
+  await tour.openTab('today');
+  await tour.stop('three clocks and AG');
+}
+
 export const TOUR_LEGS = {
+  exceptions,
   onboarding,
   logging,
   documents,

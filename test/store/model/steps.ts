@@ -1,12 +1,24 @@
 // What a driver can do, through the real store actions. Each step takes the app and a seeded random source.
 import { dateAt } from '../../../src/domain/calendar';
 import { DUTIES } from '../../../src/domain/duty';
+import {
+  BOOK_NAMES,
+  CLAIM_KINDS,
+  RESTART_HOURS,
+  RULE_BOOKS,
+} from '../../../src/domain/hours/ruleBooks';
 import { HOME_ZONES } from '../../../src/domain/input/zones';
-import { CYCLES, EXEMPTIONS } from '../../../src/domain/records';
+import { EXEMPTIONS } from '../../../src/domain/records';
 import { ITEM_CODES } from '../../../src/domain/report';
 import { addDays, DAY } from '../../../src/domain/time';
 import { VOICE_ACTION_KEYS } from '../../../src/domain/voiceActions';
-import { details, onboarding, reportInput, SIGNATURE } from '../../support/app';
+import {
+  details,
+  onboarding,
+  reportInput,
+  rulesInput,
+  SIGNATURE,
+} from '../../support/app';
 
 const nowOf = app => app.clock.getState().now;
 const todayOf = app => dateAt(app.state().recent.driver.profile, nowOf(app));
@@ -58,11 +70,23 @@ export const STEPS = {
       ...onboarding().identity,
       homeTz: random.pick(Object.values(HOME_ZONES)),
     }),
-  rules: (app, random) =>
-    app.saveRules({
-      cycle: random.pick(CYCLES),
-      exemption: random.pick(EXEMPTIONS),
-    }),
+  rules(app, random) {
+    const book = random.pick(BOOK_NAMES);
+    return app.saveRules(
+      rulesInput({
+        book,
+        cycle: random.pick(RULE_BOOKS[book].cycles),
+        restartHours: random.pick(RESTART_HOURS),
+        exemption: random.pick(EXEMPTIONS),
+      }),
+    );
+  },
+  claim: onEntry((app, entry, random) =>
+    app.makeClaim(entry, { kind: random.pick(CLAIM_KINDS) }),
+  ),
+  withdraw: onEntry((app, entry, random) =>
+    app.withdrawClaim(entry, random.pick(CLAIM_KINDS)),
+  ),
   carrier: (app, random) =>
     app.saveCarrier({
       ...onboarding().carrier,

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Html } from '../../../documents/html';
 import { logPage } from '../../../documents/logPage';
 import type { PageWithSignature } from '../../../domain/day/dayPage';
-import { ROADSIDE_DAYS } from '../../../domain/hours/limits';
+import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
 import { addDays, earlierOf, type DateRange } from '../../../domain/time';
 import { useServices } from '../../../services/ServicesContext';
 import { Note } from '../../../shared/components/AppText';

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PageWithSignature } from '../../../domain/day/dayPage';
-import { ROADSIDE_DAYS } from '../../../domain/hours/limits';
+import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
 import { addDays } from '../../../domain/time';
 import { Screen } from '../../../shared/components/Screen';
 import type { Html } from '../../../documents/html';

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDefectsOf } from '../../../domain/report';
-import { Banner } from '../../../shared/components/Banner';
 import { Section } from '../../../shared/components/Card';
 import { useLogbook } from '../../../store/hooks';
-import { useOpenDefectCount } from '../hooks/useOpenDefectCount';
 import { CorrectButton, DefectCard } from './DefectCard';
 
 export function OpenDefects(): ReactElement | null {
@@ -29,21 +26,4 @@ export function OpenDefects(): ReactElement | null {
       )}
     </Section>
   );
-}
-
-export function OpenDefectsNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const count = useOpenDefectCount();
-  return count > 0 ? (
-    <Banner
-      icon="wrench-outline"
-      tone="danger"
-      message={t('inspection.openCount', { count })}
-      action={{
-        label: t('common.view'),
-        onPress: () => navigation.navigate('Home', { screen: 'Inspection' }),
-      }}
-    />
-  ) : null;
 }

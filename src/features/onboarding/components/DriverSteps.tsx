@@ -13,6 +13,7 @@ import {
 import {
   RulesFields,
   rulesSchema,
+  typedRules,
 } from '../../../shared/forms/driver/RulesFields';
 import {
   typedVehicle,
@@ -54,7 +55,7 @@ export function RulesStep({ wizard }: { wizard: Wizard }): ReactElement {
     <WizardStep
       wizard={wizard}
       schema={rulesSchema}
-      blank={{ cycle: '70_8', exemption: '' }}
+      blank={typedRules()}
       answer={rules => ({ rules })}
     >
       <RulesFields />

@@ -20,7 +20,9 @@ import { WizardStep } from './WizardStep';
 function ChangesSince({
   calendar,
   today,
+  farmWork,
 }: {
+  farmWork: boolean;
   calendar: Calendar;
   today: LogDate;
 }): ReactElement {
@@ -75,7 +77,7 @@ function ChangesSince({
                 />
               )}
             </Row>
-            <DutyField name={`changes.${index}.duty`} />
+            <DutyField name={`changes.${index}.duty`} farmWork={farmWork} />
             <MomentField
               name={`changes.${index}.at`}
               label={t('entry.start')}
@@ -101,7 +103,7 @@ function ChangesSince({
 export function FirstDayStep({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
   const { identity, rules } = wizard.answers;
-  const calendar = plainCalendar(identity!.homeTz, rules!.cycle);
+  const calendar = { ...plainCalendar(identity!.homeTz), ...rules! };
   const today = useFromNow(now => dateAt(calendar, now));
   const schema = firstDaySchema(calendar, useReadNow());
   return (
@@ -118,7 +120,11 @@ export function FirstDayStep({ wizard }: { wizard: Wizard }): ReactElement {
     >
       <Note>{t('onboarding.firstDayHint')}</Note>
       <PriorHoursFields calendar={calendar} today={today} />
-      <ChangesSince calendar={calendar} today={today} />
+      <ChangesSince
+        farmWork={calendar.farmWork}
+        calendar={calendar}
+        today={today}
+      />
     </WizardStep>
   );
 }

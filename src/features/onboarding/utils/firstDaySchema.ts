@@ -3,6 +3,7 @@ import type { Calendar } from '../../../domain/calendar';
 import { DUTIES, dutyFields, isWork } from '../../../domain/duty';
 import type { OnboardingInput } from '../../../domain/edits/driver';
 import { isFullRest } from '../../../domain/edits/priorHours';
+import { figuresOf, type HoursRules } from '../../../domain/hours/ruleBooks';
 import type { Minute } from '../../../domain/time';
 import {
   priorHoursSchema,
@@ -25,7 +26,7 @@ export interface TypedFirstDay {
 }
 
 export function firstDaySchema(
-  calendar: Calendar,
+  calendar: Calendar & HoursRules,
   now: () => Minute,
 ): z.ZodType<OnboardingInput['firstDay'], TypedFirstDay> {
   return z
@@ -47,9 +48,13 @@ export function firstDaySchema(
           reject(context, problem('notAfterPrevious'), ...path);
         } else if (
           isWork(dutyFields(duty).status) &&
-          !isFullRest(priorHours.restBeganAt, at)
+          !isFullRest(calendar, priorHours.restBeganAt, at)
         ) {
-          reject(context, problem('restTooShort'), ...path);
+          reject(
+            context,
+            problem('restTooShort', figuresOf(calendar).restHours),
+            ...path,
+          );
         }
       });
       return {

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatZonedTime } from '../../../domain/calendar';
 import { planReminders } from '../../../domain/hours/reminders';
-import { clocksOf } from '../../../domain/log';
+import { figureFor } from '../../../domain/hours/ruleBooks';
 import {
-  useFromNow,
+  useFromClocks,
   useHasPro,
   useLogbook,
   useRecentLog,
@@ -24,16 +24,15 @@ export function ReminderSync(): null {
   const recheckCount = useReminders(state => state.recheckCount);
   const { homeTz } = log.driver.profile;
   // As text, so that a tick which leaves the plan alone renders nothing.
-  const plan = useFromNow(now =>
-    JSON.stringify(
-      planReminders(clocksOf(log, now), now, rule => pro && switchedOn[rule]),
-    ),
+  const plan = useFromClocks((clocks, now) =>
+    JSON.stringify(planReminders(clocks, now, rule => pro && switchedOn[rule])),
   );
 
   useEffect(() => {
-    void reconcile(JSON.parse(plan), ({ rule, limitAt, silent }) => ({
-      title: t(`reminders.titles.${rule}`),
+    void reconcile(JSON.parse(plan), ({ rule, limit, limitAt, silent }) => ({
+      title: t(`reminders.titles.${rule}`, figureFor({ rule, limit })),
       body: t(`reminders.bodies.${rule}`, {
+        ...figureFor({ rule, limit }),
         time: formatZonedTime(homeTz, limitAt),
       }),
       channelName: t(silent ? 'reminders.quietChannel' : 'reminders.channel'),

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RULES, type Rule } from '../../../domain/hours/limits';
+import { RULES, type Rule } from '../../../domain/hours/ruleBooks';
 import { minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
+import { Banner } from '../../../shared/components/Banner';
 import { ListCard } from '../../../shared/components/Card';
 import { ToggleRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
@@ -10,17 +11,20 @@ import { useAttempt } from '../../../shared/hooks/useAttempt';
 import { useWhen } from '../../../shared/hooks/useFormat';
 import {
   useActions,
+  useClocks,
   useLogbook,
   useNow,
   useReminders,
 } from '../../../store/hooks';
-import { ReminderNotice } from '../components/ReminderNotice';
+import { useReminderNotice } from '../hooks/useReminderNotice';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const attempt = useAttempt();
   const now = useNow();
+  const notice = useReminderNotice();
+  const { readings } = useClocks();
   const { savePreferences } = useActions();
   const switchedOn = useLogbook(state => state.preferences.reminders);
   const scheduled = useReminders(state => state.scheduled);
@@ -37,9 +41,9 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title={t('reminders.title')}>
       <Note>{t('reminders.intro')}</Note>
-      <ReminderNotice />
+      {notice && <Banner {...notice} />}
       <ListCard>
-        {RULES.map(rule => (
+        {RULES.filter(rule => readings[rule]).map(rule => (
           <ToggleRow
             key={rule}
             kind="switch"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { HoursRules } from '../../../domain/hours/ruleBooks';
 import { Note } from '../../../shared/components/AppText';
 import {
   CarrierFields,
@@ -12,14 +13,15 @@ import {
 import {
   RulesFields,
   rulesSchema,
+  typedRules,
 } from '../../../shared/forms/driver/RulesFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useActions, useDriver, useFeedback } from '../../../store/hooks';
 
-/** Says how a new zone or cycle takes effect, and resolves to whether to go on. */
+/** Says how a new zone or rule takes effect, and resolves to whether to go on. */
 function useExplainFirst(): (
-  change: 'zoneChange' | 'cycleChange',
+  change: 'zoneChange' | 'rulesChange',
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const ask = useFeedback(state => state.ask);
@@ -79,14 +81,18 @@ export function RulesScreen(): ReactElement {
   const { t } = useTranslation();
   const { saveRules } = useActions();
   const explainFirst = useExplainFirst();
-  const { cycle, exemption } = useDriver().profile;
-  const form = useZodForm(rulesSchema, { cycle, exemption });
+  const { profile } = useDriver();
+  const form = useZodForm(rulesSchema, typedRules(profile));
+  const sameHours = (rules: HoursRules): boolean =>
+    rules.book === profile.book &&
+    rules.cycle === profile.cycle &&
+    rules.restartHours === profile.restartHours;
   return (
     <FormScreen
       title={t('rules.title')}
       form={form}
       onSave={async rules =>
-        rules.cycle === cycle || (await explainFirst('cycleChange'))
+        sameHours(rules) || (await explainFirst('rulesChange'))
           ? saveRules(rules)
           : 'stay'
       }

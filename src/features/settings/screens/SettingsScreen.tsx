@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sum } from '../../../domain/lists';
 import { formatDuration } from '../../../domain/time';
+import { Banner } from '../../../shared/components/Banner';
 import { ListCard, Section } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { useAccount, useDriver } from '../../../store/hooks';
-import { BackupNotice, useLastBackup } from '../../backup';
+import { useBackupNotice, useLastBackup } from '../../backup';
 import { usePlanName } from '../../subscription';
 import { PreferenceChips } from '../components/PreferenceChips';
 
@@ -37,7 +38,9 @@ function LogbookRows(): ReactElement {
       <ListRow
         icon="timer-cog-outline"
         title={t('rules.title')}
-        detail={t(`cycles.${profile.cycle}`)}
+        detail={`${t(`rules.books.${profile.book}.name`)} · ${t(
+          'rules.cycleName',
+        )}`}
         onPress={() => navigate('Rules')}
       />
       <ListRow
@@ -64,11 +67,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const planName = usePlanName();
+  const backupNotice = useBackupNotice();
   const lastBackup = useLastBackup();
   const signedIn = useAccount(state => state.token !== null);
   return (
     <Screen isTab title={t('tabs.settings')}>
-      <BackupNotice />
+      {backupNotice && <Banner {...backupNotice} />}
       <Section title={t('settings.logbook')}>
         <LogbookRows />
       </Section>

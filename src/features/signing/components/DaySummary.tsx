@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayPage } from '../../../domain/day/dayPage';
+import { formatNumber } from '../../../domain/formatNumber';
 import { STATUSES } from '../../../domain/records';
 import { formatDuration } from '../../../domain/time';
+import { describeClaim, describePair } from '../../../i18n/describeHours';
 import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
@@ -14,12 +16,12 @@ import { DaySum } from '../../../shared/components/DaySum';
 import { Column, Row } from '../../../shared/components/Layout';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useChangeDay } from '../../../shared/hooks/useDay';
-import { describeViolation } from '../../../i18n/describeViolation';
-import { formatNumber } from '../../../domain/formatNumber';
+import { useViolationNotice } from '../../exceptions';
 
 export function DaySummary({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const violationNotice = useViolationNotice();
   const changeDay = useChangeDay();
   const { details, date } = page;
   return (
@@ -49,9 +51,21 @@ export function DaySummary({ page }: { page: DayPage }): ReactElement {
       {page.violations.map(violation => (
         <Banner
           key={violation.rule + violation.from}
-          icon="alert-octagon"
-          tone="danger"
-          message={describeViolation(violation, page.letterhead.homeTz, t)}
+          {...violationNotice(page, violation)}
+        />
+      ))}
+      {page.pairs.map(pair => (
+        <Banner
+          key={pair.completeAt}
+          icon="bed-outline"
+          message={describePair(page, pair, t)}
+        />
+      ))}
+      {page.claims.map(claim => (
+        <Banner
+          key={claim.kind + claim.at}
+          icon="gavel"
+          message={describeClaim(page, claim, t)}
         />
       ))}
       <Card>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROADSIDE_DAYS } from '../../../domain/hours/limits';
+import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
 import {
   addDays,
   datesThrough,

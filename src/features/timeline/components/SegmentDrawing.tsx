@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { hourMarks } from '../../../domain/calendar';
-import type { DayPage, DayViolation } from '../../../domain/day/dayPage';
+import type { DayPage } from '../../../domain/day/dayPage';
+import { hourLabel } from '../../../domain/day/grid';
 import type { Segment } from '../../../domain/day/segments';
+import type { Violation } from '../../../domain/hours/violations';
 import { AppText } from '../../../shared/components/AppText';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { RADIUS, SPACE } from '../../../shared/constants/tokens';
 import { themedStyles, useColors } from '../../../shared/hooks/useColors';
-import { hourLabel } from '../../../domain/day/grid';
 import { columnMiddle, COLUMNS_END, HOUR_GUTTER } from '../utils/columns';
 
 const BAR_WIDTH = 28;
@@ -16,7 +17,7 @@ const BAR_WIDTH = 28;
 interface SegmentDrawingProps {
   page: DayPage;
   segment: Segment;
-  violations: DayViolation[];
+  violations: Violation[];
 }
 
 function Hatch({ id }: { id: string }): ReactElement {

@@ -9,9 +9,10 @@ import {
 import { Pressable } from 'react-native-gesture-handler';
 import { formatTime } from '../../../domain/calendar';
 import type { DayPage } from '../../../domain/day/dayPage';
-import type { Segment } from '../../../domain/day/segments';
 import { violationsDuring } from '../../../domain/day/pageFacts';
+import type { Segment } from '../../../domain/day/segments';
 import { formatDuration } from '../../../domain/time';
+import { describeViolation } from '../../../i18n/describeHours';
 import { AppText } from '../../../shared/components/AppText';
 import { Column } from '../../../shared/components/Layout';
 import {
@@ -21,7 +22,7 @@ import {
   type ColorName,
 } from '../../../shared/constants/tokens';
 import { themedStyles } from '../../../shared/hooks/useColors';
-import { describeViolation } from '../../../i18n/describeViolation';
+import { exceptionNotes } from '../utils/exceptionNotes';
 import { SegmentDrawing } from './SegmentDrawing';
 
 const HEIGHT_PER_MINUTE = 0.5;
@@ -64,8 +65,12 @@ export function SegmentRow({
       'accentText',
     ],
     ...violations.map((each): [string, ColorName] => [
-      describeViolation(each, zone, t),
+      describeViolation(page, each, t),
       'overText',
+    ]),
+    ...exceptionNotes(page, segment, t).map((note): [string, ColorName] => [
+      note,
+      'accentText',
     ]),
   ];
   // Left to itself, VoiceOver would also read the hour labels.

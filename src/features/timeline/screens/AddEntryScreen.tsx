@@ -110,7 +110,7 @@ export function AddEntryScreen({
         )
       }
     >
-      <DutyField name="duty" />
+      <DutyField name="duty" farmWork={profile.farmWork} />
       <MomentField
         name="at"
         label={t('entry.start')}

@@ -6,8 +6,10 @@ import type { DutyEntry } from '../../../domain/records';
 import { minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import {
   DutyField,
   EntryNotesFields,
@@ -20,7 +22,6 @@ import { pastMoment, typedMoment } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
 import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
-import type { RouteProps } from '../../../shared/constants/routes';
 import {
   useActions,
   useDriver,
@@ -104,7 +105,10 @@ function EntryForm({
         />
       ) : (
         <>
-          <DutyField name="duty" />
+          <DutyField
+            name="duty"
+            farmWork={profile.farmWork || entry.special === 'AG'}
+          />
           <MomentField
             name="at"
             label={t('entry.start')}
@@ -114,6 +118,14 @@ function EntryForm({
         </>
       )}
       <EntryNotesFields duty={form.watch('duty')} />
+      <Button
+        kind="quiet"
+        icon="gavel"
+        label={t('claims.title')}
+        onPress={() =>
+          navigation.navigate('Exceptions', { at: minuteOf(entry.startAt) })
+        }
+      />
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { ClockReading } from '../../../domain/hours/clocks';
-import type { Rule } from '../../../domain/hours/limits';
+import { figureFor, type Rule } from '../../../domain/hours/ruleBooks';
 import { formatDuration } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { useCardSurface } from '../../../shared/components/Card';
@@ -30,11 +30,14 @@ export function ClockCard({
   const { inWords } = useFormat();
   const { limit, remaining, overBy, urgency } = reading;
   const look = URGENCY_LOOK[urgency];
-  const dueNow = rule === 'break' && urgency === 'out';
+  const dueNow = rule === 'break' && remaining === 0;
   const spoken = [
     dueNow
       ? t('clocks.breakDueSpoken')
-      : t(`clocks.spoken.${rule}`, { time: inWords(remaining) }),
+      : t(`clocks.spoken.${rule}`, {
+          time: inWords(remaining),
+          ...figureFor({ rule, limit }),
+        }),
     overBy > 0 && t('clocks.overBySpoken', { time: inWords(overBy) }),
   ];
   const borderColor = useColors()[look.border];
@@ -92,7 +95,11 @@ export function ClockCard({
       {onPress && (
         <Pressable
           role="button"
-          aria-label={t('recap.title')}
+          aria-label={
+            rule === 'cycle'
+              ? t('recap.title')
+              : t('counting.open', { clock: t(`clocks.names.${rule}`) })
+          }
           onPress={onPress}
           style={({ pressed }) => [
             StyleSheet.absoluteFill,

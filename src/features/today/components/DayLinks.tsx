@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { dayPage } from '../../../domain/day/dayPage';
 import { AppText } from '../../../shared/components/AppText';
 import { useCardSurface } from '../../../shared/components/Card';
 import { DayGraph } from '../../../shared/components/DayGraph';
@@ -10,8 +9,9 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { Tappable } from '../../../shared/components/Tappable';
 import { SPACE } from '../../../shared/constants/tokens';
+import { useTodayPage } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useNow, useRecentLog, useToday } from '../../../store/hooks';
+import { useToday } from '../../../store/hooks';
 
 function Link({
   icon,
@@ -65,10 +65,8 @@ export function DayLinks(): ReactElement {
 export function TodayGraph(): ReactElement {
   const format = useFormat();
   const { navigate } = useNavigation();
-  const log = useRecentLog();
-  const date = useToday();
-  const now = useNow();
-  const page = useMemo(() => dayPage(log, date, now), [log, date, now]);
+  const page = useTodayPage();
+  const { date } = page;
   return (
     <Tappable
       onPress={() => navigate('Timeline', { date })}

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dateAt, dateWithin } from '../../../domain/calendar';
 import { clocksOf } from '../../../domain/log';
 import type { DutyEntry } from '../../../domain/records';
 import { DAY, minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
-import { Banner } from '../../../shared/components/Banner';
+import type { Notice } from '../../../shared/components/Banner';
 import { DutyField, LocationField } from '../../../shared/forms/EntryFields';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { MomentField } from '../../../shared/forms/MomentField';
@@ -14,7 +14,7 @@ import { useOnForeground } from '../../../shared/hooks/useOnForeground';
 import {
   useCurrentEntry,
   useDriver,
-  useFromNow,
+  useFromClocks,
   useReadNow,
   useRecentLog,
   useToday,
@@ -49,50 +49,52 @@ function EndedSheet({
         }
         latest={today}
       />
-      <DutyField name="duty" label={t('leftRunning.then')} />
+      <DutyField
+        name="duty"
+        label={t('leftRunning.then')}
+        farmWork={profile.farmWork}
+      />
       <LocationField />
     </FormSheet>
   );
 }
 
 /** Asks when a status really ended: by a banner, and outright when the app is opened. */
-export function LeftRunningNotice(): ReactElement | null {
+export function useLeftRunning(): { notice: Notice | null; sheet?: ReactNode } {
   const { t } = useTranslation();
   const when = useWhen();
   const log = useRecentLog();
   const entry = useCurrentEntry();
   const readNow = useReadNow();
-  const since = useFromNow(now => clocksOf(log, now).leftRunningSince);
+  const since = useFromClocks(clocks => clocks.leftRunningSince);
   const [askingAbout, setAskingAbout] = useState(since);
   useOnForeground(() =>
     setAskingAbout(clocksOf(log, readNow()).leftRunningSince),
   );
 
   if (since === null || !entry) {
-    return null;
+    return { notice: null };
   }
   const message = t('leftRunning.message', {
     duty: t(`duty.${entry.status}`),
     time: when(since),
   });
-  return (
-    <>
-      <Banner
-        icon="timer-alert-outline"
-        tone="warning"
+  return {
+    notice: {
+      icon: 'timer-alert-outline',
+      tone: 'danger',
+      message,
+      action: {
+        label: t('leftRunning.mend'),
+        onPress: () => setAskingAbout(since),
+      },
+    },
+    sheet: askingAbout === since && (
+      <EndedSheet
+        entry={entry}
         message={message}
-        action={{
-          label: t('leftRunning.mend'),
-          onPress: () => setAskingAbout(since),
-        }}
+        onClose={() => setAskingAbout(null)}
       />
-      {askingAbout === since && (
-        <EndedSheet
-          entry={entry}
-          message={message}
-          onClose={() => setAskingAbout(null)}
-        />
-      )}
-    </>
-  );
+    ),
+  };
 }

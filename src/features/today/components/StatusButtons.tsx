@@ -17,6 +17,7 @@ import {
   type ColorName,
 } from '../../../shared/constants/tokens';
 import { useColors } from '../../../shared/hooks/useColors';
+import { useDriver } from '../../../store/hooks';
 
 /** From this height up, a phone has room for the buttons in two rows. */
 const TALL_PHONE = 740;
@@ -72,7 +73,10 @@ function StatusButton({
   );
 }
 
-function SpecialToggle(props: DutyButtonProps): ReactElement {
+function SpecialToggle({
+  named,
+  ...props
+}: DutyButtonProps & { named: boolean }): ReactElement {
   const { t } = useTranslation();
   const { ink, surface } = useDutyPaint(props);
   const name = t(`duty.${props.duty}`);
@@ -88,7 +92,7 @@ function SpecialToggle(props: DutyButtonProps): ReactElement {
         {props.duty}
       </AppText>
       <AppText variant="caption" color={ink} room="fixed" fill>
-        {name}
+        {named && name}
       </AppText>
       <Icon
         name={props.active ? 'toggle-switch' : 'toggle-switch-off-outline'}
@@ -107,6 +111,10 @@ export function StatusButtons({
   onChoose(duty: Duty): void;
 }): ReactElement {
   const tall = useWindowDimensions().height >= TALL_PHONE;
+  const specials: Duty[] =
+    useDriver().profile.farmWork || current?.special === 'AG'
+      ? ['PC', 'YM', 'AG']
+      : ['PC', 'YM'];
   const gap = tall ? 'sm' : 'xs';
   return (
     <Column gap="sm">
@@ -124,13 +132,14 @@ export function StatusButtons({
         </Row>
       ))}
       <Row gap={gap} align="stretch">
-        {(['PC', 'YM'] as const).map(special => {
+        {specials.map(special => {
           const active = current?.special === special;
           const next = active ? dutyFields(special).status : special;
           return (
             <SpecialToggle
               key={special}
               duty={special}
+              named={specials.length < 3}
               active={active}
               onPress={() => onChoose(next)}
             />

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateWithin } from '../../../domain/calendar';
 import type { Duty } from '../../../domain/duty';
-import { lastReading } from '../../../domain/log';
+import { clocksOf, lastReading } from '../../../domain/log';
 import { DAY } from '../../../domain/time';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip } from '../../../shared/components/Chip';
@@ -14,7 +14,6 @@ import { EntryNotesFields } from '../../../shared/forms/EntryFields';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { MomentField } from '../../../shared/forms/MomentField';
 import {
-  useClocks,
   useCurrentEntry,
   useDriver,
   useNow,
@@ -24,6 +23,7 @@ import {
 import {
   earliestChange,
   MINUTES_AGO,
+  useChosenTime,
   useStatusForm,
 } from '../hooks/useStatusForm';
 
@@ -73,7 +73,9 @@ function WhenField(): ReactElement {
 
 function NoHoursWarning(): ReactElement | null {
   const { t } = useTranslation();
-  return useClocks().canDrive.urgency === 'out' ? (
+  const log = useRecentLog();
+  const at = useChosenTime();
+  return clocksOf(log, at).canDrive.minutes === 0 ? (
     <Banner
       icon="alert-octagon"
       tone="danger"

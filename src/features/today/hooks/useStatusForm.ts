@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DUTIES, type Duty } from '../../../domain/duty';
 import type { EntryInput } from '../../../domain/edits/entries';
@@ -9,6 +10,7 @@ import {
 } from '../../../shared/forms/EntryFields';
 import {
   blankMoment,
+  minuteMeant,
   pastMoment,
   problem,
   reject,
@@ -17,7 +19,12 @@ import {
 import { useZodForm, type FormProps } from '../../../shared/forms/useZodForm';
 import { useChangeStatus } from '../../../shared/hooks/useChangeStatus';
 import { useWhen } from '../../../shared/hooks/useFormat';
-import { useCurrentEntry, useDriver, useReadNow } from '../../../store/hooks';
+import {
+  useCurrentEntry,
+  useDriver,
+  useNow,
+  useReadNow,
+} from '../../../store/hooks';
 
 export const MINUTES_AGO = [0, 5, 15, 30] as const;
 
@@ -74,4 +81,16 @@ export function useStatusForm(
     at: blankMoment(date),
   });
   return { form, onSave: useChangeStatus() };
+}
+
+/** Inside the form: the time that it would log so far. */
+export function useChosenTime(): Minute {
+  const { profile } = useDriver();
+  const now = useNow();
+  const [when, at] = useWatch<TypedStatus, ['when', 'at']>({
+    name: ['when', 'at'],
+  });
+  return when === 'typed'
+    ? Math.min(now, minuteMeant(profile, at) ?? now)
+    : now - when;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cycleRecap, type CycleRecap } from '../../../domain/hours/recap';
+import { sum } from '../../../domain/lists';
 import { hoursOf } from '../../../domain/log';
 import { addDays, formatDuration } from '../../../domain/time';
 import { AppText, Note } from '../../../shared/components/AppText';
@@ -34,7 +35,7 @@ export function RecapScreen(): ReactElement {
   const log = useRecentLog();
   const { readings, restart } = useClocks();
   const { days, midnights, restartEndsAt } = cycleRecap(hoursOf(log), useNow());
-  const { limit, remaining, overBy, urgency } = readings.cycle;
+  const { limit, remaining, urgency } = readings.cycle;
   const look = URGENCY_LOOK[urgency];
 
   function explain({
@@ -49,10 +50,7 @@ export function RecapScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('recap.title')}
-      subtitle={t(`cycles.${log.driver.profile.cycle}`)}
-    >
+    <Screen title={t('recap.title')} subtitle={t('rules.cycleName')}>
       <Card featured tone={look.border}>
         <AppText variant="label" color="secondary">
           {t('recap.left')}
@@ -63,7 +61,7 @@ export function RecapScreen(): ReactElement {
         <ProgressPill fraction={remaining / limit} color={look.bar} />
         <Note>
           {t('recap.used', {
-            used: formatDuration(limit - remaining + overBy),
+            used: formatDuration(sum(days.map(({ counted }) => counted))),
             limit: formatDuration(limit),
           })}
         </Note>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateWithin, type Calendar } from '../../../domain/calendar';
+import { figuresOf, type HoursRules } from '../../../domain/hours/ruleBooks';
 import { parseHours } from '../../../domain/input/numbers';
 import { chunk, sum } from '../../../domain/lists';
 import { DAY, formatDuration, type LogDate } from '../../../domain/time';
@@ -20,7 +21,7 @@ export function PriorHoursFields({
   calendar,
   today,
 }: {
-  calendar: Calendar;
+  calendar: Calendar & HoursRules;
   today: LogDate;
 }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function PriorHoursFields({
   );
   return (
     <>
-      <Section title={t('priorHours.lastRest')}>
+      <Section title={t('priorHours.lastRest', figuresOf(calendar))}>
         <MomentField
           name="priorHours.rest"
           label={t('priorHours.restBegan')}
@@ -48,7 +49,7 @@ export function PriorHoursFields({
         <LocationField name="priorHours.location" />
       </Section>
       <Section title={t('priorHours.hoursBefore')}>
-        <Note>{t('priorHours.hoursHint')}</Note>
+        <Note>{t('priorHours.hoursHint', figuresOf(calendar))}</Note>
         {chunk(dates, 2).map(pair => (
           <Row key={pair[0]} align="flex-start">
             {pair.map(date => (

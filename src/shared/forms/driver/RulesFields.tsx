@@ -1,40 +1,111 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { CYCLES, EXEMPTIONS } from '../../../domain/records';
+import {
+  BOOK_NAMES,
+  CYCLES,
+  FEDERAL_RULES,
+  figuresOf,
+  RESTART_HOURS,
+  RULE_BOOKS,
+  type BookName,
+} from '../../../domain/hours/ruleBooks';
+import { EXEMPTIONS, type Profile } from '../../../domain/records';
 import { Section } from '../../components/Card';
-import { RadioField } from '../ChoiceFields';
+import { CheckField, RadioField } from '../ChoiceFields';
+import { ListField } from '../PickerFields';
 import { oneOf } from '../schemas';
 
-export const rulesSchema = z.object({
-  cycle: oneOf(CYCLES),
-  exemption: oneOf(EXEMPTIONS),
-});
+const [USUAL_RESTART, SHORT_RESTART] = RESTART_HOURS;
+
+export const rulesSchema = z
+  .object({
+    book: z.enum(BOOK_NAMES),
+    cycle: z.enum(CYCLES),
+    exemption: oneOf(EXEMPTIONS),
+    shortRestart: z.boolean(),
+    farmWork: z.boolean(),
+  })
+  .transform(({ shortRestart, ...rest }) => ({
+    ...rest,
+    restartHours: shortRestart ? SHORT_RESTART : USUAL_RESTART,
+  }));
+
+type TypedRules = z.input<typeof rulesSchema>;
+
+export function typedRules(profile?: Profile): TypedRules {
+  const { book, cycle, restartHours } = profile ?? FEDERAL_RULES;
+  return {
+    book,
+    cycle,
+    exemption: profile?.exemption ?? '',
+    shortRestart: restartHours === SHORT_RESTART,
+    farmWork: profile?.farmWork ?? false,
+  };
+}
 
 export function RulesFields(): ReactElement {
   const { t } = useTranslation();
-  const exemptions = EXEMPTIONS.map(value => ({
-    value,
-    label: t(`exemptions.${value}.name`),
-    detail: t(`exemptions.${value}.detail`),
-  }));
+  const { setValue } = useFormContext<TypedRules>();
+  const [book, cycle] = useWatch<TypedRules, ['book', 'cycle']>({
+    name: ['book', 'cycle'],
+  });
+  const { cycles } = RULE_BOOKS[book];
+  useEffect(() => {
+    if (!cycles.includes(cycle)) {
+      setValue('cycle', cycles[0]!);
+    }
+  }, [cycle, cycles, setValue]);
+  const whoMayUse = (name: BookName): string =>
+    t(`rules.books.${name}.who`, figuresOf({ ...FEDERAL_RULES, book: name }));
+
   return (
     <>
-      <Section title={t('rules.cycle')}>
-        <RadioField
-          name="cycle"
-          label={t('rules.cycle')}
-          choices={CYCLES.map(value => ({
-            value,
-            label: t(`cycles.${value}`),
-          }))}
-        />
-      </Section>
       <Section title={t('rules.exemption')}>
         <RadioField
           name="exemption"
           label={t('rules.exemption')}
-          choices={exemptions}
+          choices={EXEMPTIONS.map(value => ({
+            value,
+            label: t(`exemptions.${value}.name`),
+            detail: t(`exemptions.${value}.detail`),
+          }))}
+        />
+      </Section>
+      <Section title={t('rules.hours')}>
+        <ListField
+          name="book"
+          label={t('rules.book')}
+          hint={whoMayUse(book)}
+          choices={BOOK_NAMES.map(value => ({
+            value,
+            label: t(`rules.books.${value}.name`),
+            detail: whoMayUse(value),
+          }))}
+        />
+        <RadioField
+          name="cycle"
+          label={t('rules.cycle')}
+          choices={cycles.map(value => ({
+            value,
+            label: t(
+              'rules.cycleName',
+              figuresOf({ ...FEDERAL_RULES, cycle: value }),
+            ),
+          }))}
+        />
+      </Section>
+      <Section title={t('rules.specialWork')}>
+        <CheckField
+          name="shortRestart"
+          label={t('rules.shortRestart', { restartHours: SHORT_RESTART })}
+          hint={t('rules.shortRestartHint')}
+        />
+        <CheckField
+          name="farmWork"
+          label={t('duty.AG')}
+          hint={t('rules.farmWorkHint')}
         />
       </Section>
     </>

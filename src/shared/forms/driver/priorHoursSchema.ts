@@ -9,7 +9,11 @@ import {
   isFullRest,
   type PriorHoursInput,
 } from '../../../domain/edits/priorHours';
-import { LONGEST_CYCLE_DAYS } from '../../../domain/hours/limits';
+import {
+  figuresOf,
+  LONGEST_CYCLE_DAYS,
+  type HoursRules,
+} from '../../../domain/hours/ruleBooks';
 import { isDecimalOrMinutes, parseHours } from '../../../domain/input/numbers';
 import { unique } from '../../../domain/lists';
 import {
@@ -57,7 +61,7 @@ export function priorDates(
 }
 
 export function priorHoursSchema(
-  calendar: Calendar,
+  calendar: Calendar & HoursRules,
   now: () => Minute,
 ): z.ZodType<PriorHoursInput, TypedPriorHours> {
   return z
@@ -67,8 +71,13 @@ export function priorHoursSchema(
       hours: z.record(z.string(), optionalText(LONGEST.code).optional()),
     })
     .transform(({ rest, location, hours }, context) => {
-      if (!isFullRest(rest, now())) {
-        return reject(context, problem('restUnfinished'), 'rest', 'time');
+      if (!isFullRest(calendar, rest, now())) {
+        return reject(
+          context,
+          problem('restUnfinished', figuresOf(calendar).restHours),
+          'rest',
+          'time',
+        );
       }
       const minutesWorked: PriorHoursInput['minutesWorked'] = {};
       for (const date of priorDates(

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../shared/components/Banner';
+import type { Notice } from '../../../shared/components/Banner';
 import { useAttempt } from '../../../shared/hooks/useAttempt';
 import { useHasPro, useLogbook, useReminders } from '../../../store/hooks';
 import type { ReminderState } from '../../../store/reminderStore';
-import { ProNotice } from '../../subscription';
+import { useProNotice } from '../../subscription';
 
 type Trouble = 'denied' | 'failed' | 'inexact';
 
@@ -19,7 +18,7 @@ function troubleOf({ access, failed }: ReminderState): Trouble | null {
 }
 
 /** Says why reminders won't come as they should, with the button that mends it. */
-export function ReminderNotice(): ReactElement {
+export function useReminderNotice(): Notice | null {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const pro = useHasPro();
@@ -30,20 +29,17 @@ export function ReminderNotice(): ReactElement {
   const wanted = useLogbook(state =>
     Object.values(state.preferences.reminders).includes(true),
   );
-  return (
-    <>
-      {wanted && trouble && (pro || trouble === 'denied') && (
-        <Banner
-          icon="bell-alert-outline"
-          tone="warning"
-          message={t(`reminders.trouble.${trouble}`)}
-          action={{
-            label: t(trouble === 'failed' ? 'common.retry' : 'reminders.allow'),
-            onPress: () => attempt(mend),
-          }}
-        />
-      )}
-      <ProNotice feature="reminders" />
-    </>
-  );
+  const proNotice = useProNotice('reminders');
+  if (!wanted || !trouble || (!pro && trouble !== 'denied')) {
+    return proNotice;
+  }
+  return {
+    icon: 'bell-alert-outline',
+    tone: 'warning',
+    message: t(`reminders.trouble.${trouble}`),
+    action: {
+      label: t(trouble === 'failed' ? 'common.retry' : 'reminders.allow'),
+      onPress: () => attempt(mend),
+    },
+  };
 }
