@@ -55,7 +55,7 @@ for (const behavior of ['slow', 'failing']) {
     await today.logAt('15 19:00', 'Driving');
     await expect(phone.scheduled).toHaveCount(4);
     await phone.waitUntil('15 20:02');
-    await expect(phone.text('Reminders are off without Pro.')).toBeVisible();
+    await today.expectFurtherNotice('Reminders are off without Pro.');
     await expect(phone.scheduled).toHaveCount(0);
   });
 }

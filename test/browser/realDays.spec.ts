@@ -155,9 +155,7 @@ test('a real week in the cab', async ({
   await test.step('marks a short-haul day', async () => {
     await today.logAt('13 06:00', 'Driving');
     await today.logAt('13 15:00', 'Off');
-    await expect(
-      phone.text('3 of 8 log days used in the last 30'),
-    ).toBeVisible();
+    await today.expectFurtherNotice('3 of 8 log days used in the last 30');
     await timeline.open();
     await expect(timeline.columns).toContainText('Violation: 30-minute break');
     await phone.tap('Day details');
@@ -165,14 +163,12 @@ test('a real week in the cab', async ({
     await phone.save();
     await expect(timeline.columns).not.toContainText('Violation');
     await phone.back();
-    await expect(
-      phone.text('2 of 8 log days used in the last 30'),
-    ).toBeVisible();
+    await today.expectFurtherNotice('2 of 8 log days used in the last 30');
   });
 
   await test.step('shows the roadside view with Pro expired', async () => {
     await phone.setStandIn('Plan', 'expired');
-    await expect(phone.text('Reminders are off without Pro.')).toBeVisible();
+    await today.expectFurtherNotice('Reminders are off without Pro.');
     await phone.tap('Roadside');
     await expect(exporting.previewPages).toHaveCount(9);
     await expect(exporting.previewPages).toContainText([

@@ -18,7 +18,7 @@ test('a new zone, cycle, carrier and truck say so first and leave signed days al
   await phone.tap(/^Rules and exemption/);
   await phone.choose('60 hours / 7 days');
   await phone.tap('Save');
-  await expect(phone.question).toContainText('applies from today');
+  await expect(phone.question).toContainText('apply from today');
   await phone.tap('Change');
   await phone.tap(/^Carrier/);
   await phone.fill({ 'Carrier name': 'Other Lines' });
@@ -74,7 +74,7 @@ test('Spanish reaches the screens and reminders, but not the documents', async (
     /Tu pausa/,
     /de manejo/,
     /Tu jornada/,
-    /en el ciclo/,
+    /de ciclo/,
   ]);
   await phone.restart();
   await expect(today.headline).toContainText('Puedes manejar 8:00');

@@ -60,13 +60,13 @@ export function byEveryReading({ driver, entries }, now) {
       at: starts[index] - starts[0],
     })),
   );
-  const running = letters =>
-    [...minutes].reduce(
-      (sums, letter) => (
-        sums.push(sums.at(-1) + letters.includes(letter)), sums
-      ),
-      [0],
-    );
+  function running(letters) {
+    let total = 0;
+    return [
+      0,
+      ...[...minutes].map(letter => (total += letters.includes(letter))),
+    ];
+  }
   const [driven, worked] = [running('D'), running('DW')];
 
   const berthOf = ([from, to]) =>

@@ -9,9 +9,11 @@ export class Today {
     this.status = phone.screen.getByTestId('current-status');
   }
 
-  /** Brings every notice into view, where some are behind the count. */
-  async showNotices() {
-    await this.phone.tap(/more notices?$|avisos? más$/);
+  /** Checks for a notice that stands behind a more urgent one. */
+  async expectFurtherNotice(text) {
+    await this.phone.tap(/more notices?$/);
+    await expect(this.phone.sheet).toContainText(text);
+    await this.phone.tap('Close');
   }
 
   clock(rule) {
