@@ -137,15 +137,16 @@ export function replayLog(input: ReplayInput): object {
       to: shortIso(to),
     })),
     totals: Object.fromEntries(
-      dayPages(log, firstDate, today, now).map(({ date, totals }) => [
-        date,
-        Object.fromEntries(
-          Object.entries(totals).map(([line, total]) => [
-            line,
-            formatDuration(total),
-          ]),
-        ),
-      ]),
+      dayPages(log, firstDate, today, now).map(
+        ({ date, totals, beforeLog }) => [
+          date,
+          Object.fromEntries(
+            Object.entries({ ...totals, OFF: totals.OFF + beforeLog }).map(
+              ([line, total]) => [line, formatDuration(total)],
+            ),
+          ),
+        ],
+      ),
     ),
   };
 }

@@ -23,6 +23,7 @@ export function sampleDriver(
       ...FEDERAL_RULES,
       ...rules,
       earlierRules: [],
+      earlierIdentities: [],
       farmWork: false,
     },
     carrier: {
@@ -31,6 +32,7 @@ export function sampleDriver(
       mainOffice: '100 Main St, Dallas, TX',
       homeTerminal: '200 Depot Rd, Fort Worth, TX',
     },
+    earlierCarriers: [],
     vehicles: [
       { id: SAMPLE_TRUCK, unit: '123', plate: 'TX R12 345', archived: false },
     ],

@@ -1,11 +1,12 @@
 import { dateAt, dayStart } from '../../src/domain/calendar';
-import { letterheadOn } from '../../src/domain/day/dayPage';
+import { loggedLists } from '../../src/domain/day/details';
+import { letterheadOf } from '../../src/domain/day/letterhead';
 import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
 import { groupBy } from '../../src/domain/lists';
 import type { Log } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
-import type { Driver, DutyEntry } from '../../src/domain/records';
+import type { Driver, DutyEntry, LogDay } from '../../src/domain/records';
 import {
   correctDefect,
   ITEM_CODES,
@@ -20,6 +21,7 @@ import {
   type LogDate,
   type Minute,
 } from '../../src/domain/time';
+import { tripsOf } from '../../src/domain/trip';
 import { allRecords } from '../../src/store/actions/changedRecords';
 import {
   daySignatureKey,
@@ -164,24 +166,33 @@ export function sampleLogbook({
     );
     const last = log.entries.at(-1)!;
     const miles = last.odometer! - previous.odometer!;
-    log.days[date] = {
-      date,
-      shortHaul: false,
-      details: {
-        miles,
-        minutesDriven: Math.round(miles / MILES_PER_MINUTE),
-        trucks: '123',
-        trailers: '20544',
-        shippingDocs: `BOL ${random.between(100_000, 999_999)}`,
-        coDriver: '',
-        units: ['123'],
-      },
+    const trip = {
+      trailers: ['20544'],
+      shipments: [`BOL ${random.between(100_000, 999_999)}`],
+      coDriver: '',
     };
-    const lately = { ...log, entries: log.entries.slice(-30) };
-    log.days[date].signed = {
-      at: isoOf(Math.max(midnight, minuteOf(last.startAt))),
-      digest: digestOf(wholeDaysOf(lately)(date)),
-      letterhead: letterheadOn(driver, date),
+    const day: LogDay = {
+      date,
+      tripChanges: [{ ...trip, at: isoOf(midnight) }],
+    };
+    const lately = {
+      ...log,
+      entries: log.entries.slice(-30),
+      days: { [date]: day },
+    };
+    const whole = wholeDaysOf(lately)(date);
+    const details = {
+      ...loggedLists(driver, tripsOf(lately), whole.segments),
+      miles,
+    };
+    log.days[date] = {
+      ...day,
+      signed: {
+        at: isoOf(Math.max(midnight, minuteOf(last.startAt))),
+        digest: digestOf(whole, details),
+        letterhead: letterheadOf(driver, day, whole.segments),
+        details,
+      },
     };
   }
 

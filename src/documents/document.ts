@@ -1,9 +1,11 @@
 import moment from 'moment-timezone';
+import { homeTerminalOf } from '../domain/day/letterhead';
 import { sum } from '../domain/lists';
-import type { Carrier } from '../domain/records';
+import type { DayCarrier, Letterhead } from '../domain/records';
 import { MS_PER_MINUTE, type Minute } from '../domain/time';
 import { html, type Html } from './html';
 import { STYLE } from './style';
+import { carrierName } from './wording';
 
 /** Each page starts on a new sheet of US Letter. The printer adds the margins. */
 export function documentOf(title: string, pages: Html[]): string {
@@ -44,15 +46,15 @@ export function boxes(...rows: Box[][]): Html {
   return html`<div class="boxes">${rows.map(boxRow)}</div>`;
 }
 
-export function carrierBoxes(carrier: Carrier): Box[][] {
+export function carrierBoxes(carrier: DayCarrier, zone: string): Box[][] {
   return [
     [
-      ['Carrier', carrier.name, 3],
+      ['Carrier', carrierName(carrier, zone), 3],
       ['USDOT number', carrier.usdot],
     ],
     [
       ['Main office address', carrier.mainOffice],
-      ['Home terminal', carrier.homeTerminal],
+      ['Home terminal', homeTerminalOf(carrier)],
     ],
   ];
 }
@@ -100,4 +102,21 @@ export function signatureImage(
 
 export function dateAndTime(zone: string, at: Minute): string {
   return moment.tz(at * MS_PER_MINUTE, zone).format('MMM D, YYYY, h:mm A z');
+}
+
+export function signatureBoxes(
+  { driverName, homeTz }: Letterhead,
+  signedAt: Minute | null,
+  signature?: string,
+): Html {
+  return boxes([
+    [
+      `Driver’s signature: ${driverName}`,
+      signatureImage(
+        signedAt === null ? undefined : signature,
+        'NOT CERTIFIED',
+      ),
+    ],
+    ['Signed', signedAt === null ? '' : dateAndTime(homeTz, signedAt)],
+  ]);
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { zoneAbbreviation } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
+import { hasRecord } from '../domain/day/pageFacts';
 import { minutesOfKind } from '../domain/day/segments';
 import type { DutyEntry } from '../domain/records';
 import { formatDuration, minuteOf } from '../domain/time';
@@ -59,6 +60,13 @@ function totalsRow(page: DayPage): CsvRow {
   const { totals, details, segments } = page;
   const ifAny = (minutes: number): string =>
     minutes > 0 ? formatDuration(minutes) : '';
+  if (!hasRecord(page)) {
+    return {
+      Row: 'Day total',
+      'Not recorded': ifAny(page.end - page.start),
+      'Stated on duty': ifAny(page.priorMinutes),
+    };
+  }
   return {
     Row: 'Day total',
     'Off duty': formatDuration(totals.OFF),
@@ -66,15 +74,17 @@ function totalsRow(page: DayPage): CsvRow {
     Driving: formatDuration(totals.D),
     'On duty': formatDuration(totals.ON),
     'Clock change (minutes)': page.clockChange || '',
-    'Not recorded': ifAny(minutesOfKind(segments, 'notRecorded')),
+    'Not recorded': ifAny(
+      minutesOfKind(segments, 'notRecorded') + page.beforeLog,
+    ),
     'Not yet elapsed': ifAny(minutesOfKind(segments, 'notElapsed')),
     Unreadable: ifAny(page.unreadable),
     'Stated on duty': ifAny(page.priorMinutes),
     Miles: details.miles,
-    Truck: details.trucks,
-    Trailer: details.trailers,
-    'Shipping documents': details.shippingDocs,
-    'Co-driver': details.coDriver,
+    Truck: details.trucks.join(', '),
+    Trailer: details.trailers.join(', '),
+    'Shipping documents': details.shipments.join(', '),
+    'Co-driver': details.coDrivers.join(', '),
     'Short-haul': page.shortHaul?.standing === 'met' ? 'Yes' : '',
     Violations: page.violations
       .map(violation => `${violationName(page, violation)}.`)

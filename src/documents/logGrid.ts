@@ -108,10 +108,14 @@ function specialLabels({ segments }: DayPage, grid: DayGrid): Html[] {
   });
 }
 
-function sumRows(page: DayPage): [string, string][] {
+/** The rows under the four totals, down to the day's 24:00. */
+export function sumRows(page: DayPage): [string, string][] {
   const rows: [string, string][] = [];
   if (page.unreadable > 0) {
     rows.push(['Unreadable', formatDuration(page.unreadable)]);
+  }
+  if (page.beforeLog > 0) {
+    rows.push(['Before this log', formatDuration(page.beforeLog)]);
   }
   if (page.clockChange !== 0) {
     rows.push(['Clock change', formatSignedDuration(page.clockChange)]);

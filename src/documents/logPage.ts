@@ -1,6 +1,6 @@
 import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage, PageWithSignature } from '../domain/day/dayPage';
-import { hasRecord, minutesWorked } from '../domain/day/pageFacts';
+import { minutesWorked } from '../domain/day/pageFacts';
 import type { Segment } from '../domain/day/segments';
 import { formatNumber } from '../domain/formatNumber';
 import { SHORT_HAUL } from '../domain/hours/ruleBooks';
@@ -11,7 +11,7 @@ import {
   carrierBoxes,
   dateAndTime,
   pageHeader,
-  signatureImage,
+  signatureBoxes,
   table,
 } from './document';
 import { html, type Html } from './html';
@@ -21,8 +21,10 @@ import {
   DUTY_NAMES,
   exceptionLines,
   EXEMPTION_CLAIMS,
+  licenseOf,
   longDate,
   MANUAL_RECORD,
+  milesOf,
   rulesName,
   shortDate,
   timeOn,
@@ -31,36 +33,35 @@ import {
 
 const HATCHED = {
   notRecorded: 'Not recorded',
+  beforeLog: 'Before this log',
   notElapsed: 'Not yet elapsed',
   unreadable: 'Record unreadable',
 };
 
 /** What 49 CFR 395.8(d) requires above the grid. */
 function heading(page: DayPage): Html {
-  const { letterhead, details, start, totals } = page;
+  const { letterhead, details, start } = page;
   const { homeTz } = letterhead;
   const startsAt =
     timeOfDay(homeTz, start) === 0 ? 'Midnight' : formatTime(homeTz, start);
-  const didNotDrive =
-    hasRecord(page) && totals.D + page.priorMinutes + page.unreadable === 0;
-  const miles = details.miles ?? (didNotDrive ? 0 : undefined);
   return boxes(
     [
       ['Driver', letterhead.driverName, 2],
-      ['License', `${letterhead.licenseNo} (${letterhead.licenseState})`],
-      ['Co-driver', details.coDriver || 'None'],
+      ['License', licenseOf(letterhead)],
+      ['Co-driver', details.coDrivers.join(', ') || 'None'],
     ],
-    ...carrierBoxes(letterhead.carrier),
+    ...letterhead.carriers.flatMap(carrier => carrierBoxes(carrier, homeTz)),
     [
-      ['Truck or tractor', details.trucks],
-      ['Trailer', details.trailers],
-      ['Shipping documents, or shipper and commodity', details.shippingDocs, 2],
-    ],
-    [
+      ['Truck or tractor', details.trucks.join(', ')],
+      ['Trailer', details.trailers.join(', ')],
       [
-        'Total miles driving today',
-        miles === undefined ? '' : formatNumber(miles),
+        'Shipping documents, or shipper and commodity',
+        details.shipments.join(', '),
+        2,
       ],
+    ],
+    [
+      ['Total miles driving today', milesOf(page)],
       ['Cycle', rulesName(letterhead), 1.4],
       [
         '24-hour period starts',
@@ -104,7 +105,6 @@ function changeRow(page: DayPage, segment: Segment): (Html | string)[] {
 function notices(page: DayPage): Html[] {
   const { priorMinutes, unreadable } = page;
   return [
-    !hasRecord(page) && 'No record: this log had not begun on this date.',
     priorMinutes > 0 &&
       `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
         priorMinutes,
@@ -168,16 +168,9 @@ function recapBox(page: DayPage): Html {
 
 function signatureBlock({ page, signature }: PageWithSignature): Html {
   const { signedAt, letterhead, date } = page;
-  const signed = signedAt !== null;
   return block(`Certification for ${shortDate(date)}`, [
     html`<p>${CERTIFICATION}</p>`,
-    boxes([
-      [
-        `Driver’s signature: ${letterhead.driverName}`,
-        signatureImage(signed ? signature : undefined, 'NOT CERTIFIED'),
-      ],
-      ['Signed', signed ? dateAndTime(letterhead.homeTz, signedAt) : ''],
-    ]),
+    signatureBoxes(letterhead, signedAt, signature),
     html`<p>${MANUAL_RECORD} ${EXEMPTION_CLAIMS[letterhead.exemption]}</p>`,
   ]);
 }
@@ -202,7 +195,9 @@ export function logPage(signed: PageWithSignature): Html {
       page.segments.map(segment => changeRow(page, segment)),
     ),
     exceptionLines(page).map(line => html`<p class="tight">${line}</p>`),
-    hasRecord(page) && [violations(page), timeRecord(page), recapBox(page)],
+    violations(page),
+    timeRecord(page),
+    recapBox(page),
     signatureBlock(signed),
   ]}`;
 }

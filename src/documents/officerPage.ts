@@ -15,8 +15,9 @@ export function officerPage(
   first: LogDate,
   last: LogDate,
 ): Html {
-  const { driverName, licenseNo, licenseState, carrier, exemption } =
+  const { driverName, licenseNo, licenseState, carriers, exemption } =
     letterhead;
+  const carrier = carriers.at(-1)!;
   return html`<div class="cover">
     <h1>For the inspecting officer</h1>
     <p>${MANUAL_RECORD}</p>

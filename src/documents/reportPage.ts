@@ -35,7 +35,7 @@ function heading(report: Report): Html {
       ['Inspection', REPORT_KINDS[report.kind]],
       ['Result', REPORT_STATUSES[report.status]],
     ],
-    ...carrierBoxes(carrier),
+    ...carrierBoxes(carrier, report.signedUnder.homeTz),
     [
       ['Truck or tractor', unit],
       ['Plate', plate],

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import { formatTime, formatZonedTime } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import type { Duty } from '../domain/duty';
+import { formatNumber } from '../domain/formatNumber';
 import {
   FEDERAL_RULES,
   figuresOf,
@@ -12,8 +13,14 @@ import {
   type Rule,
 } from '../domain/hours/ruleBooks';
 import type { Violation } from '../domain/hours/violations';
-import type { Exemption } from '../domain/records';
-import { HOUR, MS_PER_MINUTE, type LogDate, type Minute } from '../domain/time';
+import type { DayCarrier, Exemption, Identity } from '../domain/records';
+import {
+  HOUR,
+  minuteOf,
+  MS_PER_MINUTE,
+  type LogDate,
+  type Minute,
+} from '../domain/time';
 import { describeClaim, describePair } from '../i18n/describeHours';
 import en from '../i18n/locales/en.json';
 import { translatorFor } from '../i18n/translator';
@@ -111,4 +118,32 @@ export function timeOn(
     formatZonedTime(homeTz, at) +
     (wallDate === date ? '' : `, ${shortDate(wallDate)}`)
   );
+}
+
+/** With the times worked for it, on a day that had several. */
+export function carrierName(
+  { name, worked }: DayCarrier,
+  zone: string,
+): string {
+  const times =
+    worked &&
+    [worked.from, worked.to].map(at => formatTime(zone, minuteOf(at)));
+  return times ? `${name} (${times.join(' – ')})` : name;
+}
+
+export function licenseOf({ licenseNo, licenseState }: Identity): string {
+  return `${licenseNo} (${licenseState})`;
+}
+
+/** Empty if the day had driving and its miles aren't known. */
+export function milesOf({
+  details,
+  totals,
+  priorMinutes,
+  unreadable,
+}: DayPage): string {
+  const miles =
+    details.miles ??
+    (totals.D + priorMinutes + unreadable === 0 ? 0 : undefined);
+  return miles === undefined ? '' : formatNumber(miles);
 }

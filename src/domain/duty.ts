@@ -27,6 +27,11 @@ export function movesTruck({ status, special }: DutyFields): boolean {
   return status === 'D' || special === 'PC' || special === 'AG';
 }
 
+/** Whether the truck moves for the carrier, so that the page must name its load. */
+export function hauls({ status, special }: DutyFields): boolean {
+  return status === 'D' || special === 'YM' || special === 'AG';
+}
+
 export function isRest(status: Status | null | undefined): boolean {
   return status === 'OFF' || status === 'SB';
 }

@@ -50,7 +50,11 @@ export function isLocked(
   today: LogDate,
   pro: boolean,
 ): boolean {
-  return !pro && day.date < addDays(today, -1) && !day.damaged;
+  return day.date < firstUnlockedDate(today, pro) && !day.damaged;
+}
+
+export function firstUnlockedDate(today: LogDate, pro: boolean): LogDate {
+  return pro ? '' : addDays(today, -1);
 }
 
 export function requireUnlocked(

@@ -63,3 +63,7 @@ export function remembered<K, V>(
   }
   return value;
 }
+
+export function without<T>(values: readonly T[], unwanted: readonly T[]): T[] {
+  return values.filter(value => !unwanted.includes(value));
+}

@@ -117,7 +117,7 @@ export function entriesThrough(entries: DutyEntry[], at: Minute): DutyEntry[] {
   );
 }
 
-/** Entries from before the phone's clock went back. They count in their time. */
+/** Entries from before the phone's clock went back. They don't count yet. */
 export function entriesAfter(entries: DutyEntry[], now: Minute): DutyEntry[] {
   return entries.slice(entriesThrough(entries, now).length);
 }
@@ -148,7 +148,7 @@ export function inOrder<T>(items: T[], minute: (item: T) => Minute): T[] {
 }
 
 export function dayRecord(log: Log, date: LogDate): LogDay {
-  return log.days[date] ?? { date, shortHaul: false };
+  return log.days[date] ?? { date };
 }
 
 export function withDays(log: Log, days: LogDay[]): Log {
@@ -174,15 +174,11 @@ export function priorMinutesByDate({
   return work;
 }
 
-export function lastReading(
-  entries: DutyEntry[],
-  vehicleId: string | undefined,
-): DutyEntry | undefined {
-  return entries
-    .filter(
-      entry => entry.vehicleId === vehicleId && entry.odometer !== undefined,
-    )
-    .at(-1);
+export function clearSignatures(log: Log, dates: LogDate[]): Log {
+  return withDays(
+    log,
+    dates.map(date => ({ ...dayRecord(log, date), signed: undefined })),
+  );
 }
 
 export function usesSleeper({ entries }: Log): boolean {

@@ -31,5 +31,6 @@ export function isBackupDue(
   { createdAt }: Profile,
   now: Minute,
 ): boolean {
-  return now - minuteOf(lastBackupAt ?? createdAt) >= BACKUP_INTERVAL;
+  // A backup dated far ahead by a wrong clock mustn't silence this for good.
+  return Math.abs(now - minuteOf(lastBackupAt ?? createdAt)) >= BACKUP_INTERVAL;
 }

@@ -35,17 +35,24 @@ export const driverRulesSchema = z.object({
   exemption: z.enum(EXEMPTIONS),
 });
 
-const profileSchema = driverRulesSchema.extend({
-  id: idSchema,
+const identitySchema = z.object({
   driverName: z.string(),
   licenseNo: z.string(),
   licenseState: z.string(),
+});
+
+const profileSchema = driverRulesSchema.extend({
+  id: idSchema,
+  ...identitySchema.shape,
   homeTz: zoneSchema,
   /** Whether the AG toggle is offered. */
   farmWork: z.boolean(),
   eldNoticeAck: z.boolean(),
   createdAt: instantSchema,
-  /** What applied before today's zone and rules, oldest first. */
+  /** What applied before today's name, zone and rules, oldest first. */
+  earlierIdentities: z.array(
+    z.object({ through: dateSchema, value: identitySchema }),
+  ),
   earlierZones: z.array(z.object({ through: dateSchema, value: zoneSchema })),
   earlierRules: z.array(
     z.object({ through: dateSchema, value: driverRulesSchema }),
@@ -56,6 +63,7 @@ export const carrierSchema = z.object({
   name: z.string(),
   usdot: z.string().regex(/^\d{1,8}$/),
   mainOffice: z.string(),
+  /** Empty if it is the main office. */
   homeTerminal: z.string(),
 });
 
@@ -65,17 +73,37 @@ const vehicleSchema = z.object({
   plate: z.string(),
   vinLast6: z.string().optional(),
   archived: z.boolean(),
+  earlierUnits: z
+    .array(z.object({ until: instantSchema, value: z.string() }))
+    .optional(),
+});
+
+/** A day with several carriers has when the work for each began and ended. */
+const dayCarrierSchema = carrierSchema.extend({
+  worked: z.object({ from: instantSchema, to: instantSchema }).optional(),
+});
+
+const letterheadSchema = identitySchema.extend({
+  ...driverRulesSchema.shape,
+  homeTz: zoneSchema,
+  carriers: z.array(dayCarrierSchema).min(1),
 });
 
 /** Work done before the first entry, 49 CFR 395.8(j)(2). */
 const priorHoursSchema = z.object({
   restBeganAt: instantSchema,
   minutesWorked: z.record(dateSchema, wholeNumberSchema),
+  signed: z
+    .object({ at: instantSchema, letterhead: letterheadSchema })
+    .optional(),
 });
 
 export const driverSchema = z.object({
   profile: profileSchema,
   carrier: carrierSchema,
+  earlierCarriers: z.array(
+    z.object({ until: instantSchema, value: carrierSchema }),
+  ),
   vehicles: z.array(vehicleSchema),
   currentVehicleId: idSchema.optional(),
   priorHours: priorHoursSchema.optional(),
@@ -103,40 +131,69 @@ export const dutyEntrySchema = z.object({
   editedAt: instantSchema.optional(),
 });
 
-const dayDetailsSchema = z.object({
-  miles: wholeNumberSchema.optional(),
-  /** The day's driving when `miles` was saved. */
-  minutesDriven: wholeNumberSchema.optional(),
-  trucks: z.string(),
-  trailers: z.string(),
-  shippingDocs: z.string(),
+const textsSchema = z.array(z.string());
+
+const tripSchema = z.object({
+  trailers: textsSchema,
+  shipments: textsSchema,
   coDriver: z.string(),
-  /** The vehicles' unit numbers that `trucks` already accounts for. */
-  units: z.array(z.string()),
+  /** The driver said that there is no load, as opposed to naming none. */
+  empty: z.boolean().optional(),
 });
 
-const letterheadSchema = profileSchema
-  .pick({
-    driverName: true,
-    licenseNo: true,
-    licenseState: true,
-    homeTz: true,
-  })
-  .extend({ ...driverRulesSchema.shape, carrier: carrierSchema });
+/** What the driver is hauling from `at` until the next change. */
+const tripChangeSchema = tripSchema.extend({
+  at: instantSchema,
+  /** Set when the truck was chosen or inspected. */
+  vehicleId: idSchema.optional(),
+  /** Set by an inspection. */
+  odometer: wholeNumberSchema.optional(),
+  /** The load is old, and stays off the page until the driver confirms it. */
+  inDoubt: z.boolean().optional(),
+});
+
+const dayListsSchema = z.object({
+  trucks: textsSchema,
+  trailers: textsSchema,
+  shipments: textsSchema,
+  coDrivers: textsSchema,
+});
+
+const dayDetailsSchema = dayListsSchema.extend({
+  miles: wholeNumberSchema.optional(),
+});
 
 export const logDaySchema = z.object({
   date: dateSchema,
-  details: dayDetailsSchema.optional(),
-  shortHaul: z.boolean(),
+  tripChanges: z.array(tripChangeSchema).optional(),
+  /** Typed miles, and the day's driving when they were typed. */
+  miles: wholeNumberSchema.optional(),
+  minutesDriven: wholeNumberSchema.optional(),
+  /** What the driver wrote onto this day's page, or struck from it. */
+  added: dayListsSchema.optional(),
+  removed: dayListsSchema.optional(),
+  /** For a day whose carrier is older than any in the driver's history. */
+  carrier: carrierSchema.optional(),
+  /** Undefined until the driver has answered. */
+  shortHaul: z.boolean().optional(),
+  /** A signed page prints these, whatever changes later. */
   signed: z
     .object({
       at: instantSchema,
       digest: z.int(),
       letterhead: letterheadSchema,
+      details: dayDetailsSchema,
+      /** Signed with the time before the first entry on the Off line, even beside prior hours. */
+      offBeforeLog: z.boolean().optional(),
     })
     .optional(),
 });
 
+export type Identity = z.infer<typeof identitySchema>;
+export type Trip = z.infer<typeof tripSchema>;
+export type TripChange = z.infer<typeof tripChangeSchema>;
+export type DayLists = z.infer<typeof dayListsSchema>;
+export type DayCarrier = z.infer<typeof dayCarrierSchema>;
 export type Claim = z.infer<typeof claimSchema>;
 export type DriverRules = z.infer<typeof driverRulesSchema>;
 export type Profile = z.infer<typeof profileSchema>;

@@ -3,7 +3,9 @@ export type RefusalReason =
   | 'beforeLatestEntry'
   | 'endNotAfterStart'
   | 'endUnreadable'
-  | 'wouldReplace'
+  | 'beforeLog'
+  | 'clockWrong'
+  | 'futureEntries'
   | 'gone'
   | 'beforeOpeningRest'
   | 'isOpeningRest'
@@ -19,15 +21,8 @@ export type RefusalReason =
 
 /** A change that the rules don't allow. Nothing was saved. */
 export class Refusal extends Error {
-  constructor(readonly reason: RefusalReason, readonly count: number = 1) {
+  constructor(readonly reason: RefusalReason) {
     super(`Refused: ${reason}`);
     this.name = 'Refusal';
   }
-}
-
-export function isRefusal(
-  error: unknown,
-  reason: RefusalReason,
-): error is Refusal {
-  return error instanceof Refusal && error.reason === reason;
 }

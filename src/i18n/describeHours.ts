@@ -2,12 +2,15 @@
 import type { TFunction } from 'i18next';
 import { dateAt, formatTime, plainCalendar } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
+import { dutyOf } from '../domain/duty';
+import { formatNumber } from '../domain/formatNumber';
 import type { JudgedClaim } from '../domain/hours/claims';
 import type { Pair } from '../domain/hours/pairs';
 import { figureFor, RULE_BOOKS } from '../domain/hours/ruleBooks';
 import type { Rest } from '../domain/hours/shifts';
 import { lengthOf } from '../domain/hours/stretches';
 import type { Violation } from '../domain/hours/violations';
+import type { DutyEntry } from '../domain/records';
 import { formatDuration, type Minute } from '../domain/time';
 import { createFormat } from './format';
 
@@ -84,4 +87,22 @@ export function describeClaim(
         why: t(`claims.obstacles.${voidBecause}`),
       })}`
     : line;
+}
+
+/** An entry by its time, its status and all that is typed on it. */
+export function describeEntry(
+  entry: DutyEntry,
+  time: string,
+  t: TFunction,
+): string {
+  return [
+    time,
+    t(`duty.${dutyOf(entry)}`),
+    entry.location,
+    entry.remark,
+    entry.odometer !== undefined && formatNumber(entry.odometer),
+    ...(entry.claims ?? []).map(({ kind }) => t(`claims.names.${kind}`)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { isClockWrong } from '../domain/edits/wrongClock';
 import { AccountScreen, EnterCodeScreen } from '../features/account';
 import {
   BackupScreen,
@@ -29,10 +30,15 @@ import {
 } from '../features/settings';
 import {
   SignDayScreen,
-  SignDaysOffScreen,
+  SignPriorHoursScreen,
+  SignSeveralScreen,
   UnsignedDaysScreen,
 } from '../features/signing';
-import { CannotOpenScreen, OpeningScreen } from '../features/startup';
+import {
+  CannotOpenScreen,
+  OpeningScreen,
+  WrongClockScreen,
+} from '../features/startup';
 import { GoProScreen, SubscriptionScreen } from '../features/subscription';
 import {
   AddEntryScreen,
@@ -46,7 +52,7 @@ import { useServices } from '../services/ServicesContext';
 import type { StackParams } from '../shared/constants/routes';
 import { FONT, PALETTES, type Colors } from '../shared/constants/tokens';
 import { useColors } from '../shared/hooks/useColors';
-import { useLogbook } from '../store/hooks';
+import { useFromNow, useLogbook } from '../store/hooks';
 import { linkingFor } from './linking';
 import { Tabs } from './Tabs';
 
@@ -104,7 +110,8 @@ const LOGBOOK_SCREENS = (
     {/* A stroke on a signature pad, or an officer's swipe, must not go back. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
       <Stack.Screen name="SignDay" component={SignDayScreen} />
-      <Stack.Screen name="SignDaysOff" component={SignDaysOffScreen} />
+      <Stack.Screen name="SignSeveral" component={SignSeveralScreen} />
+      <Stack.Screen name="SignPriorHours" component={SignPriorHoursScreen} />
       <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen name="Roadside" component={RoadsideScreen} />
@@ -140,6 +147,10 @@ export function AppNavigator(): ReactElement {
     [links, navigationReady],
   );
   const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const clockIsWrong = useFromNow(isClockWrong);
+  if (clockIsWrong) {
+    return <WrongClockScreen />;
+  }
   if (phase === 'opening') {
     return <OpeningScreen />;
   }

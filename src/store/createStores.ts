@@ -17,6 +17,8 @@ import {
   createReportActions,
   type ReportActions,
 } from './actions/reportActions';
+import { createSetupActions, type SetupActions } from './actions/setupActions';
+import { createTripActions, type TripActions } from './actions/tripActions';
 import { createClockStore, type ClockState } from './clockStore';
 import {
   createEntitlementStore,
@@ -43,6 +45,8 @@ interface AppActions {
 export type Actions = AppActions &
   EntryActions &
   DayActions &
+  TripActions &
+  SetupActions &
   DriverActions &
   ReportActions &
   BackupActions;
@@ -173,6 +177,8 @@ export function createStores(services: StoreServices): Stores {
       ...appActions,
       ...createEntryActions(deps),
       ...createDayActions(deps),
+      ...createTripActions(deps),
+      ...createSetupActions(deps, databases),
       ...createDriverActions(deps),
       ...createReportActions(deps),
       ...createBackupActions(deps, databases, services.files),

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { dateAt } from '../domain/calendar';
-import { hasPro } from '../domain/entitlement';
+import { firstUnlockedDate, hasPro } from '../domain/entitlement';
 import type { Clocks } from '../domain/hours/clocks';
 import { clocksOf, currentEntry, type Log } from '../domain/log';
 import type { Driver, DutyEntry } from '../domain/records';
@@ -109,4 +109,9 @@ export function useClocks(): Clocks {
 export function useHasPro(): boolean {
   const entitlement = useEntitlements(state => state.entitlement);
   return useFromNow(now => hasPro(entitlement, now));
+}
+
+/** The earliest day that this driver may change or sign. */
+export function useFirstUnlockedDate(): LogDate {
+  return firstUnlockedDate(useToday(), useHasPro());
 }

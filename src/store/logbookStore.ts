@@ -1,13 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { dateAt } from '../domain/calendar';
+import {
+  isClockWrong,
+  withSettingsBroughtBack,
+} from '../domain/edits/wrongClock';
 import type { Log } from '../domain/log';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import type { Driver } from '../domain/records';
+import { Refusal } from '../domain/refusal';
 import type { Report } from '../domain/report';
 import type { LogDate, Minute } from '../domain/time';
 import { createQueue, type Queue } from '../services/queue';
 import type { OnProgress } from './outcomes';
-import { readLog, type OpenLogbook } from './queries/readLog';
+import { latestBelievable, readLog, type OpenLogbook } from './queries/readLog';
 import { openReports } from './queries/reportQueries';
 import { Databases } from './storage/databases';
 import { openRecordStore } from './storage/openRecordStore';
@@ -59,6 +64,18 @@ const CLOSED = {
   damaged: [],
   discoveries: 0,
 };
+
+/** Takes back what a clock that ran far ahead did to the driver's settings. */
+function settled(logbook: OpenLogbook): OpenLogbook {
+  const { driver: stored, now, records } = logbook;
+  const driver = isClockWrong(now)
+    ? stored
+    : withSettingsBroughtBack(stored, now, latestBelievable(logbook));
+  if (driver !== stored) {
+    records.writeLater({ key: 'driver', value: driver });
+  }
+  return { ...logbook, driver };
+}
 
 export function createLogbookKeeper(
   databases: Databases,
@@ -112,7 +129,7 @@ export function createLogbookKeeper(
       ]);
       records = opened.outcome === 'tooNew' ? null : opened.records;
       if (opened.outcome === 'ready') {
-        await publish(logbookOf(opened.driver), opened.preferences);
+        await publish(settled(logbookOf(opened.driver)), opened.preferences);
       } else {
         store.setState({ ...CLOSED, phase: opened.outcome });
       }
@@ -129,6 +146,9 @@ export function createLogbookKeeper(
       preferences = record.key === 'preferences' ? record.value : preferences;
     }
     const logbook = logbookOf(driver);
+    if (isClockWrong(logbook.now)) {
+      throw new Refusal('clockWrong');
+    }
     await logbook.records.write(batch);
     // The save stands even if reading it back fails, so it isn't reported as lost.
     await publish(logbook, preferences).catch(readFailed);

@@ -61,11 +61,16 @@ test.describe('with a new logbook', () => {
     await expect(today.status).toContainText('OffSince 12:05 AM');
   });
 
-  test('a second entry in one minute replaces the first, and Undo brings it back', async ({
+  test('a second entry in one minute asks before it replaces the first, and Undo brings it back', async ({
     phone,
     today,
   }) => {
-    await today.log('Sleeper');
+    await today.button('Sleeper').click();
+    await phone.tap('Save');
+    await expect(phone.question).toContainText(
+      '6:00 AM CST · Driving · Tulsa, OK',
+    );
+    await phone.tap('Save anyway');
     await expect(phone.toast).toContainText('It replaced the Driving entry');
     await phone.tap('Undo');
     await expect(today.status).toContainText('Driving');
@@ -120,11 +125,11 @@ test.describe('with a new logbook', () => {
     await timeline.open();
     await timeline.edit(/^8:00 AM/, { 'Start time': '6 am' });
     await expect(phone.question).toContainText(
-      'Replace the entry at that time?',
+      /It removes:.*6:00 AM CST · Driving/s,
     );
     await phone.tap('Cancel');
     await phone.tap('Save');
-    await phone.tap('Replace');
+    await phone.tap('Save anyway');
     await expect(timeline.totals).toHaveText(['6:00', '15:59', '0:00', '2:01']);
     await timeline.segment(/^6:00 AM/).click();
     await phone.tap('Delete entry');
@@ -139,6 +144,7 @@ test.describe('with a new logbook', () => {
     await phone.waitUntil('04 09:00');
     await phone.tap('Certify');
     await phone.tap('Sleeper');
+    await phone.save();
     await phone.tap(/^Same town after an hour’s driving/);
     await phone.fill({ Location: 'Joplin, MO' });
     await phone.save();
@@ -152,6 +158,42 @@ test.describe('with a new logbook', () => {
     await timeline.showDay('Mon 4');
     await expect(timeline.totals).toHaveText(['6:00', '15:00', '3:00', '0:00']);
     await expect(phone.text(/^Certified$/)).toBeVisible();
+  });
+
+  test('a stop takes the town of its time, and the midnight row can change from midnight only', async ({
+    phone,
+    today,
+    timeline,
+  }) => {
+    await today.logAt('04 15:00', 'Off', { Location: 'Joplin, MO' });
+    await timeline.open();
+    await phone.tap('Add entry');
+    await phone.fill({ 'Start time': '10 am' });
+    await expect(phone.control('textbox', 'Location')).toHaveValue('Tulsa, OK');
+    await phone.save();
+    await phone.waitUntil('05 06:00');
+    await timeline.showDay('Today');
+    await timeline.segment(/^12:00 AM Off/).click();
+    await expect(phone.control('radio', 'From midnight only')).toBeChecked();
+    await phone.choose('Sleeper');
+    await phone.save();
+    await expect(timeline.totals.nth(1)).toHaveText('24:00');
+    await timeline.showDay('Mon 4');
+    await expect(timeline.totals.nth(1)).toHaveText('0:00');
+  });
+
+  test('a wrong clock is settled before anything else is logged', async ({
+    phone,
+    today,
+  }) => {
+    await today.logAt('04 09:00', 'Off');
+    await phone.returnAt('04 06:05');
+    await phone.tap('Move it to now');
+    await expect(today.status).toContainText('OffSince 6:05 AM');
+    await phone.returnAt('2000-01-01T12:00Z');
+    await expect(phone.text('It says the year is 2000.')).toBeVisible();
+    await phone.returnAt('04 07:00');
+    await expect(today.status).toContainText('OffSince 6:05 AM');
   });
 
   test('days off are signed at once, within the free tier’s limit', async ({

@@ -105,6 +105,8 @@ test('a real week in the cab', async ({
     await phone.choose('No, still resting');
     await phone.tap('Continue');
     await onboarding.finish();
+    await phone.tap('Sign');
+    await phone.sign();
     await expect(today.clocks).toHaveText(['11:00', '14:00', '8:00', '18:00']);
     await phone.tap('Recap');
     await expect(phone.text('Tonight').locator('../..')).toHaveText(
@@ -170,7 +172,7 @@ test('a real week in the cab', async ({
     await phone.setStandIn('Plan', 'expired');
     await today.expectFurtherNotice('Reminders are off without Pro.');
     await phone.tap('Roadside');
-    await expect(exporting.previewPages).toHaveCount(9);
+    await expect(exporting.previewPages).toHaveCount(6);
     await expect(exporting.previewPages).toContainText([
       /manual record.*395\.8\(a\)\(1\)/s,
       /Short-haul time record/,
@@ -189,8 +191,8 @@ test('a real week in the cab', async ({
     await phone.tap('Last month');
     await phone.tap('Use these dates');
     const pages = await exporting.sharePdf();
-    expect(pages).toHaveLength(31);
-    expect(pages[12].text).toMatch(
+    expect(pages).toHaveLength(23);
+    expect(pages[4].text).toMatch(
       /Jan 13, 2027, 6:00 AM CST.*Jan 13, 2027, 3:00 PM CST TOTAL HOURS ON DUTY 9:00/,
     );
   });

@@ -22,6 +22,9 @@ test('a new zone, cycle, carrier and truck say so first and leave signed days al
   await phone.tap('Change');
   await phone.tap(/^Carrier/);
   await phone.fill({ 'Carrier name': 'Other Lines' });
+  await phone.tap('Save');
+  await expect(phone.text('Choose one.')).toBeVisible();
+  await phone.choose(/^A change from now/);
   await phone.save();
   await phone.tap(/^Vehicles/);
   await phone.tap('Edit unit 123');
@@ -99,9 +102,13 @@ test('every text field keeps markup, quotes and emoji as text, and refuses 10,00
     await phone.tap(button);
     await expect(phone.text(/^Too long/)).toHaveCount(fields.length);
     await phone.fill(Object.fromEntries(fields.map(field => [field, odd])));
+    if (/name|Unit/.test(fields[0])) {
+      await phone.choose(/^A change from now/);
+    }
     await (button === 'Save' ? phone.save() : phone.sign());
   }
 
+  await phone.waitUntil('09 05:00');
   await phone.openSetting('Profile');
   await tryEach(['Full name', 'License number']);
   await phone.tap(/^Carrier/);
@@ -163,7 +170,7 @@ test('a long range is shared as monthly PDFs, and more than a year is refused', 
       pages.length,
     ]),
   ).toEqual([
-    ['Fourline-log-2026-12-01-to-2026-12-31.pdf', 31],
+    ['Fourline-log-2026-12-01-to-2026-12-31.pdf', 1],
     ['Fourline-log-2027-01-01-to-2027-01-08.pdf', 8],
   ]);
 });

@@ -17,10 +17,10 @@ import { at, jan, logOf } from '../support/logs';
 
 const MARKUP = "\"><script>alert('x')</script>&";
 const FREE_TEXT =
-  /^(driverName|licenseNo|licenseState|name|mainOffice|homeTerminal|location|remark|trucks|trailers?|shippingDocs|coDriver|unit|plate|note|correctedBy)$/;
+  /^(driverName|licenseNo|licenseState|name|mainOffice|homeTerminal|location|remark|trucks|trailers?|shipments|coDrivers|reason|unit|plate|note|correctedBy)$/;
 const filledWith = (text, value) =>
   JSON.parse(JSON.stringify(value), (key, item) =>
-    FREE_TEXT.test(key) ? text : item,
+    FREE_TEXT.test(key) ? (Array.isArray(item) ? [text] : text) : item,
   );
 
 let pages;

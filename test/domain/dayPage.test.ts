@@ -1,6 +1,6 @@
 import { dayPage } from '../../src/domain/day/dayPage';
-import { milesBetween } from '../../src/domain/day/details';
 import { findingsOf } from '../../src/domain/day/findings';
+import { odometerMilesOf } from '../../src/domain/day/miles';
 import { isDayOff } from '../../src/domain/day/pageFacts';
 import { cycleRecap } from '../../src/domain/hours/recap';
 import { allowanceStart } from '../../src/domain/hours/shortHaul';
@@ -129,7 +129,7 @@ test('findings name what an officer would cite, and nothing else', () => {
     ['04 10:00', 'SB'],
   ]);
   expect(
-    findingsOf(pageOf(log, 4, '04 12:00'), log.entries).map(each => [
+    findingsOf(pageOf(log, 4, '04 12:00'), log).map(each => [
       each.kind,
       log.entries.indexOf(each.entry),
     ]),
@@ -144,44 +144,89 @@ test('findings name what an officer would cite, and nothing else', () => {
 
 test.each([
   [
+    'two readings',
     [
-      ['a', 100],
-      ['a', 450],
+      ['04 06:00', 'D', 0],
+      ['04 13:00', 'OFF', 390],
     ],
-    350,
+    { miles: 390, exact: true },
   ],
   [
+    'a co-driver’s turn',
     [
-      ['a', 100],
-      ['a', 200],
-      ['b', 9000],
-      ['b', 9050],
+      ['04 06:00', 'D', 0],
+      ['04 11:00', 'SB', 300],
+      ['04 21:00', 'ON', 850],
     ],
-    150,
-  ],
-  [[['a', 100]], undefined],
-  [
-    [
-      ['a', 450],
-      ['a', 100],
-    ],
-    undefined,
+    { miles: 300, exact: true },
   ],
   [
+    'personal conveyance',
     [
-      ['a', 100],
-      ['a', 45_000],
+      ['04 06:00', 'D', 0],
+      ['04 11:00', 'PC', 300],
+      ['04 11:30', 'OFF', 320],
     ],
-    undefined,
+    { miles: 300, exact: true },
   ],
-])('the readings %j suggest %s miles', (readings, expected) => {
+  [
+    'personal conveyance with no reading of its own',
+    [
+      ['04 06:00', 'D', 0],
+      ['04 11:00', 'PC'],
+      ['04 11:30', 'OFF', 320],
+    ],
+    null,
+  ],
+  [
+    'a run across midnight',
+    [
+      ['04 22:00', 'D', 0],
+      ['05 03:00', 'SB', 300],
+    ],
+    { miles: 120, exact: false },
+  ],
+  [
+    'driving after the last reading',
+    [
+      ['04 06:00', 'D', 0],
+      ['04 08:00', 'ON', 110],
+      ['04 09:00', 'D'],
+      ['04 11:00', 'OFF'],
+    ],
+    { miles: 110, exact: false },
+  ],
+  [
+    '2,400 miles in three hours',
+    [
+      ['04 06:00', 'D', 0],
+      ['04 09:00', 'OFF', 2400],
+    ],
+    null,
+  ],
+  [
+    'a reading that goes back',
+    [
+      ['04 06:00', 'D', 450],
+      ['04 09:00', 'OFF', 100],
+    ],
+    null,
+  ],
+])('miles by the odometer, with %s', (_, changes, expected) => {
+  const log = logOf(
+    changes.map(([time, duty, miles]) => [
+      time,
+      duty,
+      miles === undefined ? {} : { odometer: 100_000 + miles },
+    ]),
+  );
   expect(
-    milesBetween(
-      readings.map(([vehicleId, miles], index) => ({
-        vehicleId,
-        miles,
-        at: index,
-      })),
-    ),
-  ).toBe(expected);
+    odometerMilesOf(
+      log,
+      at('06 00:00'),
+    )({ from: at('04 00:00'), to: at('05 00:00') }),
+  ).toEqual(expected);
+  expect(pageOf(log, 4, '06 00:00').details.miles).toBe(
+    expected?.exact ? expected.miles : undefined,
+  );
 });

@@ -4,10 +4,10 @@ import { installLogbook } from '../../dev/scenarios/installLogbook';
 import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
 import { dateAt } from '../../src/domain/calendar';
 import { dayPages } from '../../src/domain/day/dayPage';
+import { dayTotal } from '../../src/domain/day/pageFacts';
 import { DUTIES } from '../../src/domain/duty';
 import { planReminders } from '../../src/domain/hours/reminders';
 import { HOME_ZONES } from '../../src/domain/input/zones';
-import { sum } from '../../src/domain/lists';
 import {
   clocksOf,
   entryInForce,
@@ -44,9 +44,7 @@ test('totals fill every day, and days meet exactly, also across a change of zone
         ];
         pagesOf(log, addDays(firstDate, -1), now).forEach(
           (page, index, all) => {
-            expect(sum(Object.values(page.totals)) + page.clockChange).toBe(
-              1440,
-            );
+            expect(dayTotal(page)).toBe(1440);
             expect(page.start).toBe(all[index - 1]?.end ?? page.start);
             expect([...page.segments.map(s => s.from), page.end]).toEqual([
               page.start,

@@ -60,6 +60,19 @@ test.each([
   ['10h 30m', 630],
   ['8 hrs', 480],
   ['.25', 15],
+  ['8 3/4', 525],
+  ['8-1/2', 510],
+  ['7½', 450],
+  ['7 ¼ hrs', 435],
+  ['1/2', 30],
+  ['7 hrs 45 mins', 465],
+  ['7 horas y 45 minutos', 465],
+  ['45 min', 45],
+  ['8.2', 492],
+  ['8.75', 525],
+  ['8.20', null],
+  ['8.05', null],
+  ['81/2', null],
   ['10.30', null],
   ['10:5', null],
   ['10:75', null],
@@ -91,7 +104,8 @@ test.each([
     'Port of Virginia',
     'Downtown LA',
     'Main St NE',
-    'Tijuana, Baja California',
+    'walmart dc',
+    'Truck wash',
   ].map(text => [text, text, false]),
   ['Fort Washington', 'Fort Washington', false],
 ])('the place %j becomes %j', (text, expected, complete) => {
@@ -99,6 +113,25 @@ test.each([
     expected,
     complete,
   ]);
+});
+
+test.each([
+  ['I-80 MM 272 Kearney NE', true],
+  ['I-40 MM 287 Santa Rosa New Mexico', true],
+  ['Kearney, NE (I-80 exit 272)', true],
+  ['Nuevo Laredo, Tamps.', true],
+  ['Tijuana, Baja California', true],
+  ['Windsor, Ont.', true],
+  ['Fresno Calif', true],
+  ['Toronto, ON, Canada', true],
+  ['Toronto, ON M5V 2T6', true],
+  ['Pilot Point, TX', true],
+  ['MM 68 OH', false],
+  ['I-80 WY', false],
+  ['Exit 12 westbound, IA', false],
+  ['Rest area, TX', false],
+])('%j names a town and state: %s', (text, complete) => {
+  expect(hasTownAndState(tidyPlace(text))).toBe(complete);
 });
 
 test('text loses stray spaces, line ends and invisible controls, and keeps the rest', () => {

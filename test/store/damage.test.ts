@@ -69,8 +69,8 @@ test('unreadable time can be entered again without Pro, and the damaged text is 
     app.insertStretch(input('06 06:00', 'ON'), at('06 06:30')),
   ).rejects.toMatchObject({ reason: 'endUnreadable' });
   await app.addEntry(input('06 00:00', 'OFF'));
-  await app.addEntry(input('06 07:00', 'D'));
-  await app.addEntry(input('06 12:00', 'OFF'));
+  await app.addEntry(input('06 07:00', 'D'), true);
+  await app.addEntry(input('06 12:00', 'OFF'), true);
   await app.sign(jan(5), jan(6));
   const mended = await launch(app.phone);
   expect(await mended.page(jan(6))).toMatchObject({
@@ -181,7 +181,7 @@ test('data from a newer version is left untouched', async () => {
 
 test('a day whose record is lost doesn’t print another day’s load', async () => {
   const app = await launchDamaged({ 'day/2027-01-03': '' });
-  expect((await app.page(jan(3))).details.shippingDocs).toBe('');
+  expect((await app.page(jan(3))).details.shipments).toEqual([]);
 });
 
 test('a record damaged while the app holds it is backed up and written back', async () => {

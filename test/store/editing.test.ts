@@ -1,12 +1,13 @@
 import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
-import { NO_DETAILS } from '../../src/domain/day/details';
+import { NO_LISTS } from '../../src/domain/day/details';
 import { ProRequired } from '../../src/domain/entitlement';
 import { isoOf } from '../../src/domain/time';
+import { countUnsignedDays } from '../../src/store/queries/signingQueries';
 import {
   details,
-  reportInput,
   launch,
   launchWith,
+  reportInput,
   settle,
   SIGNATURE,
 } from '../support/app';
@@ -45,12 +46,13 @@ describe('a change clears the signature of every day it reaches, and Undo brings
     ],
     [
       'a night’s rest moved',
-      app => app.editEntry(entryAt(app, '04 22:00'), input('05 01:00', 'SB')),
+      app =>
+        app.editEntry(entryAt(app, '04 22:00'), input('05 01:00', 'SB'), true),
       [false, false, true],
     ],
     [
       'a long entry deleted',
-      app => app.deleteEntry(entryAt(app, '04 22:00')),
+      app => app.deleteEntry(entryAt(app, '04 22:00'), true),
       [false, false, false],
     ],
     [
@@ -74,7 +76,7 @@ describe('a change clears the signature of every day it reaches, and Undo brings
       [false, true, true],
     ],
     [
-      'stated hours',
+      'prior hours',
       app =>
         app.savePriorHours({
           restBeganAt: at('03 18:00'),
@@ -108,9 +110,14 @@ test('saving what is already there keeps the signature', async () => {
   expect(await signedDays(app)).toEqual([true, true, true]);
 });
 
-test('a violation that an earlier day’s edit causes doesn’t clear a signature', async () => {
+test('a violation that an earlier day’s edit causes is asked about, and doesn’t clear a signature', async () => {
   const app = await signedLogbook();
-  await app.insertStretch(input('05 12:00', 'ON'), at('05 23:00'));
+  const insert = confirmed =>
+    app.insertStretch(input('05 12:00', 'ON'), at('05 23:00'), confirmed);
+  await expect(insert(false)).rejects.toMatchObject({
+    consequences: { newViolations: [jan(6)] },
+  });
+  await insert(true);
   expect(await app.page(jan(6))).toMatchObject({
     violations: [{ rule: 'window14' }],
     signedAt: at('06 20:00'),
@@ -124,18 +131,43 @@ test('Undo is refused once something else was saved', async () => {
   await expect(undo()).rejects.toMatchObject({ reason: 'undoExpired' });
 });
 
-test('a stretch asks before replacing entries, and then returns to what the log had', async () => {
+test('a stretch asks before removing entries, and then returns to what the log had', async () => {
   const app = await launchWith('06 20:00', TWO_DAYS);
-  const insert = mayReplace =>
-    app.insertStretch(input('06 05:00', 'ON'), at('06 07:00'), mayReplace);
+  const insert = confirmed =>
+    app.insertStretch(input('06 05:00', 'ON'), at('06 10:00'), confirmed);
   await expect(insert(false)).rejects.toMatchObject({
-    reason: 'wouldReplace',
-    count: 1,
+    consequences: { removed: [{ status: 'D' }] },
   });
   await insert(true);
   expect(totalsText(await app.page(jan(6)))).toBe(
-    'OFF 14:00, SB 5:00, D 3:00, ON 2:00',
+    'OFF 14:00, SB 5:00, D 0:00, ON 5:00',
   );
+});
+
+test('an entry that a stretch cuts into starts later, and keeps its town, remark and odometer', async () => {
+  const typed = {
+    location: 'Waco, TX',
+    remark: 'Unloading',
+    odometer: 100_200,
+  };
+  const app = await launchWith('06 20:00', [
+    ['06 12:00', 'D'],
+    ['06 15:00', 'ON', typed],
+  ]);
+  await app.insertStretch(input('06 14:40', 'OFF'), at('06 15:05'));
+  expect(entryAt(app, '06 15:05')).toMatchObject({ status: 'ON', ...typed });
+});
+
+test('an entry moved past others, or into the night, is asked about', async () => {
+  const app = await launchWith('06 20:00', TWO_DAYS);
+  await expect(
+    app.editEntry(entryAt(app, '04 06:00'), input('04 23:15', 'D')),
+  ).rejects.toMatchObject({
+    consequences: {
+      passed: [{ status: 'OFF' }, { status: 'SB' }],
+      otherDays: [jan(5), jan(6)],
+    },
+  });
 });
 
 test.each([
@@ -188,9 +220,18 @@ describe('without Pro', () => {
     );
   });
 
-  test('yesterday, logging now, the statement and inspections are free', async () => {
+  test('a status left running since Friday can be ended on Monday', async () => {
+    const app = await launchWith('11 08:00', [['08 10:00', 'D']], 'none');
+    await app.changeStatus(input('08 16:00', 'OFF'));
+    expect((await app.page(jan(9))).totals.D).toBe(0);
+    expect(
+      await app.query(logbook => countUnsignedDays(logbook, jan(11), false)),
+    ).toBe(1);
+  });
+
+  test('yesterday, logging now, prior hours and inspections are free', async () => {
     const app = await signedLogbook('none');
-    await app.addEntry(input('05 00:00', 'OFF'));
+    await app.addEntry(input('05 00:00', 'OFF'), true);
     await app.sign(jan(5));
     await app.savePriorHours({
       restBeganAt: at('03 18:00'),
@@ -203,24 +244,6 @@ describe('without Pro', () => {
       'no_defects',
     );
   });
-});
-
-test('truck, trailer and shipment carry over a signed day off, and miles don’t', async () => {
-  const app = await launchWith('06 20:00', TWO_DAYS);
-  await app.saveDetails(
-    jan(4),
-    details({ trucks: 'Rental 9', coDriver: 'Sample Partner' }),
-  );
-  await app.sign(jan(5));
-  expect((await app.page(jan(5))).details.trailers).toBe('');
-  const carried = (await app.page(jan(6))).details;
-  expect(carried).toMatchObject({
-    trucks: 'Rental 9',
-    trailers: '20544',
-    shippingDocs: '101601',
-    coDriver: '',
-  });
-  expect(carried.miles).toBeUndefined();
 });
 
 test('a double tap, or a voice link during a save, loses and doubles nothing', async () => {
@@ -252,11 +275,13 @@ test('a corrected unit number reaches the days that aren’t signed', async () =
   const app = await launchWith('06 20:00', TWO_DAYS);
   await app.sign(jan(4));
   await app.saveDetails(jan(6), details());
-  await app.saveVehicle(SAMPLE_TRUCK, { unit: '132', plate: '' });
+  await app.saveVehicle(SAMPLE_TRUCK, { unit: '132', plate: '' }, 'correction');
   app.setTime('07 06:00');
   await app.changeStatus(input('07 06:00', 'D'));
   expect(
-    (await app.pages(jan(4), jan(7))).map(({ page }) => page.details.trucks),
+    (await app.pages(jan(4), jan(7))).map(({ page }) =>
+      page.details.trucks.join(),
+    ),
   ).toEqual(['123', '', '132', '132']);
 });
 
@@ -272,13 +297,14 @@ test('work after midnight that changes a signed time record asks for that signat
     [],
   );
   expect(
-    (await app.insertStretch(input('05 01:00', 'ON'), at('05 02:00'))).unsigned,
+    (await app.insertStretch(input('05 01:00', 'ON'), at('05 02:00'), true))
+      .unsigned,
   ).toEqual([jan(4)]);
 });
 
 test('without Pro, an older day’s carried-over details can’t be blanked', async () => {
   const app = await launchWith('06 20:00', TWO_DAYS, 'none');
-  await expect(
-    app.saveDetails(jan(4), { ...NO_DETAILS, shortHaul: false }),
-  ).rejects.toBeInstanceOf(ProRequired);
+  await expect(app.saveDetails(jan(4), NO_LISTS)).rejects.toBeInstanceOf(
+    ProRequired,
+  );
 });

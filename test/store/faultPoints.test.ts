@@ -93,7 +93,7 @@ function mixedRun(seed) {
       ],
       [
         `${day} 20:00`,
-        app => app.deleteEntry(app.state().recent.entries.at(-2)),
+        app => app.deleteEntry(app.state().recent.entries.at(-2), true),
       ],
       [`${day} 21:00`, (app, kept) => app.restore(kept.backup)],
     );

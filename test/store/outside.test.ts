@@ -28,7 +28,7 @@ describe('reminders', () => {
       settle().then(() => schedule(notification));
     const runs = [];
     for (const duty of ['ON', 'D', 'SB', 'D', 'OFF']) {
-      await app.changeStatus(input('04 13:00', duty));
+      await app.changeStatus(input('04 13:00', duty), true);
       runs.push(reconcile(app));
     }
     await Promise.all(runs);

@@ -12,8 +12,11 @@ import { ITEM_CODES } from '../../src/domain/report';
 import { MS_PER_MINUTE } from '../../src/domain/time';
 import { allRecords } from '../../src/store/actions/changedRecords';
 import { createStores } from '../../src/store/createStores';
-import { pagesWithSignatures } from '../../src/store/queries/dayQueries';
-import { at, logOf } from './logs';
+import {
+  freshPagesOn,
+  pagesWithSignatures,
+} from '../../src/store/queries/dayQueries';
+import { at, input, logOf } from './logs';
 
 export const SIGNATURE = sampleSignature(seededRandom(1));
 export const OTHER_SIGNATURE = sampleSignature(seededRandom(2));
@@ -43,8 +46,15 @@ export async function launch(phone) {
     state,
     clocks: () => clocksOf(state().recent, stores.clock.getState().now),
     setTime: time => phone.setTime(at(time) * MS_PER_MINUTE),
+    logAt(time, duty, more?) {
+      phone.setTime(at(time) * MS_PER_MINUTE);
+      return stores.actions.changeStatus(input(time, duty, more));
+    },
     sign: async (...dates) =>
-      stores.actions.signDays(await Promise.all(dates.map(page)), SIGNATURE),
+      stores.actions.signDays(
+        await stores.query(logbook => freshPagesOn(logbook, ...dates)),
+        SIGNATURE,
+      ),
     isSigned: async date => (await page(date)).signedAt !== null,
     async backupText() {
       const { file } = await stores.actions.makeBackup(() => {});
@@ -99,11 +109,10 @@ export const correction = (itemCode, correctedOn) => ({
 
 export const details = (more = {}) => ({
   miles: 350,
-  trucks: '123',
-  trailers: '20544',
-  shippingDocs: '101601',
-  coDriver: '',
-  shortHaul: false,
+  trucks: ['123'],
+  trailers: ['20544'],
+  shipments: ['101601'],
+  coDrivers: [],
   ...more,
 });
 
@@ -122,5 +131,14 @@ export const rulesInput = (more = {}) => ({
   ...FEDERAL_RULES,
   exemption: 'pre2000',
   farmWork: false,
+  ...more,
+});
+
+export const tripInput = (more = {}) => ({
+  unit: '',
+  trailers: ['20544'],
+  shipments: ['BOL 1'],
+  coDriver: '',
+  carrier: onboarding().carrier,
   ...more,
 });

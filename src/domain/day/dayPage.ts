@@ -1,14 +1,16 @@
-import { dayEnd, dayStart, rulesOn, zoneOn } from '../calendar';
+import { daySpan } from '../calendar';
 import { timeSeen, type DayVerdict } from '../hours/judgeDays';
 import { dayRecap, type DayRecap } from '../hours/recap';
+import { lengthOf, type Span } from '../hours/stretches';
 import {
+  clearSignatures,
   dayRecord,
   marksOf,
   priorMinutesByDate,
   verdictsOf,
   type Log,
 } from '../log';
-import type { DayDetails, Driver, DutyEntry, Letterhead } from '../records';
+import type { DayDetails, DutyEntry, Letterhead, LogDay } from '../records';
 import {
   datesThrough,
   DAY,
@@ -16,11 +18,15 @@ import {
   type LogDate,
   type Minute,
 } from '../time';
-import { detailsOf } from './details';
+import { tripsOf } from '../trip';
+import { listsOf, loggedLists } from './details';
+import { letterheadOf } from './letterhead';
+import { odometerMilesOf } from './miles';
 import {
   changesIn,
   isDamaged,
   minutesOfKind,
+  offAnyLineIfNotRecorded,
   segmentsOf,
   totalsOf,
   type Segment,
@@ -37,15 +43,14 @@ export interface DayPage extends Omit<DayVerdict, 'workByDay'> {
   /** The entries that begin on this day. */
   changes: DutyEntry[];
   totals: Totals;
-  /** These two bring the totals to 24:00. */
+  /** These three bring the totals to 24:00. */
   clockChange: number;
   unreadable: number;
+  beforeLog: number;
   damaged: boolean;
   /** This day's prior hours: work before the first entry. */
   priorMinutes: number;
   details: DayDetails;
-  /** Those of the last day before this one that had any. */
-  earlierDetails?: DayDetails;
   recap: DayRecap;
   signedAt: Minute | null;
 }
@@ -55,67 +60,60 @@ export interface PageWithSignature {
   signature?: string;
 }
 
-export function letterheadOn(
-  { profile, carrier }: Driver,
-  date: LogDate,
-): Letterhead {
-  return {
-    driverName: profile.driverName,
-    licenseNo: profile.licenseNo,
-    licenseState: profile.licenseState,
-    homeTz: zoneOn(profile, date),
-    ...rulesOn(profile, date),
-    carrier,
-  };
-}
-
-function detailsBefore(log: Log, date: LogDate): DayDetails | undefined {
-  const latest = Object.keys(log.days)
-    .filter(each => each < date && log.days[each]?.details)
-    .sort()
-    .at(-1);
-  return latest ? log.days[latest]?.details : undefined;
-}
-
 export function dayPages(
   log: Log,
   first: LogDate,
   last: LogDate,
   now: Minute,
 ): DayPage[] {
-  const { profile, vehicles } = log.driver;
-  const marks = marksOf(log);
+  const { driver } = log;
+  const [marks, trips] = [marksOf(log), tripsOf(log)];
   const dates = datesThrough(first, last);
-  const priorMinutes = priorMinutesByDate(log.driver);
+  const priorHours = priorMinutesByDate(driver);
   const verdicts = verdictsOf(log, dates, now);
-  let latestDetails = detailsBefore(log, first);
+  let odometerMiles: ReturnType<typeof odometerMilesOf> | undefined;
+
+  function detailsOf(day: LogDay, span: Span, segments: Segment[]): DayDetails {
+    odometerMiles ??= odometerMilesOf(log, now);
+    const byOdometer = odometerMiles(span);
+    return {
+      ...listsOf(day, loggedLists(driver, trips, segments)),
+      miles: day.miles ?? (byOdometer?.exact ? byOdometer.miles : undefined),
+    };
+  }
 
   return dates.map((date, index) => {
     const { workByDay, ...verdict } = verdicts[index]!;
     const day = dayRecord(log, date);
-    const start = dayStart(profile, date);
-    const end = dayEnd(profile, date);
-    const segments = segmentsOf(marks, start, end, timeSeen(log, date, now));
-    const unreadable = minutesOfKind(segments, 'unreadable');
-    const letterhead = day.signed?.letterhead ?? letterheadOn(log.driver, date);
-    const earlierDetails = latestDetails;
-    latestDetails = day.details ?? latestDetails;
-
+    const span = daySpan(driver.profile, date);
+    const priorMinutes = priorHours[date] ?? 0;
+    const logged = segmentsOf(
+      marks,
+      span.from,
+      span.to,
+      timeSeen(log, date, now),
+    );
+    const segments =
+      priorMinutes > 0 && !day.signed?.offBeforeLog
+        ? logged.map(offAnyLineIfNotRecorded)
+        : logged;
+    const letterhead =
+      day.signed?.letterhead ?? letterheadOf(driver, day, segments);
     return {
+      ...verdict,
       date,
-      start,
-      end,
+      start: span.from,
+      end: span.to,
       letterhead,
       segments,
       changes: changesIn(segments),
       totals: totalsOf(segments),
-      clockChange: DAY - (end - start),
-      unreadable,
+      clockChange: DAY - lengthOf(span),
+      unreadable: minutesOfKind(segments, 'unreadable'),
+      beforeLog: minutesOfKind(segments, 'beforeLog'),
       damaged: isDamaged(log, date, segments),
-      priorMinutes: priorMinutes[date] ?? 0,
-      ...verdict,
-      details: detailsOf(day, earlierDetails, segments, vehicles),
-      earlierDetails,
+      priorMinutes,
+      details: day.signed?.details ?? detailsOf(day, span, segments),
       recap: dayRecap(workByDay, letterhead.cycle),
       signedAt: day.signed ? minuteOf(day.signed.at) : null,
     };
@@ -124,4 +122,9 @@ export function dayPages(
 
 export function dayPage(log: Log, date: LogDate, now: Minute): DayPage {
   return dayPages(log, date, date, now)[0]!;
+}
+
+/** The page as it would be signed now, with any correction made since it last was. */
+export function freshPage(log: Log, date: LogDate, now: Minute): DayPage {
+  return dayPage(clearSignatures(log, [date]), date, now);
 }

@@ -1,104 +1,101 @@
-import { isWork, movesTruck } from '../duty';
-import { groupBy, sum, unique } from '../lists';
-import type { DayDetails, LogDay, Vehicle } from '../records';
-import type { Minute } from '../time';
+import { hauls, isWork, movesTruck } from '../duty';
+import { distinctTexts } from '../input/text';
+import { unique, without } from '../lists';
+import type { DayLists, Driver, LogDay, TripChange } from '../records';
+import { minuteOf, type Minute } from '../time';
+import { inForceDuring, unitAt, type DatedTrip } from '../trip';
 import type { Segment } from './segments';
 
-export const NO_DETAILS: DayDetails = {
-  trucks: '',
-  trailers: '',
-  shippingDocs: '',
-  coDriver: '',
-  units: [],
+export const NO_LISTS: DayLists = {
+  trucks: [],
+  trailers: [],
+  shipments: [],
+  coDrivers: [],
 };
 
-/** Above what a team could drive in a 25-hour day. */
-export const MOST_MILES_A_DAY = 2500;
+/** Printed for officers, so always in English. */
+const NO_LOAD = 'None (empty)';
 
-export function unitsOf(
-  ids: (string | undefined)[],
-  fleet: Vehicle[],
-): string[] {
-  return unique(
-    ids.flatMap(id => fleet.find(each => each.id === id)?.unit ?? []),
-  );
-}
-
-/** Follows a change of truck, and leaves alone whatever else the driver typed. */
-function withUnits(details: DayDetails, units: string[]): DayDetails {
-  const known = details.units;
-  const kept = details.trucks
-    .split(', ')
-    .filter(truck => units.includes(truck) || !known.includes(truck));
-  const added = units.filter(unit => !known.includes(unit));
+export function eachList(make: (name: keyof DayLists) => string[]): DayLists {
   return {
-    ...details,
-    trucks: unique([...kept, ...added])
-      .filter(Boolean)
-      .join(', '),
-    units,
+    trucks: make('trucks'),
+    trailers: make('trailers'),
+    shipments: make('shipments'),
+    coDrivers: make('coDrivers'),
   };
 }
 
+function trucksDuring(
+  { entry, from, to }: Segment,
+  trips: DatedTrip[],
+): [id: string | undefined, at: Minute][] {
+  const began = minuteOf(entry!.startAt);
+  const chosen = inForceDuring(trips, { from: began, to }).flatMap(
+    ({ from: at, change }) =>
+      at > began && change.vehicleId
+        ? [{ from: at, id: change.vehicleId }]
+        : [],
+  );
+  return inForceDuring([{ from: began, id: entry!.vehicleId }, ...chosen], {
+    from,
+    to,
+  }).map(each => [each.id, Math.max(from, each.from)]);
+}
+
 /**
- * What a day's page says. Until the driver saves its details, a working day
- * carries truck, trailer and shipment over from the last day that had them.
+ * The trucks that moved on a day and what they hauled, with whatever the driver inspected
+ * or took on while working. Other work and days off name nothing.
  */
-export function detailsOf(
-  day: LogDay,
-  earlier: DayDetails | undefined,
+export function loggedLists(
+  { vehicles }: Driver,
+  trips: DatedTrip[],
   segments: Segment[],
-  fleet: Vehicle[],
-): DayDetails {
-  const inTruck = segments.filter(
-    ({ line, entry }) => isWork(line) || (entry && movesTruck(entry)),
-  );
-  if (day.signed || inTruck.length === 0) {
-    return day.details ?? NO_DETAILS;
+): DayLists {
+  const trucks: ReturnType<typeof trucksDuring> = [];
+  const hauled: TripChange[] = [];
+  for (const segment of segments) {
+    const { entry, line, from } = segment;
+    const inForce = inForceDuring(trips, segment);
+    if (entry && (hauls(entry) || movesTruck(entry))) {
+      trucks.push(...trucksDuring(segment, trips));
+    }
+    for (const trip of inForce) {
+      const { change } = trip;
+      const takenOn =
+        trip.from >= from &&
+        (change.odometer !== undefined ||
+          (isWork(line) && trip === inForce.at(-1)));
+      if (takenOn) {
+        trucks.push([change.vehicleId, trip.from]);
+      }
+      if (!change.inDoubt && (takenOn || (entry && hauls(entry)))) {
+        hauled.push(change);
+      }
+    }
   }
-  const units = unitsOf(
-    inTruck.map(({ entry }) => entry?.vehicleId),
-    fleet,
-  );
-  if (!day.details) {
-    return carriedOver(earlier, units);
-  }
-  return units.length > 0 ? withUnits(day.details, units) : day.details;
-}
-
-/** A truck typed on the earlier day stands until the entries name another. */
-export function carriedOver(
-  earlier: DayDetails = NO_DETAILS,
-  units: string[],
-): DayDetails {
-  const sameTrucks =
-    units.length === 0 || units.join() === earlier.units.join();
+  const shipments = distinctTexts(hauled.flatMap(trip => trip.shipments));
   return {
-    trucks: (sameTrucks && earlier.trucks) || units.join(', '),
-    trailers: earlier.trailers,
-    shippingDocs: earlier.shippingDocs,
-    coDriver: '',
-    units,
+    trucks: unique(
+      trucks.flatMap(([id, at]) => {
+        const vehicle = vehicles.find(each => each.id === id);
+        return vehicle ? [unitAt(vehicle, at)] : [];
+      }),
+    ),
+    trailers: distinctTexts(hauled.flatMap(trip => trip.trailers)),
+    shipments:
+      shipments.length === 0 && hauled.some(trip => trip.empty)
+        ? [NO_LOAD]
+        : shipments,
+    coDrivers: distinctTexts(hauled.map(trip => trip.coDriver)),
   };
 }
 
-export interface OdometerReading {
-  at: Minute;
-  vehicleId?: string;
-  miles: number;
-}
-
-/**
- * Each truck's distance between its first and last reading. Undefined where
- * the readings give no believable figure.
- */
-export function milesBetween(readings: OdometerReading[]): number | undefined {
-  const inTimeOrder = [...readings].sort((a, b) => a.at - b.at);
-  const distances = [
-    ...groupBy(inTimeOrder, each => each.vehicleId).values(),
-  ].map(own => own.at(-1)!.miles - own[0]!.miles);
-  const miles = sum(distances);
-  const believable =
-    miles > 0 && miles <= MOST_MILES_A_DAY && distances.every(d => d >= 0);
-  return believable ? miles : undefined;
+/** The logged lists, with what the driver wrote onto the day or struck from it. */
+export function listsOf(
+  { added = NO_LISTS, removed = NO_LISTS }: LogDay,
+  logged: DayLists,
+): DayLists {
+  return eachList(name =>
+    distinctTexts([...without(logged[name], removed[name]), ...added[name]]),
+  );
 }

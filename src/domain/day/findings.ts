@@ -1,10 +1,17 @@
 import { hasTownAndState } from '../input/places';
+import type { Log } from '../log';
 import type { DutyEntry } from '../records';
 import { HOUR, minuteOf } from '../time';
 import type { DayPage } from './dayPage';
+import { isLikelyDistance } from './miles';
 
 type EntryFault = 'noTownAndState' | 'voiceLocation' | 'staleTown';
-type DetailsFault = 'noMiles' | 'staleMiles' | 'noTruck' | 'noShippingDocs';
+type DetailsFault =
+  | 'noMiles'
+  | 'staleMiles'
+  | 'unlikelyMiles'
+  | 'noTruck'
+  | 'noShippingDocs';
 
 /** Something that an officer would cite under 49 CFR 395.8(c) or (d). */
 export type Finding =
@@ -44,28 +51,26 @@ function faultOf(entry: DutyEntry, stale: Set<string>): EntryFault | null {
   return stale.has(entry.id) ? 'staleTown' : null;
 }
 
-export function findingsOf(page: DayPage, entries: DutyEntry[]): Finding[] {
+export function findingsOf(page: DayPage, { entries, days }: Log): Finding[] {
   const stale = staleTowns(entries);
   const findings = page.changes.flatMap((entry): Finding[] => {
     const kind = faultOf(entry, stale);
     return kind ? [{ kind, entry }] : [];
   });
   if (page.totals.D > 0) {
-    const {
-      miles,
-      minutesDriven = page.totals.D,
-      trucks,
-      shippingDocs,
-    } = page.details;
+    const { miles, trucks, shipments } = page.details;
+    const { minutesDriven = page.totals.D } = days[page.date] ?? {};
     if (!miles) {
       findings.push({ kind: 'noMiles' });
     } else if (Math.abs(page.totals.D - minutesDriven) > GRID_STEP) {
       findings.push({ kind: 'staleMiles' });
+    } else if (!isLikelyDistance(miles, page.totals.D)) {
+      findings.push({ kind: 'unlikelyMiles' });
     }
-    if (!trucks) {
+    if (trucks.length === 0) {
       findings.push({ kind: 'noTruck' });
     }
-    if (!shippingDocs) {
+    if (shipments.length === 0) {
       findings.push({ kind: 'noShippingDocs' });
     }
   }

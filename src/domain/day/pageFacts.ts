@@ -1,7 +1,8 @@
-import { isWork } from '../duty';
+import { isWork, movesTruck } from '../duty';
 import type { Violation } from '../hours/violations';
-import { sum } from '../lists';
+import { sum, unique, without } from '../lists';
 import type { DayPage } from './dayPage';
+import { homeTerminalOf, identityOf } from './letterhead';
 import type { Segment } from './segments';
 
 export function minutesWorked({ totals, priorMinutes }: DayPage): number {
@@ -11,12 +12,31 @@ export function minutesWorked({ totals, priorMinutes }: DayPage): number {
 /** False for a day before the logbook began, which has nothing to sign. */
 export function hasRecord({
   segments,
-  priorMinutes,
   unreadable,
+  signedAt,
 }: DayPage): boolean {
   return (
-    priorMinutes > 0 || unreadable > 0 || segments.some(({ entry }) => entry)
+    signedAt !== null || unreadable > 0 || segments.some(({ entry }) => entry)
   );
+}
+
+/** What a correction in Settings can change on a page. */
+function namesOn({ letterhead, details }: DayPage): string[] {
+  return [
+    ...Object.values(identityOf(letterhead)),
+    ...letterhead.carriers.flatMap(carrier => [
+      carrier.name,
+      carrier.usdot,
+      carrier.mainOffice,
+      homeTerminalOf(carrier),
+    ]),
+    ...details.trucks,
+  ];
+}
+
+/** What a signed page would newly say if it were signed again. */
+export function correctionsSince(signed: DayPage, fresh: DayPage): string[] {
+  return unique(without(namesOn(fresh), namesOn(signed)));
 }
 
 export function isDayOff(page: DayPage): boolean {
@@ -24,13 +44,24 @@ export function isDayOff(page: DayPage): boolean {
     hasRecord(page) &&
     page.priorMinutes === 0 &&
     page.unreadable === 0 &&
-    !page.segments.some(({ line }) => isWork(line))
+    page.details.trucks.length +
+      page.details.trailers.length +
+      page.details.shipments.length ===
+      0 &&
+    !page.segments.some(
+      ({ line, entry }) => isWork(line) || (entry && movesTruck(entry)),
+    )
   );
 }
 
 /** The sum of every row under the grid. */
-export function dayTotal({ totals, unreadable, clockChange }: DayPage): number {
-  return sum([...Object.values(totals), unreadable, clockChange]);
+export function dayTotal({
+  totals,
+  unreadable,
+  beforeLog,
+  clockChange,
+}: DayPage): number {
+  return sum([...Object.values(totals), unreadable, beforeLog, clockChange]);
 }
 
 export function violationsDuring(

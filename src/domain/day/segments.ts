@@ -6,7 +6,7 @@ import { DAY, minuteOf, type LogDate, type Minute } from '../time';
 export type Segment = { from: Minute; to: Minute } & (
   | { kind: 'logged'; line: Status; entry: DutyEntry }
   | { kind: 'notRecorded' | 'notElapsed'; line: Status; entry?: undefined }
-  | { kind: 'unreadable'; line: null; entry?: undefined }
+  | { kind: 'unreadable' | 'beforeLog'; line: null; entry?: undefined }
 );
 
 export type Totals = Record<Status, number>;
@@ -48,6 +48,13 @@ export function segmentsOf(
     segments.push({ kind: 'notElapsed', line, from: elapsedTo, to: end });
   }
   return segments;
+}
+
+/** On a day with prior hours, the time before the first entry was not all off duty. */
+export function offAnyLineIfNotRecorded(segment: Segment): Segment {
+  return segment.kind === 'notRecorded'
+    ? { ...segment, kind: 'beforeLog', line: null }
+    : segment;
 }
 
 export function totalsOf(segments: Segment[]): Totals {

@@ -1,7 +1,7 @@
 // Stored digests are made from this text, so changing it takes a migration.
 import CRC32 from 'crc-32';
-import { dayEnd, dayStart } from '../calendar';
-import { dayRecord, marksOf, priorMinutesByDate, type Log } from '../log';
+import { daySpan } from '../calendar';
+import { marksOf, priorMinutesByDate, type Log } from '../log';
 import type { DayDetails, DutyEntry } from '../records';
 import type { LogDate } from '../time';
 import { changesIn, segmentsOf, type Segment } from './segments';
@@ -27,7 +27,7 @@ export function printedPart(entry: DutyEntry): string {
  */
 export function signedContent(day: {
   segments: Segment[];
-  details?: DayDetails;
+  details: DayDetails;
   shortHaul: unknown;
   priorMinutes: number;
 }): string {
@@ -37,11 +37,11 @@ export function signedContent(day: {
       .filter(({ kind }) => kind !== 'notElapsed')
       .map(({ from, kind, line, entry }) => [from, kind, line, entry?.special]),
     changesIn(segments).map(printedPart),
-    details?.miles,
-    details?.trucks || '',
-    details?.trailers || '',
-    details?.shippingDocs || '',
-    details?.coDriver || '',
+    details.miles,
+    details.trucks.join(', '),
+    details.trailers.join(', '),
+    details.shipments.join(', '),
+    details.coDrivers.join(', '),
     Boolean(day.shortHaul),
     day.priorMinutes,
   ]);
@@ -49,29 +49,25 @@ export function signedContent(day: {
 
 export interface WholeDay {
   segments: Segment[];
-  content: string;
+  shortHaul: boolean | undefined;
+  priorMinutes: number;
 }
 
 /** Reads a log's days through to their end, whatever the time is now. */
 export function wholeDaysOf(log: Log): (date: LogDate) => WholeDay {
-  const { profile } = log.driver;
   const marks = marksOf(log);
   const priorMinutes = priorMinutesByDate(log.driver);
   return date => {
-    const end = dayEnd(profile, date);
-    const segments = segmentsOf(marks, dayStart(profile, date), end, end);
+    const { from, to } = daySpan(log.driver.profile, date);
     return {
-      segments,
-      content: signedContent({
-        ...dayRecord(log, date),
-        segments,
-        priorMinutes: priorMinutes[date] ?? 0,
-      }),
+      segments: segmentsOf(marks, from, to, to),
+      shortHaul: log.days[date]?.shortHaul,
+      priorMinutes: priorMinutes[date] ?? 0,
     };
   };
 }
 
-/** Kept with a signature, which stands only while its day still gives the same. */
-export function digestOf({ content }: WholeDay): number {
-  return CRC32.str(content);
+/** Kept with a signature, so that a day which has changed since can be told. */
+export function digestOf(day: WholeDay, details: DayDetails): number {
+  return CRC32.str(signedContent({ ...day, details }));
 }

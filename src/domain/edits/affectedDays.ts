@@ -1,12 +1,32 @@
 import { dayPage } from '../day/dayPage';
-import { isDamaged } from '../day/segments';
-import { wholeDaysOf } from '../day/signedContent';
-import { dayRecord, withDays, type Log } from '../log';
+import { listsOf, loggedLists } from '../day/details';
+import { isDamaged, type Segment } from '../day/segments';
+import { signedContent, wholeDaysOf } from '../day/signedContent';
+import { dayRecord, type Log } from '../log';
 import { datesThrough, type LogDate, type Minute } from '../time';
+import { tripsOf } from '../trip';
 
 export interface AffectedDay {
   date: LogDate;
   damaged: boolean;
+}
+
+/** What the driver has put on each day, as comparable text. */
+function contentsOf(
+  log: Log,
+): (date: LogDate) => { segments: Segment[]; content: string } {
+  const [wholeDay, trips] = [wholeDaysOf(log), tripsOf(log)];
+  return date => {
+    const [day, whole] = [dayRecord(log, date), wholeDay(date)];
+    const lists = listsOf(day, loggedLists(log.driver, trips, whole.segments));
+    return {
+      segments: whole.segments,
+      content: signedContent({
+        ...whole,
+        details: { ...lists, miles: day.miles },
+      }),
+    };
+  };
 }
 
 /** The days from `first` through `last` that read differently after a change. */
@@ -16,8 +36,8 @@ export function affectedDays(
   first: LogDate,
   last: LogDate,
 ): AffectedDay[] {
-  const readBefore = wholeDaysOf(before);
-  const readAfter = wholeDaysOf(after);
+  const readBefore = contentsOf(before);
+  const readAfter = contentsOf(after);
   return datesThrough(first, last).flatMap(date => {
     const old = readBefore(date);
     return old.content === readAfter(date).content
@@ -39,11 +59,4 @@ export function affectedTimeRecords(
     .filter(day => day.shortHaul && day.signed)
     .map(({ date }) => date)
     .filter(date => timeRecord(before, date) !== timeRecord(after, date));
-}
-
-export function clearSignatures(log: Log, dates: LogDate[]): Log {
-  return withDays(
-    log,
-    dates.map(date => ({ ...dayRecord(log, date), signed: undefined })),
-  );
 }

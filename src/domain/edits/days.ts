@@ -1,72 +1,63 @@
-import { dayPage, type DayPage } from '../day/dayPage';
-import { carriedOver, NO_DETAILS, unitsOf } from '../day/details';
+import { freshPage, type DayPage } from '../day/dayPage';
+import { eachList, loggedLists } from '../day/details';
+import { hasRecord } from '../day/pageFacts';
 import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
 import { isWork } from '../duty';
-import type { Report } from '../report';
-import { unique } from '../lists';
+import { distinctTexts } from '../input/text';
+import { without } from '../lists';
 import { dayRecord, entriesAfter, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
 import { Refusal, type RefusalReason } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import { knownTripAt, namesIn, tripsOf } from '../trip';
+import { startTrip } from './trips';
 
-export type DetailsInput = Omit<DayDetails, 'units' | 'minutesDriven'> & {
-  shortHaul: boolean;
-};
+export type DetailsInput = DayDetails & Pick<LogDay, 'shortHaul'>;
 
+/** Keeps only how the page should differ from what is logged, so saving it untouched changes nothing. */
 export function setDetails(
   log: Log,
   date: LogDate,
-  { shortHaul, ...typed }: DetailsInput,
+  input: DetailsInput,
   now: Minute,
 ): Log {
-  const {
-    details: { units: worked },
-    totals,
-  } = dayPage(log, date, now);
-  const { currentVehicleId, vehicles } = log.driver;
-  // A truck typed before the day's work stands for the current vehicle.
-  const units =
-    worked.length === 0 && typed.trucks
-      ? unitsOf([currentVehicleId], vehicles)
-      : worked;
-  return withDays(log, [
+  const { details: shown, segments, totals, end } = freshPage(log, date, now);
+  const day = dayRecord(log, date);
+  const logged = loggedLists(log.driver, tripsOf(log), segments);
+  const typed =
+    input.miles !== undefined &&
+    (day.miles !== undefined || input.miles !== shown.miles);
+  const written = withDays(log, [
     {
-      ...dayRecord(log, date),
-      shortHaul,
-      details: { ...typed, units, minutesDriven: totals.D },
+      ...day,
+      shortHaul: input.shortHaul,
+      miles: typed ? input.miles : undefined,
+      minutesDriven: typed ? totals.D : undefined,
+      added: eachList(name => without(input[name], logged[name])),
+      removed: eachList(name => without(logged[name], input[name])),
     },
   ]);
-}
 
-/** Puts an inspected trailer on its day's page. Null if that day is signed or has it. */
-export function dayWithTrailer(
-  log: Log,
-  { trailer, at, signedUnder: { date, unit } }: Report,
-): LogDay | null {
-  const day = dayRecord(log, date);
-  const listed = day.details?.trailers.split(', ').filter(Boolean) ?? [];
-  if (
-    !trailer ||
-    day.signed ||
-    trailer.split(', ').every(each => listed.includes(each))
-  ) {
-    return null;
-  }
-  const details =
-    day.details ??
-    carriedOver(dayPage(log, date, minuteOf(at)).earlierDetails, [unit]);
-  return {
-    ...day,
-    details: {
-      ...details,
-      trailers: unique([...listed, ...trailer.split(', ')]).join(', '),
-    },
+  // A trailer or shipment written on today's page is also what the driver hauls from now.
+  const trip = knownTripAt(log, now);
+  const carried = (name: 'trailers' | 'shipments'): string[] =>
+    distinctTexts([
+      ...without(trip[name], without(shown[name], input[name])),
+      ...without(input[name], shown[name]),
+    ]);
+  const next = {
+    ...trip,
+    trailers: carried('trailers'),
+    shipments: carried('shipments'),
   };
+  return end > now && namesIn(next).join() !== namesIn(trip).join()
+    ? startTrip(written, next, now)
+    : written;
 }
 
 export type SigningObstacle = Extract<
   RefusalReason,
-  'inFuture' | 'unreadableDay' | 'clockBehind' | 'stillWorking'
+  'inFuture' | 'beforeLog' | 'unreadableDay' | 'clockBehind' | 'stillWorking'
 >;
 
 /** A day may be signed only if it can't change by itself afterwards. */
@@ -77,6 +68,9 @@ export function obstacleToSigning(
 ): SigningObstacle | null {
   if (page.start > now) {
     return 'inFuture';
+  }
+  if (!hasRecord(page)) {
+    return 'beforeLog';
   }
   if (page.unreadable > 0) {
     return 'unreadableDay';
@@ -94,7 +88,7 @@ export function obstacleToSigning(
 
 /** Signs a day as the driver saw it, and refuses if it has since changed. */
 export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
-  const page = dayPage(log, seen.date, now);
+  const page = freshPage(log, seen.date, now);
   const obstacle = obstacleToSigning(log, page, now);
   if (obstacle) {
     throw new Refusal(obstacle);
@@ -102,16 +96,10 @@ export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
   if (signedContent(page) !== signedContent(seen)) {
     throw new Refusal('dayChanged');
   }
-  // A blank day off mustn't stop the trailer and shipment from carrying over.
-  const details = page.details === NO_DETAILS ? undefined : page.details;
-  const day = { ...dayRecord(log, page.date), details };
-  const digest = digestOf(wholeDaysOf(withDays(log, [day]))(day.date));
+  const { date, letterhead, details } = page;
+  const digest = digestOf(wholeDaysOf(log)(date), details);
   return {
-    ...day,
-    signed: {
-      at: isoOf(now),
-      digest,
-      letterhead: page.letterhead,
-    },
+    ...dayRecord(log, date),
+    signed: { at: isoOf(now), digest, letterhead, details },
   };
 }

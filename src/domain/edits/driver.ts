@@ -1,20 +1,24 @@
 import { dateAt, plainCalendar, rulesOf, valueOn, type Era } from '../calendar';
+import { identityOf, isSameCarrier } from '../day/letterhead';
+import { foldText } from '../input/text';
 import type { Log } from '../log';
 import type {
   Carrier,
   Driver,
   DriverRules,
+  Identity,
   Profile,
   Vehicle,
 } from '../records';
-import { addDays, isoOf, type LogDate, type Minute } from '../time';
+import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext, type EntryInput } from './entries';
 import { setPriorHours, type PriorHoursInput } from './priorHours';
 
-export type IdentityInput = Pick<
-  Profile,
-  'driverName' | 'licenseNo' | 'licenseState' | 'homeTz'
->;
+/** Whether an edit is a change that begins now, or mends what was always wrong. */
+export const EDIT_KINDS = ['fromNow', 'correction'] as const;
+export type EditKind = (typeof EDIT_KINDS)[number];
+
+export type IdentityInput = Identity & Pick<Profile, 'homeTz'>;
 export type RulesInput = DriverRules & Pick<Profile, 'farmWork'>;
 export type VehicleInput = Pick<Vehicle, 'unit' | 'plate' | 'vinLast6'>;
 
@@ -36,10 +40,11 @@ export function startLogbook(
     ...rules,
     ...plainCalendar(identity.homeTz),
     earlierRules: [],
+    earlierIdentities: [],
     eldNoticeAck: true,
     createdAt: isoOf(context.now),
   };
-  const bare: Driver = { profile, carrier, vehicles: [] };
+  const bare: Driver = { profile, carrier, earlierCarriers: [], vehicles: [] };
   const driver = vehicle ? addVehicle(bare, context.newId(), vehicle) : bare;
   const empty: Log = { driver, entries: [], days: {}, gaps: [] };
   if (!firstDay) {
@@ -67,10 +72,20 @@ function closeEras<T>(
 export function setIdentity(
   driver: Driver,
   identity: IdentityInput,
+  kind: EditKind,
+  now: Minute,
   lastSigned: LogDate | undefined,
 ): Driver {
   const { earlierZones, homeTz } = driver.profile;
   const profile = { ...driver.profile, ...identity };
+  if (kind === 'fromNow') {
+    const yesterday = addDays(dateAt(driver.profile, now), -1);
+    profile.earlierIdentities = closeEras(
+      profile.earlierIdentities,
+      identityOf(driver.profile),
+      yesterday,
+    );
+  }
   if (identity.homeTz === homeTz) {
     return { ...driver, profile };
   }
@@ -109,16 +124,92 @@ export function addVehicle(
   };
 }
 
-export function changeVehicle(
+export function setCarrier(
+  driver: Driver,
+  carrier: Carrier,
+  kind: EditKind,
+  now: Minute,
+): Driver {
+  const { carrier: old, earlierCarriers } = driver;
+  if (isSameCarrier(carrier, old)) {
+    return driver;
+  }
+  return {
+    ...driver,
+    carrier,
+    earlierCarriers:
+      kind === 'fromNow'
+        ? endedNow(earlierCarriers, old, now)
+        : earlierCarriers.map(term =>
+            isSameCarrier(term.value, old) ? { ...term, value: carrier } : term,
+          ),
+  };
+}
+
+/** Ends what applies now, and forgets whatever a clock that ran ahead dated later. */
+function endedNow<T>(
+  earlier: { until: string; value: T }[],
+  current: T,
+  now: Minute,
+): typeof earlier {
+  const ended = earlier.filter(({ until }) => minuteOf(until) < now);
+  return [
+    ...ended,
+    { until: isoOf(now), value: earlier[ended.length]?.value ?? current },
+  ];
+}
+
+/** No two vehicles in service may share a unit number. */
+export function isUnitTaken(
+  vehicles: Vehicle[],
+  unit: string,
+  exceptId?: string,
+): boolean {
+  return vehicles.some(
+    other =>
+      other.id !== exceptId &&
+      !other.archived &&
+      foldText(other.unit) === foldText(unit),
+  );
+}
+
+function withVehicle(
   driver: Driver,
   id: string,
-  change: VehicleInput | Pick<Vehicle, 'archived'>,
+  change: (old: Vehicle) => Partial<Vehicle>,
 ): Driver {
-  const vehicles = driver.vehicles.map(vehicle =>
-    vehicle.id === id ? { ...vehicle, ...change } : vehicle,
+  return {
+    ...driver,
+    vehicles: driver.vehicles.map(old =>
+      old.id === id ? { ...old, ...change(old) } : old,
+    ),
+  };
+}
+
+export function setVehicle(
+  driver: Driver,
+  id: string,
+  input: VehicleInput,
+  kind: EditKind,
+  now: Minute,
+): Driver {
+  return withVehicle(driver, id, ({ unit, earlierUnits = [] }) =>
+    kind === 'fromNow' && unit !== input.unit
+      ? { ...input, earlierUnits: endedNow(earlierUnits, unit, now) }
+      : input,
   );
-  const current = vehicles.find(
-    vehicle => vehicle.id === driver.currentVehicleId && !vehicle.archived,
+}
+
+/** If the current vehicle goes, the one left in service takes its place. Among several, the driver chooses. */
+export function setArchived(
+  driver: Driver,
+  id: string,
+  archived: boolean,
+): Driver {
+  const changed = withVehicle(driver, id, () => ({ archived }));
+  const inService = changed.vehicles.filter(vehicle => !vehicle.archived);
+  const current = inService.find(
+    vehicle => vehicle.id === driver.currentVehicleId || inService.length === 1,
   );
-  return { ...driver, vehicles, currentVehicleId: current?.id };
+  return { ...changed, currentVehicleId: current?.id };
 }

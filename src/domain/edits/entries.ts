@@ -2,6 +2,7 @@ import { dateAt } from '../calendar';
 import { printedPart } from '../day/signedContent';
 import { dutyFields, dutyOf, movesTruck, type Duty } from '../duty';
 import type { ClaimKind } from '../hours/ruleBooks';
+import { without } from '../lists';
 import {
   currentEntry,
   entriesThrough,
@@ -32,6 +33,8 @@ export interface Edited {
   log: Log;
   /** The entries that made way. */
   replaced: DutyEntry[];
+  /** The entries that a moved entry jumped over. */
+  passed?: DutyEntry[];
 }
 
 function fieldsOf(
@@ -74,11 +77,11 @@ function newEntry(
   };
 }
 
-function without(log: Log, unwanted: DutyEntry[]): Log {
-  return { ...log, entries: log.entries.filter(e => !unwanted.includes(e)) };
+function withoutEntries(log: Log, unwanted: DutyEntry[]): Log {
+  return { ...log, entries: without(log.entries, unwanted) };
 }
 
-function put(log: Log, entry: DutyEntry): Edited {
+export function putEntry(log: Log, entry: DutyEntry): Edited {
   const rival = log.entries.find(({ startAt }) => startAt === entry.startAt);
   if (
     rival &&
@@ -109,7 +112,7 @@ export function changeStatus(
   if (latest && input.at < minuteOf(latest.startAt)) {
     throw new Refusal('beforeLatestEntry');
   }
-  return put(log, newEntry(log, input, 'tap', context));
+  return putEntry(log, newEntry(log, input, 'tap', context));
 }
 
 /** Whether the truck has moved since the driver last gave a location. */
@@ -135,7 +138,7 @@ export function changeStatusByVoice(
   const { remark, ...fields } = VOICE_ACTIONS[key];
   const input = { at: context.now, duty: dutyOf(fields), location, remark };
   const needsConfirming = location === '' || locationIsBehind(earlier);
-  return put(log, {
+  return putEntry(log, {
     ...newEntry(log, input, 'voice', context),
     locationCopiedBy: needsConfirming ? 'voice' : 'prefill',
   });
@@ -146,7 +149,7 @@ export function addEntry(
   input: EntryInput,
   context: EditContext,
 ): Edited {
-  return put(log, newEntry(log, input, 'manual_edit', context));
+  return putEntry(log, newEntry(log, input, 'manual_edit', context));
 }
 
 /** Covers `input.at` to `end`, then returns to what the log had at `end`. */
@@ -167,9 +170,21 @@ export function insertStretch(
     ({ startAt }) => minuteOf(startAt) >= input.at,
   );
   const stretch = newEntry(log, input, 'manual_edit', context);
-  const withStretch = put(without(log, replaced), stretch).log;
+  const withStretch = putEntry(withoutEntries(log, replaced), stretch).log;
   if (resumed && minuteOf(resumed.startAt) === end) {
     return { log: withStretch, replaced };
+  }
+  // An entry that the stretch only cuts into starts later, and keeps all that it says.
+  if (resumed && replaced.includes(resumed)) {
+    const moved = {
+      ...resumed,
+      startAt: fieldsOf({ ...input, at: end }, context.now).startAt,
+      editedAt: isoOf(context.now),
+    };
+    return {
+      log: putEntry(withStretch, moved).log,
+      replaced: without(replaced, [resumed]),
+    };
   }
   const resumption = {
     at: end,
@@ -178,7 +193,7 @@ export function insertStretch(
     remark: '',
   };
   return {
-    log: put(withStretch, {
+    log: putEntry(withStretch, {
       ...newEntry(withStretch, resumption, 'manual_edit', context),
       vehicleId: resumed?.vehicleId,
     }).log,
@@ -226,11 +241,21 @@ export function editEntry(
     entry.source = 'manual_edit';
     entry.editedAt = isoOf(now);
   }
-  return put(without(withTownCarried(log, old, entry.location), [old]), entry);
+  const [earlier, later] = [old.startAt, entry.startAt].sort();
+  return {
+    ...putEntry(
+      withoutEntries(withTownCarried(log, old, entry.location), [old]),
+      entry,
+    ),
+    passed: log.entries.filter(
+      ({ startAt }) => startAt > earlier! && startAt < later!,
+    ),
+  };
 }
 
 export function deleteEntry(log: Log, id: string): Edited {
-  return { log: without(log, [findEntry(log, id)]), replaced: [] };
+  const replaced = [findEntry(log, id)];
+  return { log: withoutEntries(log, replaced), replaced };
 }
 
 /** Makes a claim on an entry or, given none, withdraws the entry's claim of that kind. */
@@ -245,7 +270,7 @@ export function setClaim(
     ...(old.claims ?? []).filter(each => each.kind !== kind),
     ...(claim ? [claim] : []),
   ];
-  return put(without(log, [old]), {
+  return putEntry(withoutEntries(log, [old]), {
     ...old,
     claims: claims.length > 0 ? claims : undefined,
   });

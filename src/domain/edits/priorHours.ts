@@ -2,6 +2,7 @@ import { dateAt, rulesOn } from '../calendar';
 import { dutyOf, isRest, isWork } from '../duty';
 import { RULE_BOOKS, type HoursRules } from '../hours/ruleBooks';
 import type { Log } from '../log';
+import type { PriorHours } from '../records';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { addEntry, editEntry, type EditContext } from './entries';
@@ -21,6 +22,19 @@ export function isFullRest(
   return until - began >= RULE_BOOKS[book].dailyRest;
 }
 
+function opensWithFullRest(
+  { driver: { profile }, entries }: Log,
+  began: Minute,
+  now: Minute,
+): boolean {
+  const work = entries.find(({ status }) => isWork(status));
+  return isFullRest(
+    rulesOn(profile, dateAt(profile, began)),
+    began,
+    work ? minuteOf(work.startAt) : now,
+  );
+}
+
 /** `log` must start at the first entry, the opening rest, which this makes or moves. */
 export function setPriorHours(
   log: Log,
@@ -37,14 +51,7 @@ export function setPriorHours(
   if (next && next.startAt <= restBeganAt) {
     throw new Refusal('restAfterFirstEntry');
   }
-  const work = log.entries.find(({ status }) => isWork(status));
-  if (
-    !isFullRest(
-      rulesOn(log.driver.profile, dateAt(log.driver.profile, at)),
-      at,
-      work ? minuteOf(work.startAt) : context.now,
-    )
-  ) {
+  if (!opensWithFullRest(log, at, context.now)) {
     throw new Refusal('restTooShort');
   }
   const edited = owned
@@ -55,10 +62,18 @@ export function setPriorHours(
         context,
       )
     : addEntry(log, { at, duty: 'OFF', location, remark: '' }, context);
-  return {
-    ...edited.log,
-    driver: { ...log.driver, priorHours: { restBeganAt, minutesWorked } },
+  const old = log.driver.priorHours;
+  const asText = (minutes: PriorHours['minutesWorked']): string =>
+    Object.entries(minutes).sort().join();
+  const same =
+    old?.restBeganAt === restBeganAt &&
+    asText(old.minutesWorked) === asText(minutesWorked);
+  const priorHours = {
+    restBeganAt,
+    minutesWorked,
+    signed: same ? old.signed : undefined,
   };
+  return { ...edited.log, driver: { ...log.driver, priorHours } };
 }
 
 /** The first entry stays, as an ordinary one. */
@@ -66,7 +81,7 @@ export function removePriorHours(log: Log): Log {
   return { ...log, driver: { ...log.driver, priorHours: undefined } };
 }
 
-/** The opening rest moves only with the prior hours, and nothing goes before it. */
+/** The opening rest moves only with the prior hours. Nothing goes before it, and it stays a daily rest. */
 export function guardPriorHours(before: Log, after: Log): void {
   const { priorHours } = after.driver;
   if (!priorHours || priorHours !== before.driver.priorHours) {
@@ -82,5 +97,12 @@ export function guardPriorHours(before: Log, after: Log): void {
   }
   if (after.entries[0] && after.entries[0].startAt < priorHours.restBeganAt) {
     throw new Refusal('beforeOpeningRest');
+  }
+  const began = minuteOf(priorHours.restBeganAt);
+  if (
+    opensWithFullRest(before, began, Infinity) &&
+    !opensWithFullRest(after, began, Infinity)
+  ) {
+    throw new Refusal('restTooShort');
   }
 }

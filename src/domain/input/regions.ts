@@ -67,3 +67,14 @@ export const REGIONS: Record<string, string> = {
   YT: 'Yukon',
   MX: 'Mexico',
 };
+
+/** Other ways to name a state or province: the older abbreviations, and Mexico's states. Folded, without periods. */
+export const OTHER_REGION_SPELLINGS = new Set(
+  `ala,ariz,ark,calif,cal,colo,conn,del,fla,ill,ind,kan,kans,mass,mich,minn,miss,mont,neb,nebr,nev,n mex,n dak,okla,
+ore,oreg,penn,penna,s dak,tenn,tex,wash,w va,wva,wis,wisc,wyo,nuevo mexico,nueva york,
+alta,man,nfld,newfoundland,nwt,ont,pei,pq,que,sask,
+aguascalientes,ags,baja california,baja california sur,bcs,campeche,chiapas,chis,chihuahua,chih,cdmx,coahuila,coah,
+colima,durango,dgo,edomex,guanajuato,gto,guerrero,gro,hidalgo,hgo,jalisco,jal,michoacan,morelos,nayarit,nuevo leon,
+oaxaca,oax,puebla,pue,queretaro,qro,quintana roo,san luis potosi,slp,sinaloa,sin,sonora,son,tabasco,tamaulipas,tamps,
+tam,tlaxcala,tlax,veracruz,ver,yucatan,yuc,zacatecas,zac`.split(/,\s*/),
+);

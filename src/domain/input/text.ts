@@ -1,3 +1,5 @@
+import { groupBy, unique } from '../lists';
+
 /** One line of text, without stray spaces or invisible controls. */
 export function tidyText(text: string): string {
   return (
@@ -16,4 +18,17 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+/** Leaves out blanks and repeats, however they are capitalized. */
+export function distinctTexts(texts: string[]): string[] {
+  const given = unique(texts).filter(Boolean);
+  return given.length < 2
+    ? given
+    : [...groupBy(given, foldText).values()].map(([first]) => first!);
+}
+
+/** "20544,20545" and "20544; 20545" give the same two. */
+export function splitList(text: string): string[] {
+  return distinctTexts(text.split(/[,;]/).map(tidyText));
 }

@@ -1,4 +1,9 @@
-export { useUnsignedDaysNotice } from './hooks/useUnsignedDaysNotice';
+export { useOfferToSignAgain } from './hooks/useOfferToSignAgain';
+export {
+  usePriorHoursNotice,
+  useUnsignedDaysNotice,
+} from './hooks/useUnsignedDaysNotice';
 export { SignDayScreen } from './screens/SignDayScreen';
-export { SignDaysOffScreen } from './screens/SignDaysOffScreen';
+export { SignPriorHoursScreen } from './screens/SignPriorHoursScreen';
+export { SignSeveralScreen } from './screens/SignSeveralScreen';
 export { UnsignedDaysScreen } from './screens/UnsignedDaysScreen';

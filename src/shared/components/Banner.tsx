@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../constants/tokens';
+import { SPACE, TARGET } from '../constants/tokens';
 import { useColors } from '../hooks/useColors';
 import { AppText } from './AppText';
 import { useCardSurface } from './Card';
@@ -19,6 +19,8 @@ export interface Notice {
   message: string;
   tone?: keyof typeof TONES;
   action?: { label: string; onPress(): void };
+  /** The other answer, where the notice is a question. */
+  otherAction?: Notice['action'];
 }
 
 export function Banner({
@@ -26,25 +28,35 @@ export function Banner({
   message,
   tone = 'info',
   action,
+  otherAction,
 }: Notice): ReactElement {
   const borderColor = useColors()[TONES[tone].border];
   return (
     <View style={[useCardSurface(), styles.banner, { borderColor }]}>
-      <IconDisc name={icon} size={32} color={TONES[tone].icon} />
+      {!otherAction && (
+        <IconDisc name={icon} size={32} color={TONES[tone].icon} />
+      )}
       <AppText variant="small" room="tight" fill style={styles.message}>
         {message}
       </AppText>
-      {action && (
-        <Tappable onPress={() => action.onPress()} style={styles.action}>
-          <AppText
-            variant="smallStrong"
-            color="accentText"
-            room="tight"
-            centered
-          >
-            {action.label}
-          </AppText>
-        </Tappable>
+      {[action, otherAction].map(
+        each =>
+          each && (
+            <Tappable
+              key={each.label}
+              onPress={() => each.onPress()}
+              style={styles.action}
+            >
+              <AppText
+                variant="smallStrong"
+                color="accentText"
+                room="fixed"
+                centered
+              >
+                {each.label}
+              </AppText>
+            </Tappable>
+          ),
       )}
     </View>
   );
@@ -59,5 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
   },
   message: { paddingVertical: SPACE.sm },
-  action: { minWidth: 56, maxWidth: 104, paddingHorizontal: SPACE.xs },
+  action: {
+    minWidth: TARGET.least,
+    maxWidth: 104,
+    paddingHorizontal: SPACE.xs,
+  },
 });

@@ -13,6 +13,8 @@ export function DaySum({ page }: { page: DayPage }): ReactElement {
   const extras = [
     page.unreadable > 0 &&
       `${t('day.unreadable')} ${formatDuration(page.unreadable)}`,
+    page.beforeLog > 0 &&
+      `${t('day.beforeLog')} ${formatDuration(page.beforeLog)}`,
     page.clockChange !== 0 &&
       t('day.clockChange', { time: formatSignedDuration(page.clockChange) }),
   ];

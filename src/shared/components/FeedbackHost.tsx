@@ -80,16 +80,21 @@ function QuestionHost(): ReactElement | null {
       overlayAccessibilityLabel={t('common.dismiss')}
       contentContainerStyle={styles.dialog}
     >
-      <ScrollView
+      <Column
         role="alertdialog"
         aria-modal
         aria-label={title}
-        contentContainerStyle={styles.dialogContent}
+        style={styles.dialogContent}
       >
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        <AppText color="secondary">{message}</AppText>
+        {/* Only the text scrolls, so that the buttons stay in view however long it is. */}
+        <ScrollView tabIndex={0} contentContainerStyle={styles.dialogText}>
+          <AppText role="heading" variant="title" room="row">
+            {title}
+          </AppText>
+          <AppText color="secondary" room="row">
+            {message}
+          </AppText>
+        </ScrollView>
         <Column gap="sm">
           <Button
             kind={destructive ? 'danger' : 'primary'}
@@ -104,7 +109,7 @@ function QuestionHost(): ReactElement | null {
             />
           )}
         </Column>
-      </ScrollView>
+      </Column>
     </Modal>
   );
 }
@@ -159,6 +164,7 @@ const useStyles = themedStyles(colors =>
       borderColor: colors.hairline,
       backgroundColor: colors.surface,
     },
-    dialogContent: { gap: SPACE.md, padding: SPACE.lg },
+    dialogText: { gap: SPACE.md },
+    dialogContent: { flexShrink: 1, gap: SPACE.md, padding: SPACE.lg },
   }),
 );

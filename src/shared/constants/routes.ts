@@ -15,12 +15,16 @@ export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   VoiceLink: { action?: unknown };
   Timeline: { date: LogDate };
-  AddEntry: { date: LogDate; at?: Minute; location: string };
-  EditEntry: { entry: Pick<DutyEntry, 'id' | 'startAt'> };
+  AddEntry: { date: LogDate; at?: Minute };
+  EditEntry: {
+    entry: Pick<DutyEntry, 'id' | 'startAt'>;
+    /** The day that it was opened from. */ date?: LogDate;
+  };
   DayDetails: { date: LogDate };
   SignDay: { date: LogDate };
   UnsignedDays: undefined;
-  SignDaysOff: { dates: LogDate[] };
+  SignSeveral: { dates: LogDate[]; why: 'daysOff' | 'corrected' };
+  SignPriorHours: undefined;
   Recap: undefined;
   Exceptions: { at: Minute };
   Export: undefined;
@@ -29,7 +33,7 @@ export type StackParams = {
   Report: ReportRef;
   Correction: { report: Report; itemCode: ItemCode };
   Profile: undefined;
-  Carrier: undefined;
+  Carrier: { isNew: boolean } | undefined;
   Rules: undefined;
   PriorHours: undefined;
   Vehicles: undefined;

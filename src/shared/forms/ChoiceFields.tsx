@@ -14,13 +14,16 @@ export interface Choice {
   icon?: IconName;
 }
 
-type ChoiceProps = FieldProps & { choices: Choice[] };
+type ChoiceProps = FieldProps & {
+  choices: Choice[];
+  onChoose?(value: string): void;
+};
 
 export function ChipsField({
   choices,
   onChoose,
   ...frame
-}: ChoiceProps & { onChoose?(value: string): void }): ReactElement {
+}: ChoiceProps): ReactElement {
   const { field } = useController({ name: frame.name });
   return (
     <FieldFrame {...frame}>
@@ -47,6 +50,7 @@ export function RadioField({
   name,
   label,
   choices,
+  onChoose,
 }: ChoiceProps): ReactElement {
   const { field } = useController({ name });
   return (
@@ -59,7 +63,10 @@ export function RadioField({
             title={title}
             detail={detail}
             checked={field.value === value}
-            onChange={() => field.onChange(value)}
+            onChange={() => {
+              field.onChange(value);
+              onChoose?.(value);
+            }}
           />
         ))}
       </ListCard>
@@ -75,7 +82,7 @@ export function CheckField({ name, label, hint }: FieldProps): ReactElement {
         <ToggleRow
           kind="checkbox"
           title={label}
-          checked={field.value}
+          checked={Boolean(field.value)}
           onChange={field.onChange}
         />
       </ListCard>

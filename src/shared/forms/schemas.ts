@@ -7,13 +7,13 @@ import {
   zoneOn,
   type Calendar,
 } from '../../domain/calendar';
+import { formatNumber } from '../../domain/formatNumber';
 import { parseMiles } from '../../domain/input/numbers';
 import { tidyPlace } from '../../domain/input/places';
-import { tidyText } from '../../domain/input/text';
+import { splitList, tidyText } from '../../domain/input/text';
 import { parseTimeOfDay } from '../../domain/input/timeOfDay';
 import type { LogDate, Minute } from '../../domain/time';
 import type en from '../../i18n/locales/en.json';
-import { formatNumber } from '../../domain/formatNumber';
 
 /** The most characters that each kind of field takes. */
 export const LONGEST = {
@@ -56,6 +56,8 @@ export function optionalText(longest: number): TextSchema {
 export function requiredText(longest: number): TextSchema {
   return optionalText(longest).pipe(z.string().min(1, problem('required')));
 }
+
+export const listText = optionalText(LONGEST.list).transform(splitList);
 
 export const placeText = optionalText(LONGEST.place).transform(tidyPlace);
 

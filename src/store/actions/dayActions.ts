@@ -1,5 +1,6 @@
 import { dateAt, dayStart } from '../../domain/calendar';
 import type { DayPage } from '../../domain/day/dayPage';
+import { freshPriorHoursPage } from '../../domain/day/priorHoursPage';
 import {
   setDetails,
   signDay,
@@ -11,10 +12,22 @@ import {
   type PriorHoursInput,
 } from '../../domain/edits/priorHours';
 import { requireUnlocked } from '../../domain/entitlement';
+import { Refusal } from '../../domain/refusal';
 import { signatureSchema } from '../../domain/signature';
-import { DAY, minuteOf, type LogDate, type Minute } from '../../domain/time';
+import {
+  DAY,
+  isoOf,
+  minuteOf,
+  type LogDate,
+  type Minute,
+} from '../../domain/time';
 import { readLog, type OpenLogbook } from '../queries/readLog';
-import { dayKey, daySignatureKey, type StoredRecord } from '../storage/records';
+import {
+  dayKey,
+  daySignatureKey,
+  priorHoursSignatureKey,
+  type StoredRecord,
+} from '../storage/records';
 import { changeLog, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
 
@@ -22,6 +35,7 @@ export interface DayActions {
   saveDetails(date: LogDate, input: DetailsInput): Promise<SavedChange>;
   /** Null removes them. */
   savePriorHours(input: PriorHoursInput | null): Promise<SavedChange>;
+  signPriorHours(signature: string): Promise<void>;
   /** Signs the days as they were shown. */
   signDays(seen: DayPage[], signature: string): Promise<void>;
 }
@@ -68,7 +82,27 @@ export function createDayActions(deps: ActionDeps): DayActions {
             : removePriorHours(log),
           replaced: [],
         }),
-        alwaysFree: true,
+        isFree: () => true,
+      }),
+
+    signPriorHours: signature =>
+      keeper.withLogbook(async ({ driver, now }) => {
+        const { priorHours } = driver;
+        const page = freshPriorHoursPage(driver);
+        if (!priorHours || !page) {
+          throw new Refusal('gone');
+        }
+        const signed = { at: isoOf(now), letterhead: page.letterhead };
+        await keeper.save([
+          {
+            key: 'driver',
+            value: { ...driver, priorHours: { ...priorHours, signed } },
+          },
+          {
+            key: priorHoursSignatureKey(priorHours),
+            value: signatureSchema.parse(signature),
+          },
+        ]);
       }),
 
     signDays: (seen, signature) =>

@@ -1,30 +1,28 @@
 import {
   addVehicle,
-  changeVehicle,
+  setArchived,
+  setCarrier,
   setIdentity,
   setRules,
-  startLogbook,
+  setVehicle,
+  type EditKind,
   type IdentityInput,
-  type OnboardingInput,
   type RulesInput,
   type VehicleInput,
 } from '../../domain/edits/driver';
 import type { Preferences } from '../../domain/preferences';
 import type { Carrier, Driver } from '../../domain/records';
 import type { OpenLogbook } from '../queries/readLog';
-import { allRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
 
 export interface DriverActions {
-  finishOnboarding(input: OnboardingInput): Promise<void>;
-  saveIdentity(identity: IdentityInput): Promise<void>;
-  saveCarrier(carrier: Carrier): Promise<void>;
+  saveIdentity(identity: IdentityInput, kind: EditKind): Promise<void>;
+  saveCarrier(carrier: Carrier, kind: EditKind): Promise<void>;
   saveRules(rules: RulesInput): Promise<void>;
   /** Resolves to the new vehicle's id. */
   addVehicle(input: VehicleInput): Promise<string>;
-  saveVehicle(id: string, input: VehicleInput): Promise<void>;
+  saveVehicle(id: string, input: VehicleInput, kind: EditKind): Promise<void>;
   setVehicleArchived(id: string, archived: boolean): Promise<void>;
-  chooseVehicle(id: string): Promise<void>;
   savePreferences(
     change: (current: Preferences) => Partial<Preferences>,
   ): Promise<void>;
@@ -42,28 +40,19 @@ export function createDriverActions({
     );
 
   return {
-    finishOnboarding: input =>
-      keeper.inTurn(async () => {
-        const { phase, preferences } = keeper.store.getState();
-        if (phase === 'ready') {
-          return;
-        }
-        // Where only the driver's details were lost, the stored log must stand.
-        const firstDay = phase === 'new' ? input.firstDay : undefined;
-        const log = startLogbook({ ...input, firstDay }, editContext(now()));
-        await keeper.save([
-          ...allRecords(log),
-          { key: 'preferences', value: preferences },
-        ]);
-      }),
-
-    saveIdentity: identity =>
+    saveIdentity: (identity, kind) =>
       changeDriver(({ driver, records }) =>
-        setIdentity(driver, identity, records.lastDateWith('signed')),
+        setIdentity(
+          driver,
+          identity,
+          kind,
+          now(),
+          records.lastDateWith('signed'),
+        ),
       ),
 
-    saveCarrier: carrier =>
-      changeDriver(({ driver }) => ({ ...driver, carrier })),
+    saveCarrier: (carrier, kind) =>
+      changeDriver(({ driver }) => setCarrier(driver, carrier, kind, now())),
 
     saveRules: rules =>
       changeDriver(({ driver }) => setRules(driver, rules, now())),
@@ -74,14 +63,11 @@ export function createDriverActions({
       return id;
     },
 
-    saveVehicle: (id, input) =>
-      changeDriver(({ driver }) => changeVehicle(driver, id, input)),
+    saveVehicle: (id, input, kind) =>
+      changeDriver(({ driver }) => setVehicle(driver, id, input, kind, now())),
 
     setVehicleArchived: (id, archived) =>
-      changeDriver(({ driver }) => changeVehicle(driver, id, { archived })),
-
-    chooseVehicle: currentVehicleId =>
-      changeDriver(({ driver }) => ({ ...driver, currentVehicleId })),
+      changeDriver(({ driver }) => setArchived(driver, id, archived)),
 
     savePreferences: change =>
       keeper.withLogbook(() => {

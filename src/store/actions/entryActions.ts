@@ -8,30 +8,33 @@ import {
   setClaim,
   type EntryInput,
 } from '../../domain/edits/entries';
+import { settleFutureEntries } from '../../domain/edits/wrongClock';
 import type { ClaimKind } from '../../domain/hours/ruleBooks';
 import type { Claim, DutyEntry } from '../../domain/records';
 import { minuteOf, type Minute } from '../../domain/time';
 import type { VoiceActionKey } from '../../domain/voiceActions';
-import { changeLog, type SavedChange } from './changeLog';
+import { changeLog, type LogChange, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
 
+/** Those that take `confirmed` throw NeedsConfirming, until it is set, if they would do more than was asked. */
 export interface EntryActions {
-  changeStatus(input: EntryInput): Promise<SavedChange>;
+  changeStatus(input: EntryInput, confirmed?: boolean): Promise<SavedChange>;
   changeStatusByVoice(key: VoiceActionKey): Promise<SavedChange>;
-  addEntry(input: EntryInput, mayReplace?: boolean): Promise<SavedChange>;
+  addEntry(input: EntryInput, confirmed?: boolean): Promise<SavedChange>;
   insertStretch(
     input: EntryInput,
     end: Minute,
-    mayReplace?: boolean,
+    confirmed?: boolean,
   ): Promise<SavedChange>;
   editEntry(
     entry: DutyEntry,
     input: EntryInput,
-    mayReplace?: boolean,
+    confirmed?: boolean,
   ): Promise<SavedChange>;
-  deleteEntry(entry: DutyEntry): Promise<SavedChange>;
+  deleteEntry(entry: DutyEntry, confirmed?: boolean): Promise<SavedChange>;
   makeClaim(entry: DutyEntry, claim: Claim): Promise<SavedChange>;
   withdrawClaim(entry: DutyEntry, kind: ClaimKind): Promise<SavedChange>;
+  settleFutureEntries(keepLast: boolean): Promise<SavedChange>;
 }
 
 export function createEntryActions(deps: ActionDeps): EntryActions {
@@ -44,16 +47,20 @@ export function createEntryActions(deps: ActionDeps): EntryActions {
       touches: () => [minuteOf(entry.startAt)],
       apply: log => setClaim(log, entry.id, kind, claim),
     });
+  const askingFirst = (
+    confirmed: boolean | undefined,
+    change: LogChange,
+  ): Promise<SavedChange> =>
+    changeLog(deps, confirmed ? { ...change, meant: undefined } : change);
 
   return {
-    makeClaim: (entry, claim) => changeClaim(entry, claim.kind, claim),
-
-    withdrawClaim: (entry, kind) => changeClaim(entry, kind, null),
-    changeStatus: input =>
-      changeLog(deps, {
+    changeStatus: (input, confirmed) =>
+      askingFirst(confirmed, {
         touches: (_, now) => [input.at, now],
+        meant: now => [input.at, now],
         apply: (log, context) => changeStatus(log, input, context),
-        mayReplace: true,
+        // Ending the running status is free however old it is, or a false log would be locked in.
+        isFree: ({ replaced }) => replaced.length === 0,
       }),
 
     async changeStatusByVoice(key) {
@@ -61,35 +68,46 @@ export function createEntryActions(deps: ActionDeps): EntryActions {
       return changeLog(deps, {
         touches: (_, now) => [now],
         apply: (log, context) => changeStatusByVoice(log, key, context),
-        mayReplace: true,
       });
     },
 
-    addEntry: (input, mayReplace) =>
-      changeLog(deps, {
+    addEntry: (input, confirmed) =>
+      askingFirst(confirmed, {
         touches: () => [input.at],
+        meant: () => [input.at],
         apply: (log, context) => addEntry(log, input, context),
-        mayReplace,
       }),
 
-    insertStretch: (input, end, mayReplace) =>
-      changeLog(deps, {
+    insertStretch: (input, end, confirmed) =>
+      askingFirst(confirmed, {
         touches: () => [input.at, end],
+        meant: () => [input.at, end],
         apply: (log, context) => insertStretch(log, input, end, context),
-        mayReplace,
       }),
 
-    editEntry: (entry, input, mayReplace) =>
-      changeLog(deps, {
+    editEntry: (entry, input, confirmed) =>
+      askingFirst(confirmed, {
         touches: () => [minuteOf(entry.startAt), input.at],
+        meant: () => [minuteOf(entry.startAt)],
         apply: (log, context) => editEntry(log, entry.id, input, context),
-        mayReplace,
       }),
 
-    deleteEntry: entry =>
-      changeLog(deps, {
+    deleteEntry: (entry, confirmed) =>
+      askingFirst(confirmed, {
         touches: () => [minuteOf(entry.startAt)],
+        meant: () => [minuteOf(entry.startAt)],
         apply: log => deleteEntry(log, entry.id),
+      }).then(change => ({ ...change, replaced: [] })),
+
+    makeClaim: (entry, claim) => changeClaim(entry, claim.kind, claim),
+
+    withdrawClaim: (entry, kind) => changeClaim(entry, kind, null),
+
+    settleFutureEntries: keepLast =>
+      changeLog(deps, {
+        touches: (_, now) => [now],
+        apply: (log, { now }) => settleFutureEntries(log, keepLast, now),
+        settlesFuture: true,
       }),
   };
 }

@@ -1,24 +1,26 @@
-import { dayWithTrailer } from '../../domain/edits/days';
+import { startTrip } from '../../domain/edits/trips';
+import { distinctTexts, splitList } from '../../domain/input/text';
 import {
   correctDefect,
   signReport,
   type CorrectionInput,
+  type ItemCode,
   type Report,
   type ReportInput,
   type ReportRef,
-  type ItemCode,
 } from '../../domain/report';
 import { signatureSchema } from '../../domain/signature';
 import { minuteOf } from '../../domain/time';
+import { knownTripAt } from '../../domain/trip';
 import { readLog, type OpenLogbook } from '../queries/readLog';
 import { findReport, reportsFiledWith } from '../queries/reportQueries';
 import {
-  dayKey,
   filingDate,
   reportSignatureKey,
   reportsKey,
   type StoredRecord,
 } from '../storage/records';
+import { changedRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
 
 export interface ReportActions {
@@ -61,10 +63,22 @@ export function createReportActions({ keeper }: ActionDeps): ReportActions {
         );
         const { date } = report.signedUnder;
         const records = await recordsOf(logbook, report, signature);
-        const day = dayWithTrailer(await readLog(logbook, date, date), report);
-        await keeper.save(
-          day ? [...records, { key: dayKey(date), value: day }] : records,
+        const { vehicleId, odometer, trailer } = report;
+        const log = await readLog(logbook, date, date);
+        const trip = knownTripAt(log, logbook.now);
+        // Inspecting one of a set of doubles drops neither.
+        const inspected = splitList(trailer);
+        const alreadyOn =
+          inspected.length > 0 &&
+          distinctTexts([...trip.trailers, ...inspected]).length ===
+            trip.trailers.length;
+        const trailers = alreadyOn ? trip.trailers : inspected;
+        const withTruck = startTrip(
+          log,
+          { ...trip, trailers, vehicleId, odometer },
+          logbook.now,
         );
+        await keeper.save([...records, ...changedRecords(log, withTruck)]);
         return report;
       }),
 

@@ -17,31 +17,101 @@ const profile = z
     ...rest,
     ...FORMAT_1_RULES,
     farmWork: false,
+    earlierIdentities: [],
     earlierRules: earlierCycles.map(({ through, value: cycle }) => ({
       through,
       value: { ...FORMAT_1_RULES, cycle, exemption: rest.exemption },
     })),
   }));
 
+// Format 1 filled an empty home terminal with a copy of the main office.
+const carrier = z
+  .looseObject({ mainOffice: z.string(), homeTerminal: z.string() })
+  .transform(old =>
+    old.homeTerminal === old.mainOffice ? { ...old, homeTerminal: '' } : old,
+  );
+
 const driver = z
-  .looseObject({ profile, statement: z.unknown().optional() })
-  .transform(({ statement, ...rest }) => ({ ...rest, priorHours: statement }));
+  .looseObject({ profile, carrier, statement: z.unknown().optional() })
+  .transform(({ statement, ...rest }) => ({
+    ...rest,
+    earlierCarriers: [],
+    priorHours: statement,
+  }));
 
 const letterhead = z
-  .looseObject({})
-  .transform(old => ({ ...old, ...FORMAT_1_RULES }));
+  .looseObject({ carrier })
+  .transform(old => ({ ...old, ...FORMAT_1_RULES, carriers: [old.carrier] }));
+
+// Joined again, the list must give the very text that a signature's digest was made from.
+const list = z.string().transform(text => (text ? text.split(', ') : []));
+
+const NO_LISTS = { trucks: [], trailers: [], shipments: [], coDrivers: [] };
 
 const day = z
-  .looseObject({
+  .object({
+    date: z.string(),
+    shortHaul: z.boolean(),
+    details: z
+      .object({
+        miles: z.number().optional(),
+        minutesDriven: z.number().optional(),
+        trucks: list,
+        trailers: list,
+        shippingDocs: list,
+        coDriver: list,
+        units: z.array(z.string()),
+      })
+      .optional(),
     certification: z
-      .looseObject({ certifiedAt: z.string(), letterhead })
-      .transform(({ certifiedAt, ...rest }) => ({ ...rest, at: certifiedAt }))
+      .object({ certifiedAt: z.string(), digest: z.number(), letterhead })
       .optional(),
   })
-  .transform(({ certification, ...rest }) => ({
-    ...rest,
-    signed: certification,
-  }));
+  .transform(({ date, shortHaul, details, certification }) => {
+    const lists = details && {
+      ...details,
+      shipments: details.shippingDocs,
+      coDrivers: details.coDriver,
+    };
+    const trailers = lists?.trailers
+      .flatMap(text => text.split(','))
+      .filter(Boolean);
+    return {
+      date,
+      shortHaul: shortHaul || undefined,
+      ...(lists && {
+        miles: lists.miles,
+        minutesDriven: lists.minutesDriven,
+        added: {
+          ...lists,
+          trailers,
+          trucks: lists.trucks.filter(truck => !lists.units.includes(truck)),
+        },
+        removed: {
+          ...NO_LISTS,
+          trucks: lists.units.filter(unit => !lists.trucks.includes(unit)),
+        },
+        // Trailers and shipments carried over to later days, and the co-driver didn't.
+        tripChanges: [
+          {
+            at: `${date}T00:00:00.000Z`,
+            trailers,
+            shipments: lists.shipments,
+            coDriver: '',
+          },
+        ],
+      }),
+      ...(certification && {
+        carrier: certification.letterhead.carrier,
+        signed: {
+          ...certification,
+          at: certification.certifiedAt,
+          details: lists ?? NO_LISTS,
+          offBeforeLog: true,
+        },
+      }),
+    };
+  });
 
 const correction = z
   .looseObject({ inspectionId: z.string() })

@@ -1,19 +1,22 @@
 import {
-  dayPage,
   dayPages,
+  freshPage,
   type DayPage,
   type PageWithSignature,
 } from '../../domain/day/dayPage';
-import { milesBetween } from '../../domain/day/details';
+import { hasRecord } from '../../domain/day/pageFacts';
+import {
+  priorHoursPage,
+  type PriorHoursPage,
+} from '../../domain/day/priorHoursPage';
 import {
   allowanceStart,
   hasPaperAllowance,
 } from '../../domain/hours/shortHaul';
 import type { Log } from '../../domain/log';
-import { minuteOf, type LogDate } from '../../domain/time';
-import { daySignatureKey } from '../storage/records';
+import type { LogDate } from '../../domain/time';
+import { daySignatureKey, priorHoursSignatureKey } from '../storage/records';
 import { readLog, type OpenLogbook } from './readLog';
-import { reportsOn } from './reportQueries';
 
 async function signedLog(
   logbook: OpenLogbook,
@@ -51,17 +54,6 @@ export async function pagesWithSignatures(
   }));
 }
 
-export async function pagesOn(
-  logbook: OpenLogbook,
-  ...dates: LogDate[]
-): Promise<DayPage[]> {
-  const pages: DayPage[] = [];
-  for (const date of dates) {
-    pages.push(dayPage(await readLog(logbook, date, date), date, logbook.now));
-  }
-  return pages;
-}
-
 /** The last 30 days. Null for a driver who has no limit on log days. */
 export async function allowanceLog(
   logbook: OpenLogbook,
@@ -72,37 +64,58 @@ export async function allowanceLog(
     : null;
 }
 
-export interface MilesSuggestion {
-  miles?: number;
-  /** Whether there are readings before and after all of the day's driving. */
-  coversDriving: boolean;
+/** Some days as they would be signed now. */
+export async function freshPagesOn(
+  logbook: OpenLogbook,
+  ...dates: LogDate[]
+): Promise<DayPage[]> {
+  const pages: DayPage[] = [];
+  for (const date of dates) {
+    pages.push(
+      freshPage(await readLog(logbook, date, date), date, logbook.now),
+    );
+  }
+  return pages;
 }
 
-/** From the day's odometer readings, on entries and inspections alike. */
-export async function suggestedMiles(
+/** The prior hours with their signature. One that can't be read leaves them unsigned. */
+export async function signedPriorHours({
+  driver,
+  records,
+}: OpenLogbook): Promise<PriorHoursPage | null> {
+  const page = priorHoursPage(driver);
+  if (!page || page.signedAt === null) {
+    return page;
+  }
+  const [signature] = await records.read([
+    priorHoursSignatureKey(driver.priorHours!),
+  ]);
+  return signature ? { ...page, signature } : { ...page, signedAt: null };
+}
+
+/** All that a range of days prints. */
+export interface LogRange {
+  /** The days before the log began, which have no page. */
+  notLogged: DayPage[];
+  /** Null unless the range reaches back to them. */
+  priorHours: PriorHoursPage | null;
+  pages: PageWithSignature[];
+}
+
+export async function logRange(
   logbook: OpenLogbook,
-  date: LogDate,
-): Promise<MilesSuggestion> {
-  const log = await readLog(logbook, date, date);
-  const { start, end, segments } = dayPage(log, date, logbook.now);
-  const reports = await reportsOn(logbook, date, date);
-  const readings = [
-    ...log.entries.map(e => ({ ...e, at: e.startAt })),
-    ...reports,
-  ]
-    .flatMap(({ at, vehicleId, odometer }) =>
-      odometer === undefined
-        ? []
-        : [{ at: minuteOf(at), vehicleId, miles: odometer }],
-    )
-    .filter(({ at }) => at >= start && at <= end);
-  const times = readings.map(({ at }) => at);
+  first: LogDate,
+  last: LogDate,
+): Promise<LogRange> {
+  const all = await pagesWithSignatures(logbook, first, last);
+  const priorHours = await signedPriorHours(logbook);
   return {
-    miles: milesBetween(readings),
-    coversDriving: segments.every(
-      ({ line, from, to }) =>
-        line !== 'D' ||
-        (from >= Math.min(...times) && to <= Math.max(...times)),
-    ),
+    notLogged: all.map(({ page }) => page).filter(page => !hasRecord(page)),
+    priorHours: priorHours?.days.some(
+      ({ date }) => date >= first && date <= last,
+    )
+      ? priorHours
+      : null,
+    pages: all.filter(({ page }) => hasRecord(page)),
   };
 }

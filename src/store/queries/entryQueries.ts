@@ -1,5 +1,5 @@
 import { dateAt } from '../../domain/calendar';
-import { marksOf } from '../../domain/log';
+import { entryInForce, marksOf } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
 import { addDays, minuteOf, utcDateOf, type Minute } from '../../domain/time';
 import { readEntries, readLog, type OpenLogbook } from './readLog';
@@ -8,14 +8,16 @@ import { readEntries, readLog, type OpenLogbook } from './readLog';
 export async function nextChangeAfter(
   logbook: OpenLogbook,
   at: Minute,
+  to: 'entry' | 'anything' = 'anything',
 ): Promise<Minute | null> {
   const { records } = logbook;
   const first = utcDateOf(at);
   const last = records.firstDateWith('entries', addDays(first, 1)) ?? first;
   const dates = records.datesWith('entries', { first, last });
   return (
-    marksOf(await readEntries(logbook, dates)).find(mark => mark.at > at)?.at ??
-    null
+    marksOf(await readEntries(logbook, dates)).find(
+      mark => mark.at > at && (mark.entry || to === 'anything'),
+    )?.at ?? null
   );
 }
 
@@ -30,5 +32,20 @@ export async function storedEntry(
     (await readLog(logbook, date, date)).entries.find(
       entry => entry.id === id,
     ) ?? null
+  );
+}
+
+/** The town that the log had reached by `at`. */
+export async function placeAt(
+  logbook: OpenLogbook,
+  at: Minute,
+): Promise<string> {
+  const dates = logbook.records.datesWith('entries', {
+    last: utcDateOf(at),
+    most: 2,
+  });
+  return (
+    entryInForce((await readEntries(logbook, dates)).entries, at)?.location ??
+    ''
   );
 }

@@ -1,22 +1,28 @@
 import { dateAt, dayEnd } from '../../domain/calendar';
-import { NO_DETAILS } from '../../domain/day/details';
 import { digestOf, wholeDaysOf } from '../../domain/day/signedContent';
-import { clearSignatures } from '../../domain/edits/affectedDays';
 import {
   beginsEarlyEnough,
   cycleLookback,
   endsLateEnough,
 } from '../../domain/hours/lookback';
 import { unique } from '../../domain/lists';
-import { entriesThrough, hoursOf, type Log } from '../../domain/log';
+import {
+  clearSignatures,
+  entriesThrough,
+  hoursOf,
+  type Log,
+} from '../../domain/log';
 import type { Driver, DutyEntry } from '../../domain/records';
 import {
   addDays,
+  DAY,
+  isoOf,
   minuteOf,
   utcDateOf,
   type LogDate,
   type Minute,
 } from '../../domain/time';
+import { NO_TRIP } from '../../domain/trip';
 import {
   dateIn,
   dayKey,
@@ -77,7 +83,7 @@ export function damagedDates({ damaged }: RecordStore): LogDate[] {
   return unique(damaged.filter(isOfLogDay).map(dateIn)).sort();
 }
 
-/** A lost day carries no details over, and a day whose signature is lost is unsigned. */
+/** A lost day ends whatever trip it changed, and a day whose signature is lost is unsigned. */
 export async function readDays(
   records: RecordStore,
   dates: LogDate[],
@@ -94,8 +100,9 @@ export async function readDays(
     dates.map((date, index) => {
       const day = days[index] ?? {
         date,
-        shortHaul: false,
-        details: NO_DETAILS,
+        tripChanges: records
+          .datesWith('trip', { first: date, last: date })
+          .map(() => ({ ...NO_TRIP, at: isoOf(minuteOf(date)) })),
       };
       return [
         date,
@@ -105,22 +112,34 @@ export async function readDays(
   );
 }
 
+/** Nothing can truly have been done after this, even if the phone's clock is now behind. */
+export function latestBelievable({
+  records,
+  now,
+}: Pick<OpenLogbook, 'records' | 'now'>): Minute {
+  const lastFiled = records.lastDateWith('entries');
+  return Math.max(now, lastFiled ? minuteOf(lastFiled) + DAY : now) + DAY;
+}
+
 /**
- * The one definition of a signed day: its record holds a signature, and the day
- * still reads as it did when signed. Any other signature is dropped here, as the
+ * The one definition of a signed day: its record holds a signature of a believable
+ * date, and the day still reads as it did then. Any other signature is dropped here, as the
  * log is read, so pages, ticks and counts all agree.
  */
 function withCheckedSignatures(
-  records: RecordStore,
+  logbook: OpenLogbook,
   log: Log,
   dates: LogDate[],
 ): Log {
   const wholeDay = wholeDaysOf(log);
+  const horizon = latestBelievable(logbook);
   const altered = dates.filter(date => {
     const signed = log.days[date]?.signed;
     const holds =
-      signed !== undefined && signed.digest === digestOf(wholeDay(date));
-    records.noteSigned(date, holds);
+      signed !== undefined &&
+      minuteOf(signed.at) <= horizon &&
+      signed.digest === digestOf(wholeDay(date), signed.details);
+    logbook.records.noteSigned(date, holds);
     return signed && !holds;
   });
   return altered.length > 0 ? clearSignatures(log, altered) : log;
@@ -154,7 +173,7 @@ export async function readLog(
     readDays(
       records,
       unique([
-        ...records.datesWith('details', { last: dayBefore, most: 1 }),
+        ...records.datesWith('trip', { last: addDays(dayBefore, -1), most: 1 }),
         ...records.datesWith('day', { first: dayBefore, last: dayAfter }),
       ]),
     ),
@@ -182,7 +201,7 @@ export async function readLog(
     later = filedAfter(later);
   }
   return withCheckedSignatures(
-    records,
+    logbook,
     log,
     records.datesWith('day', { first: dayBefore, last }),
   );

@@ -1,5 +1,6 @@
+import { odometerReadings } from '../../domain/day/miles';
 import { unique } from '../../domain/lists';
-import { entriesThrough, lastReading } from '../../domain/log';
+import { entriesThrough } from '../../domain/log';
 import { Refusal } from '../../domain/refusal';
 import {
   defectsOf,
@@ -9,7 +10,8 @@ import {
   type ReportRef,
   type SignedReport,
 } from '../../domain/report';
-import { addDays, type LogDate } from '../../domain/time';
+import { addDays, minuteOf, type LogDate } from '../../domain/time';
+import { knownTripAt } from '../../domain/trip';
 import {
   filingDate,
   reportSignatureKey,
@@ -138,14 +140,14 @@ export async function vehicleHistory(
   const faulty = reports.filter(({ status }) => status !== 'no_defects');
 
   const report = reports.at(-1);
-  const entry = lastReading(
-    (await readLog(logbook, today, today)).entries,
-    vehicleId,
-  );
-  const latestReading =
-    entry && entry.startAt > (report?.at ?? '') ? entry : report;
+  const reading = odometerReadings(await readLog(logbook, today, today))
+    .filter(each => each.vehicleId === vehicleId)
+    .at(-1);
   return {
-    lastOdometer: latestReading?.odometer,
+    lastOdometer:
+      reading && (!report || reading.at >= minuteOf(report.at))
+        ? reading.miles
+        : report?.odometer,
     toReview: faulty.flatMap(each =>
       each === faulty.at(-1) ? defectsOf(each) : openDefectsOf(each),
     ),
@@ -159,13 +161,12 @@ export async function reportPrefill(
   logbook: OpenLogbook,
   today: LogDate,
 ): Promise<ReportPrefill> {
-  const { records, driver, now } = logbook;
+  const { driver, now } = logbook;
   const [report] = (await latestReports(logbook, 1)).reports;
   const log = await readLog(logbook, today, today);
   const entry = entriesThrough(log.entries, now)
     .filter(({ location }) => location)
     .at(-1);
-  const detailsDate = records.lastDateWith('details', today) ?? '';
   const inService = driver.vehicles.filter(({ archived }) => !archived);
   const reportIsLatest =
     report?.location && report.at >= (entry?.startAt ?? '');
@@ -173,10 +174,7 @@ export async function reportPrefill(
     vehicleId:
       driver.currentVehicleId ??
       (inService.length === 1 ? inService[0]!.id : ''),
-    trailer:
-      (report && report.signedUnder.date >= detailsDate && report.trailer) ||
-      log.days[detailsDate]?.details?.trailers ||
-      '',
+    trailer: knownTripAt(log, now).trailers.join(', '),
     location: (reportIsLatest ? report : entry)?.location ?? '',
   };
 }

@@ -1,5 +1,7 @@
 import { dateAt } from '../../domain/calendar';
-import type { DayPage } from '../../domain/day/dayPage';
+import { dayPages, freshPage, type DayPage } from '../../domain/day/dayPage';
+import { correctionsSince } from '../../domain/day/pageFacts';
+import { firstUnlockedDate } from '../../domain/entitlement';
 import { ROADSIDE_DAYS } from '../../domain/hours/ruleBooks';
 import { unique } from '../../domain/lists';
 import {
@@ -12,7 +14,7 @@ import {
 } from '../../domain/time';
 import { damagedDays } from './damageQueries';
 import { firstLoggedDate } from './dateRangeQueries';
-import { pagesOn } from './dayQueries';
+import { freshPagesOn } from './dayQueries';
 import { readLog, type OpenLogbook } from './readLog';
 
 /** The days of a range that are signed, each checked against its entries. */
@@ -55,16 +57,40 @@ async function checkedPastDays(logbook: OpenLogbook): Promise<DateRange> {
   return { first: (await firstLoggedDate(logbook)) ?? today, last };
 }
 
-/** `_today` only makes a screen ask again at midnight. */
+/** Leaves out the days that the driver couldn't sign without Pro. */
 export async function countUnsignedDays(
   logbook: OpenLogbook,
-  _today: LogDate,
+  today: LogDate,
+  pro: boolean = true,
 ): Promise<number> {
-  const past = await checkedPastDays(logbook);
+  const { first, last } = await checkedPastDays(logbook);
+  const signable = {
+    first: laterOf(first, firstUnlockedDate(today, pro)),
+    last,
+  };
   return (
-    countDates(past.first, past.last) -
-    logbook.records.countDatesWith('signed', past)
+    countDates(signable.first, last) -
+    logbook.records.countDatesWith('signed', signable)
   );
+}
+
+/** The signed roadside days that name something which has since been corrected. */
+export async function correctedDays(
+  logbook: OpenLogbook,
+  pro: boolean,
+): Promise<LogDate[]> {
+  const { driver, now } = logbook;
+  const today = dateAt(driver.profile, now);
+  const first = laterOf(
+    addDays(today, 1 - ROADSIDE_DAYS),
+    firstUnlockedDate(today, pro),
+  );
+  const log = await readLog(logbook, first, today);
+  return dayPages(log, first, today, now)
+    .filter(
+      page => correctionsSince(page, freshPage(log, page.date, now)).length > 0,
+    )
+    .map(({ date }) => date);
 }
 
 /** The latest `most` unsigned days before today, newest first. */
@@ -77,5 +103,5 @@ export async function unsignedPages(
   const dates = datesThrough(past.first, past.last).filter(
     date => !signed.has(date),
   );
-  return pagesOn(logbook, ...dates.reverse().slice(0, most));
+  return freshPagesOn(logbook, ...dates.reverse().slice(0, most));
 }

@@ -19,6 +19,13 @@ export type Reminder = z.infer<typeof reminderSchema>;
 /** What belongs to this phone and stays out of backups. All can be made anew. */
 const PHONE_RECORDS = {
   slot: slotSchema,
+  setup: z
+    .object({
+      step: z.int(),
+      answers: z.looseObject({}),
+      drafts: z.looseObject({}),
+    })
+    .nullable(),
   entitlement: entitlementSchema,
   reminders: z.array(reminderSchema),
 };

@@ -52,7 +52,7 @@ export const RECORD_KINDS = {
     isFiledRight: (day, date) => day.date === date,
     listings: {
       day: () => true,
-      details: day => Boolean(day.details),
+      trip: day => Boolean(day.tripChanges?.length),
       signed: day => Boolean(day.signed),
     },
   }),

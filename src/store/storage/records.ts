@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+import type { PriorHours } from '../../domain/records';
 import type { ItemCode, Report, ReportRef } from '../../domain/report';
 import type { LogDate } from '../../domain/time';
 import { RECORD_KINDS, type Kind, type ValueOf } from './recordKinds';
@@ -30,6 +31,12 @@ export function filingDate(instant: string): LogDate {
 
 export function daySignatureKey(date: LogDate): SignatureKey {
   return `signature/${date}`;
+}
+
+export function priorHoursSignatureKey({
+  restBeganAt,
+}: PriorHours): SignatureKey {
+  return `signature/${filingDate(restBeganAt)}/prior-hours`;
 }
 
 /** The driver's signature or, given an item, that of its correction. */

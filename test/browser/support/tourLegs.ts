@@ -83,6 +83,7 @@ async function logging(tour, phone) {
   await tour.tap('certify.title');
   await tour.stop('still driving');
   await tour.tap('duty.SB');
+  await tour.tap('common.save');
   await tour.stop('signing');
 }
 
@@ -215,7 +216,44 @@ async function exceptions(tour, phone) {
   await tour.stop('three clocks and AG');
 }
 
+async function corrections(tour, phone) {
+  await tour.beginWith('week');
+  await tour.tap('trip.title');
+  await tour.stop('trip');
+  await tour.tap('common.close');
+  await tour.openTab('settings');
+  await tour.tap('profile.title');
+  await tour.fill('profile.name', 'Sample Dryver');
+  await tour.choose('editKind.correction.name');
+  await tour.stop('change or correction');
+  await tour.tap('common.save');
+  await tour.tap('signAgain.go');
+  await tour.stop('sign again');
+  await tour.sign();
+  await tour.openTab('today');
+  await tour.tap('today.timeline');
+  await phone.control('button', /^12:00 AM/).click();
+  await tour.stop('from midnight only');
+  await tour.tap('common.back');
+  await phone.control('button', /Pre-trip/).click();
+  await tour.fill('entry.start', '7 pm');
+  await tour.tap('common.save');
+  await tour.stop('consequences');
+  await tour.tap('common.cancel');
+  await tour.discard();
+  await tour.tap('common.back');
+  await phone.waitUntil('15 09:00');
+  await tour.tap('duty.D');
+  await tour.tap('common.save');
+  await tour.stop('old load');
+  await phone.returnAt('15 06:05');
+  await tour.stop('future entry');
+  await phone.returnAt('2000-01-01T12:00Z');
+  await tour.stop('wrong clock');
+}
+
 export const TOUR_LEGS = {
+  corrections,
   exceptions,
   onboarding,
   logging,

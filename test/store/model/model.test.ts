@@ -9,7 +9,7 @@ import { DAY, MS_PER_MINUTE } from '../../../src/domain/time';
 import { readLog } from '../../../src/store/queries/readLog';
 import { signedDates } from '../../../src/store/queries/signingQueries';
 import { launch, launchWith, settle } from '../../support/app';
-import { STEPS } from './steps';
+import { FROM_NOW, STEPS } from './steps';
 
 const SEEDS = Array.from(
   { length: Number(process.env.MODEL_SEEDS ?? 12) },
@@ -90,15 +90,21 @@ test.each(SEEDS)(
       await settle();
 
       const before = await shownBy(app);
+      const name = random.pick(Object.keys(STEPS));
       let change;
       try {
-        change = await STEPS[random.pick(Object.keys(STEPS))](app, random);
+        change = await STEPS[name](app, random);
       } catch (error) {
         expect(error).toBeInstanceOf(Refusal);
         expect(await shownBy(app)).toEqual(before);
       }
       const after = await shownBy(app);
       await expectSound(app, after, random);
+      if (FROM_NOW.includes(name)) {
+        const past = ({ pages }) =>
+          pages.filter(({ page }) => page.end <= app.clock.getState().now);
+        expect(past(after)).toEqual(past(before));
+      }
       // Signing again is the one thing that may give a day a new signature.
       const kept = signedFacts(before).filter(
         ({ date }) => !change?.unsigned?.includes(date),

@@ -1,5 +1,7 @@
 // What a driver can do, through the real store actions. Each step takes the app and a seeded random source.
+import { SAMPLE_TRUCK } from '../../../dev/scenarios/sampleDriver';
 import { dateAt } from '../../../src/domain/calendar';
+import { identityOf } from '../../../src/domain/day/letterhead';
 import { DUTIES } from '../../../src/domain/duty';
 import {
   BOOK_NAMES,
@@ -18,6 +20,7 @@ import {
   reportInput,
   rulesInput,
   SIGNATURE,
+  tripInput,
 } from '../../support/app';
 
 const nowOf = app => app.clock.getState().now;
@@ -29,10 +32,16 @@ const entryInput = (random, minute) => ({
   at: minute,
   duty: random.pick(['D', 'OFF', 'SB', ...DUTIES]),
   location: random.pick(['Dallas, TX', 'Tulsa, OK', '']),
-  remark: random.pick(['', '', 'Fuel']),
+  remark: random.pick(['', '', 'Fuel', 'Empty']),
 });
 const pastInput = (app, random) =>
   entryInput(random, nowOf(app) - random.between(1, 3 * DAY));
+
+const someNumber = random => String(random.between(1, 9));
+const someCarrier = random => ({
+  ...onboarding().carrier,
+  usdot: someNumber(random),
+});
 
 /** Runs a step on one of the latest entries, if there is any. */
 const onEntry = step => (app, random) => {
@@ -41,7 +50,7 @@ const onEntry = step => (app, random) => {
 };
 
 export const STEPS = {
-  log: (app, random) => app.changeStatus(entryInput(random, nowOf(app))),
+  log: (app, random) => app.changeStatus(entryInput(random, nowOf(app)), true),
   speak: (app, random) =>
     app.changeStatusByVoice(random.pick(VOICE_ACTION_KEYS)),
   add: (app, random) => app.addEntry(pastInput(app, random), true),
@@ -52,7 +61,7 @@ export const STEPS = {
   edit: onEntry((app, entry, random) =>
     app.editEntry(entry, pastInput(app, random), true),
   ),
-  delete: onEntry((app, entry) => app.deleteEntry(entry)),
+  delete: onEntry((app, entry) => app.deleteEntry(entry, true)),
   details: (app, random) =>
     app.saveDetails(
       recentDate(app, random),
@@ -66,10 +75,13 @@ export const STEPS = {
   inspect: (app, random) =>
     app.signReport(reportInput(random.pick([...ITEM_CODES, null])), SIGNATURE),
   zone: (app, random) =>
-    app.saveIdentity({
-      ...onboarding().identity,
-      homeTz: random.pick(Object.values(HOME_ZONES)),
-    }),
+    app.saveIdentity(
+      {
+        ...identityOf(app.state().recent.driver.profile),
+        homeTz: random.pick(Object.values(HOME_ZONES)),
+      },
+      'correction',
+    ),
   rules(app, random) {
     const book = random.pick(BOOK_NAMES);
     return app.saveRules(
@@ -87,9 +99,42 @@ export const STEPS = {
   withdraw: onEntry((app, entry, random) =>
     app.withdrawClaim(entry, random.pick(CLAIM_KINDS)),
   ),
-  carrier: (app, random) =>
-    app.saveCarrier({
-      ...onboarding().carrier,
-      usdot: String(random.between(1, 99)),
-    }),
+  carrier: (app, random) => app.saveCarrier(someCarrier(random), 'fromNow'),
+  correctCarrier: (app, random) =>
+    app.saveCarrier(someCarrier(random), 'correction'),
+  license: (app, random) =>
+    app.saveIdentity(
+      {
+        ...onboarding().identity,
+        homeTz: app.state().recent.driver.profile.homeTz,
+        licenseNo: someNumber(random),
+      },
+      'fromNow',
+    ),
+  renameTruck: (app, random) =>
+    app.saveVehicle(
+      SAMPLE_TRUCK,
+      { unit: someNumber(random), plate: '' },
+      'fromNow',
+    ),
+  archiveTruck: (app, random) =>
+    app.setVehicleArchived(SAMPLE_TRUCK, random.pick([true, false])),
+  trip: (app, random) =>
+    app.changeTrip(
+      tripInput({
+        unit: someNumber(random),
+        shipments: [someNumber(random)],
+        carrier: someCarrier(random),
+      }),
+    ),
 };
+
+/** The steps that must leave every earlier day's page exactly as it was. */
+export const FROM_NOW = [
+  'rules',
+  'carrier',
+  'license',
+  'renameTruck',
+  'archiveTruck',
+  'trip',
+];

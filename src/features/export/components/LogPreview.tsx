@@ -2,16 +2,15 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentOf } from '../../../documents/document';
 import type { Html } from '../../../documents/html';
-import type { PageWithSignature } from '../../../domain/day/dayPage';
 import type { DateRange } from '../../../domain/time';
 import { useServices } from '../../../services/ServicesContext';
 import { Column } from '../../../shared/components/Layout';
 import { Pending } from '../../../shared/components/Pending';
-import { pagesWithSignatures } from '../../../store/queries/dayQueries';
+import { logRange, type LogRange } from '../../../store/queries/dayQueries';
 import { useQuery } from '../../../store/useQuery';
 
 interface LogPreviewProps extends DateRange {
-  arrange(pages: PageWithSignature[]): Html[];
+  arrange(range: LogRange): Html[];
 }
 
 /** The printed sheets of some days, on screen. */
@@ -22,7 +21,7 @@ export function LogPreview({
 }: LogPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { DocumentPreview } = useServices().views;
-  const query = useQuery(pagesWithSignatures, first, last);
+  const query = useQuery(logRange, first, last);
   const pages = query.data;
   const label = t('export.preview');
   const document = useMemo(

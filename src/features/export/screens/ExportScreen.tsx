@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Html } from '../../../documents/html';
 import { logPage } from '../../../documents/logPage';
-import type { PageWithSignature } from '../../../domain/day/dayPage';
+import { openingPage } from '../../../documents/openingPage';
 import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
-import { addDays, earlierOf, type DateRange } from '../../../domain/time';
+import { addDays, earlierOf } from '../../../domain/time';
 import { useServices } from '../../../services/ServicesContext';
 import { Note } from '../../../shared/components/AppText';
-import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { Column, Row } from '../../../shared/components/Layout';
@@ -19,10 +17,10 @@ import { SPACE } from '../../../shared/constants/tokens';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useShareExport } from '../../../shared/hooks/useShareExport';
 import { useStores, useToday } from '../../../store/hooks';
-import { unsignedDates } from '../../../store/queries/signingQueries';
-import { useQuery } from '../../../store/useQuery';
+import type { LogRange } from '../../../store/queries/dayQueries';
 import { LogPreview } from '../components/LogPreview';
 import { RangeSheet } from '../components/RangeSheet';
+import { UnsignedWarning } from '../components/UnsignedWarning';
 import {
   makeCsv,
   makePdfs,
@@ -30,26 +28,10 @@ import {
   type ExportRequest,
 } from '../utils/exportFiles';
 
-const inDateOrder = (pages: PageWithSignature[]): Html[] => pages.map(logPage);
-
-function UnsignedWarning({ first, last }: DateRange): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
-  const dates = useQuery(unsignedDates, first, last).data ?? [];
-  const [date] = dates;
-  return date ? (
-    <Banner
-      icon="alert-outline"
-      tone="warning"
-      message={t('export.uncertified', { dates: format.dates(dates) })}
-      action={{
-        label: t('certify.title'),
-        onPress: () => navigation.navigate('SignDay', { date }),
-      }}
-    />
-  ) : null;
-}
+const inDateOrder = ({ pages, priorHours, notLogged }: LogRange): Html[] => [
+  ...openingPage(priorHours, notLogged),
+  ...pages.map(logPage),
+];
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,23 +1,25 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PageWithSignature } from '../../../domain/day/dayPage';
-import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
-import { addDays } from '../../../domain/time';
-import { Screen } from '../../../shared/components/Screen';
 import type { Html } from '../../../documents/html';
 import { logPage } from '../../../documents/logPage';
 import { officerPage } from '../../../documents/officerPage';
+import { openingPage } from '../../../documents/openingPage';
+import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
+import { addDays } from '../../../domain/time';
+import { Screen } from '../../../shared/components/Screen';
 import type { RouteProps } from '../../../shared/constants/routes';
 import { useFeedback, useToday } from '../../../store/hooks';
+import type { LogRange } from '../../../store/queries/dayQueries';
 import { HoldToLeave } from '../components/HoldToLeave';
 import { LogPreview } from '../components/LogPreview';
 
-function forTheOfficer(pages: PageWithSignature[]): Html[] {
-  const { letterhead, date } = pages.at(-1)!.page;
+function forTheOfficer({ pages, priorHours, notLogged }: LogRange): Html[] {
+  const { letterhead, date } = pages.at(-1)?.page ?? notLogged.at(-1)!;
   return [
-    officerPage(letterhead, pages[0]!.page.date, date),
+    officerPage(letterhead, addDays(date, 1 - ROADSIDE_DAYS), date),
     ...pages.map(logPage).reverse(),
+    ...openingPage(priorHours, notLogged),
   ];
 }
 

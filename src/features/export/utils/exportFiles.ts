@@ -1,6 +1,7 @@
 import { documentOf } from '../../../documents/document';
 import { logCsv } from '../../../documents/logCsv';
 import { logPage } from '../../../documents/logPage';
+import { openingPage } from '../../../documents/openingPage';
 import { reportPage } from '../../../documents/reportPage';
 import type { DayPage } from '../../../domain/day/dayPage';
 import { unique } from '../../../domain/lists';
@@ -15,7 +16,10 @@ import type { CachedFile } from '../../../services/files';
 import type { Services } from '../../../services/services';
 import type { Stores } from '../../../store/createStores';
 import type { OnProgress } from '../../../store/outcomes';
-import { pagesWithSignatures } from '../../../store/queries/dayQueries';
+import {
+  logRange,
+  pagesWithSignatures,
+} from '../../../store/queries/dayQueries';
 import type { OpenLogbook } from '../../../store/queries/readLog';
 import {
   reportsOn,
@@ -49,11 +53,12 @@ export async function logDocument(
   logbook: OpenLogbook,
   { first, last, withReports }: ExportRequest,
 ): Promise<string> {
-  const pages = await pagesWithSignatures(logbook, first, last);
+  const { pages, priorHours, notLogged } = await logRange(logbook, first, last);
   const reports = withReports
     ? await withSignatures(logbook, await reportsOn(logbook, first, last))
     : [];
   return documentOf(nameOf({ first, last }), [
+    ...openingPage(priorHours, notLogged),
     ...pages.map(logPage),
     ...reports.map(reportPage),
   ]);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Note } from '../../../shared/components/AppText';
 import {
+  BLANK_CARRIER,
   CarrierFields,
   carrierFormSchema,
 } from '../../../shared/forms/driver/CarrierFields';
@@ -42,7 +43,7 @@ export function CarrierStep({ wizard }: { wizard: Wizard }): ReactElement {
     <WizardStep
       wizard={wizard}
       schema={carrierFormSchema}
-      blank={{ name: '', usdot: '', mainOffice: '', homeTerminal: '' }}
+      blank={BLANK_CARRIER}
       answer={carrier => ({ carrier })}
     >
       <CarrierFields />

@@ -61,18 +61,10 @@ export function WizardStep<Typed extends FieldValues, Clean>({
   children,
 }: PropsWithChildren<WizardStepProps<Typed, Clean>>): ReactElement {
   const { t } = useTranslation();
-  const { drafts, step } = wizard;
-  const form = useZodForm(
-    schema,
-    (drafts.get(step) as Typed | undefined) ?? blank,
-  );
-  const { getValues } = form;
-  useEffect(
-    () => () => {
-      drafts.set(step, getValues());
-    },
-    [drafts, getValues, step],
-  );
+  const { drafts, step, keepDraft } = wizard;
+  const form = useZodForm(schema, (drafts[step] as Typed | undefined) ?? blank);
+  const { watch } = form;
+  useEffect(() => watch(keepDraft).unsubscribe, [keepDraft, watch]);
   const next = form.handleSubmit(values => wizard.next(answer(values)));
   return (
     <WizardPage

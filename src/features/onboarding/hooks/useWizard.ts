@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { OnboardingInput } from '../../../domain/edits/driver';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
+import type { SetupProgress } from '../../../store/actions/setupActions';
+import { useActions } from '../../../store/hooks';
 
 export const STEPS = [
   'notice',
@@ -19,21 +21,33 @@ export interface Wizard {
   step: Step;
   answers: Answers;
   /** What was typed on each step, so that going back and forth loses nothing. */
-  drafts: Map<Step, FieldValues>;
+  drafts: SetupProgress['drafts'];
+  keepDraft(values: FieldValues): void;
   back: (() => void) | null;
   next(answers: Answers): void;
 }
 
-export function useWizard(): Wizard {
-  const [index, setIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answers>({});
-  const [drafts] = useState(() => new Map<Step, FieldValues>());
+/** Keeps its progress in storage, so that closing the app loses no answer. */
+export function useWizard(kept: SetupProgress | null): Wizard {
+  const { keepSetup } = useActions();
+  const [index, setIndex] = useState(kept?.step ?? 0);
+  const [answers, setAnswers] = useState<Answers>(kept?.answers ?? {});
+  const [drafts] = useState(kept?.drafts ?? {});
+  useEffect(() => {
+    if (index > 0) {
+      void keepSetup({ step: index, answers, drafts });
+    }
+  }, [answers, drafts, index, keepSetup]);
   const back = index > 0 ? (): void => setIndex(index - 1) : null;
   useHardwareBack(back);
   return {
     step: STEPS[index]!,
     answers,
     drafts,
+    keepDraft(values) {
+      drafts[STEPS[index]!] = values;
+      void keepSetup({ step: index, answers, drafts });
+    },
     back,
     next(given) {
       setAnswers({ ...answers, ...given });

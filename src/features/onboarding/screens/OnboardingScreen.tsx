@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { SetupProgress } from '../../../store/actions/setupActions';
+import { useActions } from '../../../store/hooks';
 import {
   CarrierStep,
   IdentityStep,
@@ -20,8 +22,17 @@ const PAGES = {
   reminders: RemindersStep,
 };
 
-export function OnboardingScreen(): ReactElement {
-  const wizard = useWizard();
+function Steps({ kept }: { kept: SetupProgress | null }): ReactElement {
+  const wizard = useWizard(kept);
   const Page = PAGES[wizard.step];
   return <Page wizard={wizard} />;
+}
+
+export function OnboardingScreen(): ReactElement | null {
+  const { loadSetup } = useActions();
+  const [kept, setKept] = useState<SetupProgress | null>();
+  useEffect(() => {
+    void loadSetup().then(setKept);
+  }, [loadSetup]);
+  return kept === undefined ? null : <Steps kept={kept} />;
 }

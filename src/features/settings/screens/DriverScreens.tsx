@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { identityOf, isSameCarrier } from '../../../domain/day/letterhead';
 import type { HoursRules } from '../../../domain/hours/ruleBooks';
-import { Note } from '../../../shared/components/AppText';
+import type { Carrier, Identity } from '../../../domain/records';
+import type { RouteProps } from '../../../shared/constants/routes';
 import {
+  BLANK_CARRIER,
   CarrierFields,
   carrierFormSchema,
 } from '../../../shared/forms/driver/CarrierFields';
@@ -18,6 +21,8 @@ import {
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useActions, useDriver, useFeedback } from '../../../store/hooks';
+import { useOfferToSignAgain } from '../../signing';
+import { EditKindField, withEditKind } from '../components/EditKindField';
 
 /** Says how a new zone or rule takes effect, and resolves to whether to go on. */
 function useExplainFirst(): (
@@ -38,41 +43,63 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { saveIdentity } = useActions();
   const explainFirst = useExplainFirst();
-  const { driverName, licenseNo, licenseState, homeTz } = useDriver().profile;
-  const form = useZodForm(identitySchema, {
-    driverName,
-    licenseNo,
-    licenseState,
-    homeTz,
+  const offerToSignAgain = useOfferToSignAgain();
+  const { profile } = useDriver();
+  const differs = (typed: Identity): boolean =>
+    JSON.stringify(identityOf(typed)) !== JSON.stringify(identityOf(profile));
+  const form = useZodForm(withEditKind(identitySchema, differs), {
+    ...identityOf(profile),
+    homeTz: profile.homeTz,
+    editKind: '',
   });
   return (
     <FormScreen
       title={t('profile.title')}
       form={form}
-      onSave={async identity =>
-        identity.homeTz === homeTz || (await explainFirst('zoneChange'))
-          ? saveIdentity(identity)
-          : 'stay'
-      }
+      onSave={async ({ editKind, ...identity }) => {
+        if (
+          identity.homeTz !== profile.homeTz &&
+          !(await explainFirst('zoneChange'))
+        ) {
+          return 'stay';
+        }
+        // An unchanged name stays one with its past, so that a later correction reaches all of it.
+        await saveIdentity(
+          identity,
+          differs(identity) ? editKind : 'correction',
+        );
+        void offerToSignAgain();
+      }}
     >
       <IdentityFields />
-      <Note>{t('settings.signedDaysKeep')}</Note>
+      {differs(form.watch()) && <EditKindField />}
     </FormScreen>
   );
 }
 
-export function CarrierScreen(): ReactElement {
+export function CarrierScreen({ route }: RouteProps<'Carrier'>): ReactElement {
   const { t } = useTranslation();
   const { saveCarrier } = useActions();
-  const form = useZodForm(carrierFormSchema, useDriver().carrier);
+  const offerToSignAgain = useOfferToSignAgain();
+  const { carrier } = useDriver();
+  const isNew = route.params?.isNew;
+  const differs = (typed: Carrier): boolean =>
+    !isNew && !isSameCarrier(typed, carrier);
+  const form = useZodForm(withEditKind(carrierFormSchema, differs), {
+    ...(isNew ? BLANK_CARRIER : carrier),
+    editKind: '',
+  });
   return (
     <FormScreen
-      title={t('onboarding.titles.carrier')}
+      title={t(isNew ? 'trip.newCarrier' : 'onboarding.titles.carrier')}
       form={form}
-      onSave={saveCarrier}
+      onSave={async ({ editKind, ...typed }) => {
+        await saveCarrier(typed, editKind);
+        void offerToSignAgain();
+      }}
     >
       <CarrierFields />
-      <Note>{t('settings.signedDaysKeep')}</Note>
+      {differs(form.watch()) && <EditKindField />}
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { priorMinutesByDate } from '../../../domain/log';
 import type { DutyEntry } from '../../../domain/records';
 import { formatDuration, minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { PriorHoursFields } from '../../../shared/forms/driver/PriorHoursFields';
 import { priorHoursSchema } from '../../../shared/forms/driver/priorHoursSchema';
@@ -28,6 +30,7 @@ function PriorHoursForm({ first }: { first: DutyEntry | null }): ReactElement {
   const driver = useDriver();
   const { profile, priorHours } = driver;
   const today = useToday();
+  const navigation = useNavigation();
   const { savePriorHours } = useActions();
   const announce = useAnnounceChange();
   const began = first
@@ -66,6 +69,14 @@ function PriorHoursForm({ first }: { first: DutyEntry | null }): ReactElement {
       }
     >
       <Note>{t('priorHours.settingsHint')}</Note>
+      {priorHours && !form.formState.isDirty && (
+        <Button
+          kind="secondary"
+          icon="draw-pen"
+          label={t(priorHours.signed ? 'signAgain.go' : 'priorHours.sign')}
+          onPress={() => navigation.navigate('SignPriorHours')}
+        />
+      )}
       <PriorHoursFields calendar={profile} today={today} />
     </FormScreen>
   );

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTime } from '../../../domain/calendar';
 import type { DayPage } from '../../../domain/day/dayPage';
 import { formatNumber } from '../../../domain/formatNumber';
 import { STATUSES } from '../../../domain/records';
-import { formatDuration } from '../../../domain/time';
-import { describeClaim, describePair } from '../../../i18n/describeHours';
-import { AppText } from '../../../shared/components/AppText';
+import { formatDuration, minuteOf } from '../../../domain/time';
+import {
+  describeClaim,
+  describeEntry,
+  describePair,
+} from '../../../i18n/describeHours';
+import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card, Fact } from '../../../shared/components/Card';
@@ -17,6 +22,7 @@ import { Column, Row } from '../../../shared/components/Layout';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useChangeDay } from '../../../shared/hooks/useDay';
 import { useViolationNotice } from '../../exceptions';
+import { LetterheadCard } from './LetterheadCard';
 
 export function DaySummary({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +52,15 @@ export function DaySummary({ page }: { page: DayPage }): ReactElement {
           ))}
         </Row>
         <DaySum page={page} />
+        {page.changes.map(entry => (
+          <Note key={entry.id}>
+            {describeEntry(
+              entry,
+              formatTime(page.letterhead.homeTz, minuteOf(entry.startAt)),
+              t,
+            )}
+          </Note>
+        ))}
       </Card>
       <DayNotes page={page} />
       {page.violations.map(violation => (
@@ -77,13 +92,28 @@ export function DaySummary({ page }: { page: DayPage }): ReactElement {
               details.miles === undefined ? '' : formatNumber(details.miles)
             }
           />
-          <Fact fill label={t('details.coDriver')} value={details.coDriver} />
+          <Fact
+            fill
+            label={t('details.coDriver')}
+            value={details.coDrivers.join(', ')}
+          />
         </Row>
         <Row align="flex-start">
-          <Fact fill label={t('details.trucks')} value={details.trucks} />
-          <Fact fill label={t('details.trailers')} value={details.trailers} />
+          <Fact
+            fill
+            label={t('details.trucks')}
+            value={details.trucks.join(', ')}
+          />
+          <Fact
+            fill
+            label={t('details.trailers')}
+            value={details.trailers.join(', ')}
+          />
         </Row>
-        <Fact label={t('details.shippingDocs')} value={details.shippingDocs} />
+        <Fact
+          label={t('details.shippingDocs')}
+          value={details.shipments.join(', ')}
+        />
         <Button
           kind="secondary"
           icon="pencil-outline"
@@ -93,6 +123,7 @@ export function DaySummary({ page }: { page: DayPage }): ReactElement {
           }
         />
       </Card>
+      <LetterheadCard letterhead={page.letterhead} />
     </>
   );
 }

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Duty } from '../../../domain/duty';
 import { Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Row } from '../../../shared/components/Layout';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
-import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
-import { useChangeStatus } from '../../../shared/hooks/useChangeStatus';
-import { useCurrentEntry, useReadNow } from '../../../store/hooks';
 
-export function EndShiftFirst(): ReactElement {
+export function EndShiftFirst({
+  onChoose,
+}: {
+  onChoose(duty: Duty): void;
+}): ReactElement {
   const { t } = useTranslation();
-  const changeStatus = useChangeStatus();
-  const { attempt } = useSingleAttempt();
-  const now = useReadNow();
-  const location = useCurrentEntry()?.location ?? '';
   return (
     <>
       <Note room="tight">{t('refusals.stillWorking')}</Note>
@@ -24,11 +22,7 @@ export function EndShiftFirst(): ReactElement {
             fill
             icon={DUTY_LOOK[duty].icon}
             label={t(`duty.${duty}`)}
-            onPress={() =>
-              attempt(() =>
-                changeStatus({ at: now(), duty, location, remark: '' }),
-              )
-            }
+            onPress={() => onChoose(duty)}
           />
         ))}
       </Row>

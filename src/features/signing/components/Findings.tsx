@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../../domain/calendar';
 import { findingsOf, type Finding } from '../../../domain/day/findings';
-import { dutyOf } from '../../../domain/duty';
 import type { DutyEntry } from '../../../domain/records';
 import { minuteOf } from '../../../domain/time';
+import { describeEntry } from '../../../i18n/describeHours';
 import { Note } from '../../../shared/components/AppText';
 import { ListCard, Section } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -20,19 +20,17 @@ export function Findings({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const changeDay = useChangeDay();
-  const findings = findingsOf(page, log.entries);
+  const findings = findingsOf(page, log);
   if (findings.length === 0) {
     return null;
   }
 
   const describe = (entry: DutyEntry): string =>
-    [
+    describeEntry(
+      entry,
       formatTime(page.letterhead.homeTz, minuteOf(entry.startAt)),
-      t(`duty.${dutyOf(entry)}`),
-      entry.location,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+      t,
+    );
   const mend = ({ entry }: Finding): void =>
     changeDay(page, () =>
       entry

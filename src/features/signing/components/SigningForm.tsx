@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { DayPage } from '../../../domain/day/dayPage';
 import { AppText } from '../../../shared/components/AppText';
 import { Section } from '../../../shared/components/Card';
 import { Column } from '../../../shared/components/Layout';
@@ -9,42 +8,27 @@ import { FormScreen } from '../../../shared/forms/FormScreen';
 import { drawnSignature } from '../../../shared/forms/schemas';
 import { SignatureField } from '../../../shared/forms/SignatureField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useFormat } from '../../../shared/hooks/useFormat';
-import { useActions, useFeedback } from '../../../store/hooks';
 
 const signingSchema = z.object({ signature: drawnSignature });
 
 interface SigningFormProps {
   title: string;
   subtitle?: string;
-  pages: DayPage[];
+  onSign(signature: string): Promise<unknown>;
 }
 
 export function SigningForm({
-  pages,
+  onSign,
   children,
   ...heading
 }: PropsWithChildren<SigningFormProps>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { signDays } = useActions();
-  const showToast = useFeedback(state => state.showToast);
   const form = useZodForm(signingSchema, { signature: null });
-
-  async function sign({ signature }: { signature: string }): Promise<void> {
-    await signDays(pages, signature);
-    showToast({
-      message: t('certify.done', {
-        dates: format.dates(pages.map(({ date }) => date)),
-      }),
-    });
-  }
-
   return (
     <FormScreen
       {...heading}
       form={form}
-      onSave={sign}
+      onSave={({ signature }) => onSign(signature)}
       saveLabel={t('signature.signAndSave')}
     >
       {children}

@@ -1,46 +1,75 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { freshPage } from '../../../domain/day/dayPage';
+import { correctionsSince } from '../../../domain/day/pageFacts';
+import type { Duty } from '../../../domain/duty';
 import { obstacleToSigning } from '../../../domain/edits/days';
+import { isLocked } from '../../../domain/entitlement';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Section } from '../../../shared/components/Card';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
 import { SignatureImage } from '../../../shared/components/SignatureImage';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useDay } from '../../../shared/hooks/useDay';
 import { useFormat, useWhen } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/constants/routes';
+import { useHasPro, useToday } from '../../../store/hooks';
+import { StatusSheet } from '../../status';
+import { ProNotice } from '../../subscription';
 import { DaySummary } from '../components/DaySummary';
 import { EndShiftFirst } from '../components/EndShiftFirst';
 import { Findings } from '../components/Findings';
 import { SigningForm } from '../components/SigningForm';
+import { useSignDays } from '../hooks/useSignDays';
 
 export function SignDayScreen({ route }: RouteProps<'SignDay'>): ReactElement {
+  const { date } = route.params;
   const { t } = useTranslation();
   const when = useWhen();
+  const [today, pro] = [useToday(), useHasPro()];
+  const signDays = useSignDays();
+  const [signingAgain, setSigningAgain] = useState(false);
+  const [endingWith, setEndingWith] = useState<Duty | null>(null);
   const heading = {
     title: t('certify.title'),
-    subtitle: useFormat().fullDate(route.params.date),
+    subtitle: useFormat().fullDate(date),
   };
-  const query = useDay(route.params.date);
-  const day = query.data;
-  if (!day) {
+  const query = useDay(date);
+  if (!query.data) {
     return <PendingScreen title={heading.title} query={query} />;
   }
-  const { page, log, now, signature } = day;
+  const { page: stored, log, now, signature } = query.data;
+  const page = stored.signedAt === null ? stored : freshPage(log, date, now);
+  const locked = isLocked(page, today, pro);
 
-  if (page.signedAt !== null) {
+  if (stored.signedAt !== null && !signingAgain) {
+    const corrections = correctionsSince(stored, page).join(', ');
     return (
       <Screen {...heading}>
         <Banner
           icon="check-decagram"
           tone="good"
-          message={t('certify.signedAt', { time: when(page.signedAt) })}
+          message={t('certify.signedAt', { time: when(stored.signedAt) })}
         />
-        <DaySummary page={page} />
+        {!!corrections && !locked && (
+          <Banner
+            icon="draw-pen"
+            tone="warning"
+            message={t('signAgain.corrected', { corrections })}
+            action={{
+              label: t('signAgain.go'),
+              onPress: () => setSigningAgain(true),
+            }}
+          />
+        )}
+        <DaySummary page={stored} />
         <Section title={t('certify.section')}>
           <AppText variant="strong">{t('certify.statement')}</AppText>
-          <SignatureImage png={signature} signer={page.letterhead.driverName} />
+          <SignatureImage
+            png={signature}
+            signer={stored.letterhead.driverName}
+          />
           <Note>{t('certify.changeClears')}</Note>
         </Section>
       </Screen>
@@ -50,26 +79,29 @@ export function SignDayScreen({ route }: RouteProps<'SignDay'>): ReactElement {
   const summary = (
     <>
       <DaySummary page={page} />
-      <Findings day={day} />
+      <Findings day={{ ...query.data, page }} />
     </>
   );
   const obstacle = obstacleToSigning(log, page, now);
-  if (obstacle) {
-    const footer =
-      obstacle === 'stillWorking' ? (
-        <EndShiftFirst />
-      ) : (
-        <Note>{t(`refusals.${obstacle}`)}</Note>
-      );
+  if (!obstacle && !locked) {
     return (
-      <Screen {...heading} footer={footer}>
+      <SigningForm {...heading} onSign={drawn => signDays([page], drawn)}>
         {summary}
-      </Screen>
+      </SigningForm>
     );
   }
+  const reason =
+    obstacle === 'stillWorking' ? (
+      <EndShiftFirst onChoose={setEndingWith} />
+    ) : (
+      obstacle && <Note>{t(`refusals.${obstacle}`)}</Note>
+    );
   return (
-    <SigningForm {...heading} pages={[page]}>
+    <Screen {...heading} footer={reason ?? <ProNotice feature="olderDays" />}>
       {summary}
-    </SigningForm>
+      {endingWith && (
+        <StatusSheet duty={endingWith} onClose={() => setEndingWith(null)} />
+      )}
+    </Screen>
   );
 }

@@ -55,7 +55,9 @@ export function UnsignedDaysScreen({
         dates.length > 0 && (
           <Button
             label={t('unsigned.signDaysOff', { count: dates.length })}
-            onPress={() => navigation.navigate('SignDaysOff', { dates })}
+            onPress={() =>
+              navigation.navigate('SignSeveral', { dates, why: 'daysOff' })
+            }
           />
         )
       }

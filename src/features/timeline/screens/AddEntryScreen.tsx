@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { dateWithin } from '../../../domain/calendar';
+import { dateWithin, dayStart } from '../../../domain/calendar';
 import { DUTIES } from '../../../domain/duty';
 import {
   DAY,
+  earlierOf,
   formatDuration,
   type LogDate,
   type Minute,
 } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { CheckField } from '../../../shared/forms/ChoiceFields';
 import {
   DutyField,
@@ -30,17 +33,17 @@ import {
 } from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useWhen } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/constants/routes';
+import { useSaveChange } from '../../../shared/hooks/useSaveChange';
 import {
   useActions,
   useDriver,
+  useFirstUnlockedDate,
   useNow,
   useReadNow,
   useToday,
 } from '../../../store/hooks';
-import { nextChangeAfter } from '../../../store/queries/entryQueries';
+import { nextChangeAfter, placeAt } from '../../../store/queries/entryQueries';
 import { useQuery } from '../../../store/useQuery';
-import { useSaveEntry } from '../hooks/useSaveEntry';
 
 /** An entry with no end can reach much further than the driver means it to. */
 function RunsUntil({ start }: { start: Minute }): ReactElement | null {
@@ -61,15 +64,29 @@ function RunsUntil({ start }: { start: Minute }): ReactElement | null {
   );
 }
 
+/** Until the driver types a place, it follows the start time: the town that the log had reached by then. */
+function PlaceAt({ at }: { at: Minute }): null {
+  const { setValue, getValues } = useFormContext();
+  const { data: place } = useQuery(placeAt, at);
+  const offered = useRef('');
+  useEffect(() => {
+    if (place !== undefined && getValues('location') === offered.current) {
+      setValue('location', (offered.current = place));
+    }
+  }, [getValues, place, setValue]);
+  return null;
+}
+
 export function AddEntryScreen({
   route,
 }: RouteProps<'AddEntry'>): ReactElement {
-  const { date, at, location } = route.params;
+  const { date, at } = route.params;
   const { t } = useTranslation();
   const { profile } = useDriver();
   const today = useToday();
   const { addEntry, insertStretch } = useActions();
-  const saveEntry = useSaveEntry();
+  const saveChange = useSaveChange();
+  const earliest = earlierOf(date, useFirstUnlockedDate());
 
   const moment = pastMoment(profile, useReadNow());
   const entry = entryNotesSchema.extend({ duty: z.enum(DUTIES), at: moment });
@@ -84,7 +101,7 @@ export function AddEntryScreen({
         : values,
     );
   const form = useZodForm(schema, {
-    ...typedEntryNotes({ location }),
+    ...typedEntryNotes({}),
     duty: 'OFF',
     at: at === undefined ? blankMoment(date) : typedMoment(profile, at),
     ends: false,
@@ -103,10 +120,10 @@ export function AddEntryScreen({
       subtitle={t('entry.homeTime')}
       form={form}
       onSave={input =>
-        saveEntry(mayReplace =>
+        saveChange(t('change.entrySaved'), confirmed =>
           input.ends
-            ? insertStretch(input, input.end, mayReplace)
-            : addEntry(input, mayReplace),
+            ? insertStretch(input, input.end, confirmed)
+            : addEntry(input, confirmed),
         )
       }
     >
@@ -115,6 +132,7 @@ export function AddEntryScreen({
         name="at"
         label={t('entry.start')}
         calendar={profile}
+        earliest={earliest}
         latest={today}
       />
       <CheckField name="ends" label={t('entry.ends')} />
@@ -124,9 +142,11 @@ export function AddEntryScreen({
           likelyDate={likelyEndDate}
           label={t('entry.end')}
           calendar={profile}
+          earliest={earliest}
           latest={today}
         />
       )}
+      <PlaceAt at={start ?? dayStart(profile, date)} />
       <EntryNotesFields duty={form.watch('duty')} />
     </FormScreen>
   );

@@ -1,97 +1,93 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { freshPage } from '../../../domain/day/dayPage';
 import {
-  carriedOver,
+  isLikelyDistance,
   MOST_MILES_A_DAY,
-  NO_DETAILS,
-  unitsOf,
-} from '../../../domain/day/details';
-import { isDayOff } from '../../../domain/day/pageFacts';
-import { obstacleToSigning } from '../../../domain/edits/days';
-import type { DayDetails } from '../../../domain/records';
+  odometerMilesOf,
+} from '../../../domain/day/miles';
+import type { DetailsInput } from '../../../domain/edits/days';
+import { formatNumber } from '../../../domain/formatNumber';
+import { formatDuration } from '../../../domain/time';
 import { Section } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Layout';
 import { PendingScreen } from '../../../shared/components/Pending';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { CheckField } from '../../../shared/forms/ChoiceFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
-import {
-  LONGEST,
-  optionalMiles,
-  optionalText,
-} from '../../../shared/forms/schemas';
+import { listText, optionalMiles } from '../../../shared/forms/schemas';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
 import { useDay, type Day } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/constants/routes';
-import { formatNumber } from '../../../domain/formatNumber';
-import { useActions } from '../../../store/hooks';
-import {
-  suggestedMiles,
-  type MilesSuggestion,
-} from '../../../store/queries/dayQueries';
-import { useQuery } from '../../../store/useQuery';
+import { useActions, useFeedback } from '../../../store/hooks';
 
 const detailsSchema = z.object({
   miles: optionalMiles(MOST_MILES_A_DAY),
-  trucks: optionalText(LONGEST.list),
-  trailers: optionalText(LONGEST.list),
-  shippingDocs: optionalText(LONGEST.list),
-  coDriver: optionalText(LONGEST.name),
-  shortHaul: z.boolean(),
+  trucks: listText,
+  trailers: listText,
+  shipments: listText,
+  coDrivers: listText,
+  shortHaul: z.boolean().optional(),
 });
 
-/** A day that may yet be worked starts from what a working day would carry over. */
-function startingDetails({ page, log, now }: Day): DayDetails {
-  const { vehicles, currentVehicleId } = log.driver;
-  const stayedOff =
-    isDayOff(page) && (page.end <= now || page.signedAt !== null);
-  return page.details === NO_DETAILS && !stayedOff
-    ? carriedOver(page.earlierDetails, unitsOf([currentVehicleId], vehicles))
-    : page.details;
-}
-
 function DetailsForm({
-  day,
-  odometer,
+  day: {
+    page: { date },
+    log,
+    now,
+  },
 }: {
   day: Day;
-  odometer: MilesSuggestion;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { saveDetails } = useActions();
   const announce = useAnnounceChange();
-  const { page, log, now } = day;
-  const { miles, trucks, trailers, shippingDocs, coDriver } =
-    startingDetails(day);
-  const suggested = odometer.miles;
-  // Miles that leave out some driving, done or still to come, are only offered.
-  const prefilled =
-    odometer.coversDriving && !obstacleToSigning(log, page, now)
-      ? suggested
-      : undefined;
+  const ask = useFeedback(state => state.ask);
+  const page = useMemo(() => freshPage(log, date, now), [log, date, now]);
+  const { details, totals, start, end } = page;
+  const odometer = odometerMilesOf(log, now)({ from: start, to: end });
+  const suggested = odometer?.miles;
   const form = useZodForm(detailsSchema, {
-    miles: String(miles ?? prefilled ?? ''),
-    trucks,
-    trailers,
-    shippingDocs,
-    coDriver,
-    shortHaul: page.shortHaul !== null,
+    miles: String(details.miles ?? ''),
+    trucks: details.trucks.join(', '),
+    trailers: details.trailers.join(', '),
+    shipments: details.shipments.join(', '),
+    coDrivers: details.coDrivers.join(', '),
+    shortHaul: log.days[date]?.shortHaul,
   });
   const fromOdometer = form.watch('miles') === String(suggested);
+
+  async function save(input: DetailsInput): Promise<'stay' | void> {
+    const { miles = 0, shortHaul } = input;
+    const believed =
+      shortHaul ||
+      miles === details.miles ||
+      isLikelyDistance(miles, totals.D) ||
+      (await ask({
+        title: t('details.unlikely', {
+          miles: formatNumber(miles),
+          time: formatDuration(totals.D),
+        }),
+        message: t('details.unlikelyWhy'),
+        confirmLabel: t('consequences.save.confirm'),
+        cancelLabel: t('discard.cancel'),
+      }));
+    return believed
+      ? announce(t('change.detailsSaved'), await saveDetails(date, input))
+      : 'stay';
+  }
 
   return (
     <FormScreen
       title={t('details.title')}
       subtitle={format.fullDate(page.date)}
       form={form}
-      onSave={async input =>
-        announce(t('change.detailsSaved'), await saveDetails(page.date, input))
-      }
+      onSave={save}
     >
       <Section title={t('details.trip')}>
         <TextField
@@ -104,9 +100,12 @@ function DetailsForm({
           <Row>
             <Chip
               icon="counter"
-              label={t('details.useOdometer', {
-                miles: formatNumber(suggested),
-              })}
+              label={t(
+                odometer?.exact ? 'details.useOdometer' : 'details.useShare',
+                {
+                  miles: formatNumber(suggested),
+                },
+              )}
               onPress={() =>
                 form.setValue('miles', String(suggested), {
                   shouldDirty: true,
@@ -131,12 +130,12 @@ function DetailsForm({
           />
         </Row>
         <TextField
-          name="shippingDocs"
+          name="shipments"
           label={t('details.shippingDocs')}
           hint={t('details.shippingHint')}
         />
         <TextField
-          name="coDriver"
+          name="coDrivers"
           label={t('details.coDriver')}
           placeholder={t('common.optional')}
           holds="name"
@@ -158,10 +157,9 @@ export function DayDetailsScreen({
 }: RouteProps<'DayDetails'>): ReactElement {
   const { t } = useTranslation();
   const day = useDay(route.params.date);
-  const miles = useQuery(suggestedMiles, route.params.date);
-  return day.data && miles.data ? (
-    <DetailsForm day={day.data} odometer={miles.data} />
+  return day.data ? (
+    <DetailsForm day={day.data} />
   ) : (
-    <PendingScreen title={t('details.title')} query={day.data ? miles : day} />
+    <PendingScreen title={t('details.title')} query={day} />
   );
 }

@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DUTIES, dutyOf } from '../../../domain/duty';
+import { dateAt, dayStart } from '../../../domain/calendar';
+import { DUTIES, dutyOf, type Duty } from '../../../domain/duty';
 import type { DutyEntry } from '../../../domain/records';
-import { minuteOf } from '../../../domain/time';
+import { earlierOf, minuteOf, type LogDate } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
 import type { RouteProps } from '../../../shared/constants/routes';
+import { RadioField } from '../../../shared/forms/ChoiceFields';
 import {
   DutyField,
   EntryNotesFields,
@@ -18,55 +20,80 @@ import {
 } from '../../../shared/forms/EntryFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { MomentField } from '../../../shared/forms/MomentField';
-import { pastMoment, typedMoment } from '../../../shared/forms/schemas';
+import {
+  pastMoment,
+  typedMoment,
+  type TypedMoment,
+} from '../../../shared/forms/schemas';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
-import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
+import { useWhen } from '../../../shared/hooks/useFormat';
+import { useSaveChange } from '../../../shared/hooks/useSaveChange';
 import {
   useActions,
   useDriver,
+  useFirstUnlockedDate,
   useReadNow,
   useToday,
 } from '../../../store/hooks';
 import { storedEntry } from '../../../store/queries/entryQueries';
 import { useQuery } from '../../../store/useQuery';
-import { useSaveEntry } from '../hooks/useSaveEntry';
+
+const PARTS = ['fromMidnight', 'whole'] as const;
+type Part = (typeof PARTS)[number];
 
 function EntryForm({
   entry,
+  date,
   navigation,
-}: { entry: DutyEntry } & Pick<
+}: { entry: DutyEntry; date?: LogDate } & Pick<
   RouteProps<'EditEntry'>,
   'navigation'
 >): ReactElement {
   const { t } = useTranslation();
   const { profile, priorHours } = useDriver();
   const today = useToday();
-  const { editEntry, deleteEntry } = useActions();
-  const confirmLoss = useConfirmLoss();
-  const announce = useAnnounceChange();
-  const saveEntry = useSaveEntry();
-  const at = pastMoment(profile, useReadNow());
-  const form = useZodForm(
-    entryNotesSchema.extend({ duty: z.enum(DUTIES), at }),
-    {
-      ...typedEntryNotes(entry),
-      duty: dutyOf(entry),
-      at: typedMoment(profile, minuteOf(entry.startAt)),
-    },
+  const { addEntry, editEntry, deleteEntry } = useActions();
+  const saveChange = useSaveChange();
+  const when = useWhen();
+  const began = minuteOf(entry.startAt);
+  const midnight = date ? dayStart(profile, date) : began;
+  const earliest = earlierOf(
+    useFirstUnlockedDate(),
+    date ?? dateAt(profile, began),
   );
-  const isOpeningRest = entry.startAt === priorHours?.restBeganAt;
+  const beganOnLockedDay = dateAt(profile, began) < earliest;
+  const form = useZodForm(
+    entryNotesSchema.extend({
+      duty: z.enum(DUTIES),
+      at: pastMoment(profile, useReadNow()),
+      part: z.enum(PARTS),
+    }),
+    typedPart(began < midnight ? 'fromMidnight' : 'whole'),
+  );
+  const fromMidnight = form.watch('part') === 'fromMidnight';
+  const isOpeningRest =
+    !fromMidnight && entry.startAt === priorHours?.restBeganAt;
 
-  async function remove(): Promise<'stay' | void> {
-    const confirmed = await confirmLoss({
-      title: t('entry.deleteTitle'),
-      message: t('entry.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    return confirmed
-      ? announce(t('change.entryDeleted'), await deleteEntry(entry))
-      : 'stay';
+  function typedPart(part: Part): ReturnType<typeof typedEntryNotes> & {
+    duty: Duty;
+    at: TypedMoment;
+    part: Part;
+  } {
+    const whole = part === 'whole';
+    return {
+      ...typedEntryNotes(whole ? entry : { location: entry.location }),
+      duty: dutyOf(entry),
+      at: typedMoment(profile, whole ? began : midnight),
+      part,
+    };
   }
+
+  const remove = (): Promise<unknown> =>
+    saveChange(
+      t('change.entryDeleted'),
+      confirmed => deleteEntry(entry, confirmed),
+      'delete',
+    );
 
   return (
     <FormScreen
@@ -74,10 +101,14 @@ function EntryForm({
       subtitle={t('entry.homeTime')}
       form={form}
       onSave={input =>
-        saveEntry(mayReplace => editEntry(entry, input, mayReplace))
+        saveChange(t('change.entrySaved'), confirmed =>
+          fromMidnight
+            ? addEntry(input, confirmed)
+            : editEntry(entry, input, confirmed),
+        )
       }
       alternative={
-        isOpeningRest
+        isOpeningRest || fromMidnight
           ? undefined
           : {
               kind: 'quietDanger',
@@ -87,7 +118,25 @@ function EntryForm({
             }
       }
     >
-      {entry.locationCopiedBy === 'voice' && (
+      {began < midnight && (
+        <RadioField
+          name="part"
+          label={t('entry.whichPart')}
+          onChoose={part => form.reset(typedPart(part as 'whole'))}
+          choices={[
+            { value: 'fromMidnight', label: t('entry.fromMidnight') },
+            ...(beganOnLockedDay
+              ? []
+              : [
+                  {
+                    value: 'whole',
+                    label: t('entry.whole', { time: when(began) }),
+                  },
+                ]),
+          ]}
+        />
+      )}
+      {entry.locationCopiedBy === 'voice' && !fromMidnight && (
         <Banner
           icon="map-marker-question-outline"
           tone="warning"
@@ -113,19 +162,20 @@ function EntryForm({
             name="at"
             label={t('entry.start')}
             calendar={profile}
+            earliest={earliest}
             latest={today}
           />
         </>
       )}
       <EntryNotesFields duty={form.watch('duty')} />
-      <Button
-        kind="quiet"
-        icon="gavel"
-        label={t('claims.title')}
-        onPress={() =>
-          navigation.navigate('Exceptions', { at: minuteOf(entry.startAt) })
-        }
-      />
+      {!fromMidnight && (
+        <Button
+          kind="quiet"
+          icon="gavel"
+          label={t('claims.title')}
+          onPress={() => navigation.navigate('Exceptions', { at: began })}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -143,7 +193,13 @@ export function EditEntryScreen({
     setEntry(query.data);
   }
   if (entry) {
-    return <EntryForm entry={entry} navigation={navigation} />;
+    return (
+      <EntryForm
+        entry={entry}
+        date={route.params.date}
+        navigation={navigation}
+      />
+    );
   }
   return query.data === null ? (
     <Screen title={t('entry.edit')}>

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Segment } from '../../../domain/day/segments';
-import { entryInForce } from '../../../domain/log';
 import type { Minute } from '../../../domain/time';
 import { Button, IconButton } from '../../../shared/components/Button';
 import { CalendarSheet } from '../../../shared/components/CalendarSheet';
@@ -10,10 +9,10 @@ import { DayNotes } from '../../../shared/components/DayNotes';
 import { Column, Row } from '../../../shared/components/Layout';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useChangeDay, useDay } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { RouteProps } from '../../../shared/constants/routes';
 import { useToday } from '../../../store/hooks';
 import { ColumnTotals } from '../components/ColumnTotals';
 import { DayColumns } from '../components/DayColumns';
@@ -33,27 +32,24 @@ export function TimelineScreen({
   if (!query.data) {
     return <PendingScreen title={format.date(chosen)} query={query} />;
   }
-  const { page, log, now } = query.data;
+  const { page, log } = query.data;
   const { date } = page;
   const isSigned = page.signedAt !== null;
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
 
-  function add(at?: Minute): void {
-    const before = entryInForce(log.entries, at ?? Math.min(now, page.end - 1));
-    navigation.navigate('AddEntry', {
-      date,
-      at,
-      location: before?.location ?? '',
-    });
-  }
+  const add = (at?: Minute): void =>
+    navigation.navigate('AddEntry', { date, at });
 
   function open({ kind, entry, from }: Segment): void {
-    if (kind === 'notRecorded' && log.driver.priorHours) {
+    if (
+      (kind === 'notRecorded' || kind === 'beforeLog') &&
+      log.driver.priorHours
+    ) {
       navigation.navigate('PriorHours');
       return;
     }
     changeDay(page, () =>
-      entry ? navigation.navigate('EditEntry', { entry }) : add(from),
+      entry ? navigation.navigate('EditEntry', { entry, date }) : add(from),
     );
   }
 

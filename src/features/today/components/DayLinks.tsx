@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
@@ -12,6 +12,7 @@ import { SPACE } from '../../../shared/constants/tokens';
 import { useTodayPage } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../store/hooks';
+import { TripSheet } from '../../trip';
 
 function Link({
   icon,
@@ -36,8 +37,15 @@ export function DayLinks(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const date = useToday();
+  const [changingTrip, setChangingTrip] = useState(false);
   return (
     <Row gap="xs" align="stretch">
+      {changingTrip && <TripSheet onClose={() => setChangingTrip(false)} />}
+      <Link
+        icon="truck-outline"
+        label={t('trip.title')}
+        onPress={() => setChangingTrip(true)}
+      />
       <Link
         icon="chart-timeline"
         label={t('today.timeline')}

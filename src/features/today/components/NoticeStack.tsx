@@ -26,6 +26,14 @@ export function NoticeStack({
     .flatMap(notice => notice ?? [])
     .sort((a, b) => rankOf(a) - rankOf(b));
   const close = (): void => setShowingAll(false);
+  const closingFirst = (action: Notice['action']): Notice['action'] =>
+    action && {
+      label: action.label,
+      onPress() {
+        close();
+        action.onPress();
+      },
+    };
   if (!all[0]) {
     return null;
   }
@@ -43,19 +51,12 @@ export function NoticeStack({
       )}
       {showingAll && (
         <Sheet title={t('notices.title')} onClose={close}>
-          {all.map(({ action, ...notice }) => (
+          {all.map(notice => (
             <Banner
               key={notice.message}
               {...notice}
-              action={
-                action && {
-                  label: action.label,
-                  onPress() {
-                    close();
-                    action.onPress();
-                  },
-                }
-              }
+              action={closingFirst(notice.action)}
+              otherAction={closingFirst(notice.otherAction)}
             />
           ))}
         </Sheet>

@@ -5,16 +5,15 @@ import { useBackupNotice, useDamageNotice } from '../../backup';
 import { useSplitNotice, useViolationNotice } from '../../exceptions';
 import { useOpenDefectsNotice } from '../../inspection';
 import { useReminderNotice } from '../../reminders';
-import { useUnsignedDaysNotice } from '../../signing';
-import {
-  useClockBehindNotice,
-  useConfirmLocationNotice,
-} from '../hooks/useLogNotices';
+import { usePriorHoursNotice, useUnsignedDaysNotice } from '../../signing';
+import { useFutureEntries } from '../../status';
+import { useLeftRunning } from '../../status';
+import { useOldLoad } from '../../trip';
+import { useConfirmLocationNotice } from '../hooks/useConfirmLocationNotice';
 import {
   useLogDaysNotice,
   useShortHaulNotice,
 } from '../hooks/useShortHaulNotices';
-import { useLeftRunning } from './LeftRunningNotice';
 import { NoticeStack } from './NoticeStack';
 
 export function TodayNotices({
@@ -24,17 +23,21 @@ export function TodayNotices({
 }): ReactElement {
   const page = useTodayPage();
   const leftRunning = useLeftRunning();
+  const future = useFutureEntries();
+  const oldLoad = useOldLoad();
   const violationNotice = useViolationNotice();
   const notices = [
     useDamageNotice(),
-    useClockBehindNotice(),
+    future.notice,
     leftRunning.notice,
     ...[...page.violations]
       .reverse()
       .map(violation => violationNotice(page, violation)),
     useOpenDefectsNotice(),
     useSplitNotice(() => onChoose('SB')),
+    oldLoad.notice,
     useConfirmLocationNotice(),
+    usePriorHoursNotice(),
     useUnsignedDaysNotice(),
     useReminderNotice(),
     useShortHaulNotice(page),
@@ -44,7 +47,7 @@ export function TodayNotices({
   return (
     <>
       <NoticeStack notices={notices} />
-      {leftRunning.sheet}
+      {future.sheet || leftRunning.sheet || oldLoad.sheet}
     </>
   );
 }

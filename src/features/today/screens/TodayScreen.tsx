@@ -9,7 +9,7 @@ import { ClockPanel } from '../components/ClockPanel';
 import { CurrentStatus } from '../components/CurrentStatus';
 import { DayLinks, TodayGraph } from '../components/DayLinks';
 import { StatusButtons } from '../components/StatusButtons';
-import { StatusSheet } from '../components/StatusSheet';
+import { StatusSheet } from '../../status';
 import { TodayNotices } from '../components/TodayNotices';
 
 export function TodayScreen(): ReactElement {

@@ -2,27 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { tidyPlace } from '../../../domain/input/places';
-import { carrierSchema } from '../../../domain/records';
+import { carrierSchema, type Carrier } from '../../../domain/records';
 import { Section } from '../../components/Card';
 import { LONGEST, placeText, problem, requiredText } from '../schemas';
 import { TextField } from '../TextField';
 
-export const carrierFormSchema = z
-  .object({
-    name: requiredText(LONGEST.name),
-    usdot: requiredText(LONGEST.code)
-      .transform(text => text.replace(/^(us ?)?dot ?(no\.?)?|[ #:,-]/gi, ''))
-      .refine(
-        text => carrierSchema.shape.usdot.safeParse(text).success,
-        problem('notUsdot'),
-      ),
-    mainOffice: requiredText(LONGEST.place).transform(tidyPlace),
-    homeTerminal: placeText,
-  })
-  .transform(carrier => ({
-    ...carrier,
-    homeTerminal: carrier.homeTerminal || carrier.mainOffice,
-  }));
+export const carrierFormSchema = z.object({
+  name: requiredText(LONGEST.name),
+  usdot: requiredText(LONGEST.code)
+    .transform(text => text.replace(/^(us ?)?dot ?(no\.?)?|[ #:,-]/gi, ''))
+    .refine(
+      text => carrierSchema.shape.usdot.safeParse(text).success,
+      problem('notUsdot'),
+    ),
+  mainOffice: requiredText(LONGEST.place).transform(tidyPlace),
+  homeTerminal: placeText,
+});
+
+export const BLANK_CARRIER: Carrier = {
+  name: '',
+  usdot: '',
+  mainOffice: '',
+  homeTerminal: '',
+};
 
 export function CarrierFields(): ReactElement {
   const { t } = useTranslation();

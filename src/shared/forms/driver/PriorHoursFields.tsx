@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateWithin, type Calendar } from '../../../domain/calendar';
-import { figuresOf, type HoursRules } from '../../../domain/hours/ruleBooks';
+import {
+  figuresOf,
+  RULE_BOOKS,
+  type HoursRules,
+} from '../../../domain/hours/ruleBooks';
 import { parseHours } from '../../../domain/input/numbers';
 import { chunk, sum } from '../../../domain/lists';
 import { DAY, formatDuration, type LogDate } from '../../../domain/time';
@@ -29,8 +33,11 @@ export function PriorHoursFields({
   const { rest, hours }: TypedPriorHours = useWatch({ name: 'priorHours' });
   const now = useReadNow();
   const [startsToday] = useState(rest.date === today);
-  const lastPassed = (time: number): LogDate =>
-    dateWithin(calendar, time, now() - DAY, now()) ?? today;
+  // The rest must already be long enough, so "8 pm" typed at 8:30 PM means yesterday.
+  function lastPassed(time: number): LogDate {
+    const latest = now() - RULE_BOOKS[calendar.book].dailyRest;
+    return dateWithin(calendar, time, latest - DAY, latest) ?? today;
+  }
   const dates = priorDates(rest.date, today, hours);
   const total = sum(
     dates.map(date => parseHours(hours[date]?.trim() ?? '') ?? 0),

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { VehicleInput } from '../../../domain/edits/driver';
-import { foldText } from '../../../domain/input/text';
+import { isUnitTaken, type VehicleInput } from '../../../domain/edits/driver';
 import type { Vehicle } from '../../../domain/records';
 import { Column } from '../../components/Layout';
 import { LONGEST, optionalText, problem, requiredText } from '../schemas';
@@ -16,10 +15,7 @@ export function vehicleSchema(
   const code = optionalText(LONGEST.code).transform(text => text.toUpperCase());
   return z.object({
     unit: requiredText(LONGEST.code).refine(
-      unit =>
-        !others.some(
-          other => !other.archived && foldText(other.unit) === foldText(unit),
-        ),
+      unit => !isUnitTaken(others, unit),
       problem('unitTaken'),
     ),
     plate: code,

@@ -19,7 +19,7 @@ import {
   useRecentLog,
   useToday,
 } from '../../../store/hooks';
-import { useStatusForm } from '../hooks/useStatusForm';
+import { useStatusForm } from './useStatusForm';
 
 function EndedSheet({
   entry,

@@ -6,28 +6,7 @@ import { entriesAfter } from '../../../domain/log';
 import { addDays, minuteOf } from '../../../domain/time';
 import type { Notice } from '../../../shared/components/Banner';
 import { useWhen } from '../../../shared/hooks/useFormat';
-import { useFromNow, useRecentLog, useToday } from '../../../store/hooks';
-
-export function useClockBehindNotice(): Notice | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const when = useWhen();
-  const { entries } = useRecentLog();
-  const entry = useFromNow(now => entriesAfter(entries, now)[0]);
-  return entry
-    ? {
-        icon: 'clock-alert-outline',
-        tone: 'warning',
-        message: t('today.clockBehind', {
-          time: when(minuteOf(entry.startAt)),
-        }),
-        action: {
-          label: t('today.seeEntry'),
-          onPress: () => navigation.navigate('EditEntry', { entry }),
-        },
-      }
-    : null;
-}
+import { useRecentLog, useToday } from '../../../store/hooks';
 
 /** Voice entries of today and yesterday, oldest first. Older ones are on their days. */
 export function useConfirmLocationNotice(): Notice | null {

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateWithin } from '../../../domain/calendar';
+import { odometerReadings } from '../../../domain/day/miles';
 import type { Duty } from '../../../domain/duty';
-import { clocksOf, lastReading } from '../../../domain/log';
+import { clocksOf } from '../../../domain/log';
 import { DAY } from '../../../domain/time';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip } from '../../../shared/components/Chip';
@@ -20,12 +21,15 @@ import {
   useRecentLog,
   useToday,
 } from '../../../store/hooks';
+import { TripRow } from '../../trip';
+import { useEntriesAhead } from '../hooks/useFutureEntries';
 import {
   earliestChange,
   MINUTES_AGO,
   useChosenTime,
   useStatusForm,
 } from '../hooks/useStatusForm';
+import { FutureEntriesSheet } from './FutureEntriesSheet';
 
 function WhenField(): ReactElement {
   const { t } = useTranslation();
@@ -84,16 +88,27 @@ function NoHoursWarning(): ReactElement | null {
   ) : null;
 }
 
-export function StatusSheet({
-  duty,
-  onClose,
-}: {
+interface StatusSheetProps {
   duty: Duty;
   onClose(): void;
-}): ReactElement {
+}
+
+export function StatusSheet(props: StatusSheetProps): ReactElement {
+  const ahead = useEntriesAhead();
+  return ahead.length > 0 ? (
+    <FutureEntriesSheet entries={ahead} onClose={props.onClose} />
+  ) : (
+    <StatusForm {...props} />
+  );
+}
+
+function StatusForm({ duty, onClose }: StatusSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useStatusForm(duty, 0, useToday());
-  const { entries, driver } = useRecentLog();
+  const log = useRecentLog();
+  const readings = odometerReadings(log).filter(
+    ({ vehicleId }) => vehicleId === log.driver.currentVehicleId,
+  );
   const { icon, color } = DUTY_LOOK[duty];
   return (
     <FormSheet
@@ -104,10 +119,8 @@ export function StatusSheet({
     >
       {duty === 'D' && <NoHoursWarning />}
       <WhenField />
-      <EntryNotesFields
-        duty={duty}
-        lastOdometer={lastReading(entries, driver.currentVehicleId)?.odometer}
-      />
+      <EntryNotesFields duty={duty} lastOdometer={readings.at(-1)?.miles} />
+      <TripRow />
     </FormSheet>
   );
 }

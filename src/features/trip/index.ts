@@ -1,0 +1,3 @@
+export { TripRow } from './components/TripRow';
+export { TripSheet } from './components/TripSheet';
+export { useOldLoad } from './hooks/useOldLoad';
