@@ -44,6 +44,7 @@ module.exports = {
   ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/'],
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
+    'import/no-duplicates': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
   },

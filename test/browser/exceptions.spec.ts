@@ -58,9 +58,9 @@ test('a split is claimed in one tap, moves the reminder, and warns while its ber
   ).toContainText('10:30');
   await today.logAt('04 22:00', 'Off');
   await expect(phone.text('Off won’t finish your split')).toBeVisible();
-  await today.log('Sleeper');
+  await today.logAt('04 22:01', 'Sleeper');
   await expect(today.headline).toContainText(
-    'Sleep until 5:00 AM and you can drive 4:00. Until 8:00 AM, 11:00.',
+    'Sleep until 5:01 AM and you can drive 4:00. Until 8:00 AM, 11:00.',
   );
 });
 

@@ -216,6 +216,7 @@ test.describe('with a new logbook', () => {
     phone,
     today,
   }) => {
+    await phone.waitUntil('04 07:00');
     await phone.setStandIn('Storage', 'full');
     await today.button('Off').click();
     await phone.fill({ Remark: 'Flat tire' });

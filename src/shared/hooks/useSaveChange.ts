@@ -24,7 +24,9 @@ export function useDescribeEntries(): (entries: DutyEntry[]) => string {
   return entries => {
     const list = entries.slice(0, ENTRIES_NAMED).map(describe).join('\n');
     const more = entries.length - ENTRIES_NAMED;
-    return more > 0 ? t('calendar.andMore', { list: `${list}\n`, more }) : list;
+    return more > 0
+      ? t('calendar.andMore', { list: `${list}\n•`, more })
+      : list;
   };
 }
 

@@ -6,8 +6,7 @@ import { useSplitNotice, useViolationNotice } from '../../exceptions';
 import { useOpenDefectsNotice } from '../../inspection';
 import { useReminderNotice } from '../../reminders';
 import { usePriorHoursNotice, useUnsignedDaysNotice } from '../../signing';
-import { useFutureEntries } from '../../status';
-import { useLeftRunning } from '../../status';
+import { useFutureEntries, useLeftRunning } from '../../status';
 import { useOldLoad } from '../../trip';
 import { useConfirmLocationNotice } from '../hooks/useConfirmLocationNotice';
 import {
