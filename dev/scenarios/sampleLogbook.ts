@@ -44,23 +44,10 @@ export interface SampleOptions {
   routine?: Routine;
 }
 
-const TOWNS = [
-  'Fort Worth, TX',
-  'Ardmore, OK',
-  'Oklahoma City, OK',
-  'Tulsa, OK',
-  'Joplin, MO',
-  'Fayetteville, AR',
-  'Russellville, AR',
-  'Little Rock, AR',
-  'Hope, AR',
-  'Shreveport, LA',
-  'Tyler, TX',
-];
-
 const MILES_PER_MINUTE = 0.95;
 
 function entryAfter(
+  towns: string[],
   previous: DutyEntry | undefined,
   at: Minute,
   duty: Duty,
@@ -68,13 +55,13 @@ function entryAfter(
 ): DutyEntry {
   const driven = previous?.status === 'D' ? at - minuteOf(previous.startAt) : 0;
   const town = previous
-    ? TOWNS.indexOf(previous.location) + Math.sign(driven)
+    ? towns.indexOf(previous.location) + Math.sign(driven)
     : 0;
   return {
     id: `sample-${at.toString(36)}`,
     startAt: isoOf(at),
     ...dutyFields(duty),
-    location: TOWNS[town % TOWNS.length]!,
+    location: towns[town % towns.length]!,
     odometer:
       (previous?.odometer ?? 412_000) + Math.round(driven * MILES_PER_MINUTE),
     vehicleId: SAMPLE_TRUCK,
@@ -85,7 +72,7 @@ function entryAfter(
 
 /** Today is cut short and ends off duty, so that it can be signed. */
 function workday(
-  { starts, dayOn }: Routine,
+  { starts, dayOn, towns }: Routine,
   date: LogDate,
   previous: DutyEntry,
   midnight: Minute,
@@ -97,12 +84,12 @@ function workday(
   let at = midnight + random.between(...starts);
   for (const [duty, remark, least, most] of dayOn(date)) {
     if (at < lastAt) {
-      entries.push(entryAfter(entries.at(-1), at, duty, remark));
+      entries.push(entryAfter(towns, entries.at(-1), at, duty, remark));
     }
     at += random.between(least, most);
   }
   if (isWork(entries.at(-1)?.status)) {
-    entries.push(entryAfter(entries.at(-1), lastAt, 'OFF', ''));
+    entries.push(entryAfter(towns, entries.at(-1), lastAt, 'OFF', ''));
   }
   return entries.slice(1);
 }
@@ -150,10 +137,14 @@ export function sampleLogbook({
   const today = dateAt(profile, now);
   const dates = datesThrough(addDays(today, 1 - days), today);
   const began = dayStart(profile, dates[0]!);
-  const driver = sampleDriver(profile.homeTz, {}, began);
+  const driver = sampleDriver(
+    profile.homeTz,
+    routine.staysLocal ? { exemption: 'short_haul' } : {},
+    began,
+  );
   const log: Log = {
     driver,
-    entries: [entryAfter(undefined, began, 'OFF', '')],
+    entries: [entryAfter(routine.towns, undefined, began, 'OFF', '')],
     days: {},
     gaps: [],
   };
@@ -165,7 +156,7 @@ export function sampleLogbook({
       ...workday(routine, date, previous, midnight, now, random),
     );
     const last = log.entries.at(-1)!;
-    const miles = last.odometer! - previous.odometer!;
+    const miles = last.odometer! - previous.odometer! || undefined;
     const trip = {
       trailers: ['20544'],
       shipments: [`BOL ${random.between(100_000, 999_999)}`],
@@ -174,6 +165,7 @@ export function sampleLogbook({
     const day: LogDay = {
       date,
       tripChanges: [{ ...trip, at: isoOf(midnight) }],
+      shortHaul: last === previous ? undefined : routine.staysLocal?.(date),
     };
     const lately = {
       ...log,

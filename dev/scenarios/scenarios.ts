@@ -11,6 +11,7 @@ export const SCENARIOS: Record<string, Omit<SampleOptions, 'now'>> = {
     routine: ROUTINES.split,
     inspections: true,
   },
+  'short-haul': { days: 31, routine: ROUTINES.local, inspections: true },
   'five-years': { days: SAMPLE_DAYS.fiveYears },
   'week-inspected': { days: SAMPLE_DAYS.week, inspections: true },
   'six-months-inspected': { days: SAMPLE_DAYS.sixMonths, inspections: true },

@@ -1,5 +1,5 @@
 import type { Duty } from '../../src/domain/duty';
-import { HOUR, type LogDate } from '../../src/domain/time';
+import { HOUR, weekdayOf, type LogDate } from '../../src/domain/time';
 
 /** A day's entries: the duty, its remark, and its least and most minutes. The last runs to the next day's first. */
 export type Workday = [Duty, string, number, number][];
@@ -8,6 +8,10 @@ export interface Routine {
   /** The earliest and latest start, in minutes past midnight. */
   starts: [number, number];
   dayOn(date: LogDate): Workday;
+  /** Each stretch of driving ends at the next of these. */
+  towns: string[];
+  /** Given for a short-haul driver: whether they stayed within the radius. */
+  staysLocal?(date: LogDate): boolean;
 }
 
 const LONG_HAUL: Workday = [
@@ -40,7 +44,51 @@ const SPLIT: Workday = [
   ['SB', '', 1, 1],
 ];
 
+const LOCAL: Workday = [
+  ['ON', '', 450, 600],
+  ['OFF', '', 1, 1],
+];
+
+const OUT_AND_BACK: Workday = [
+  ['ON', 'Pre-trip inspection', 12, 20],
+  ['D', '', 250, 280],
+  ['ON', 'Unloading', 40, 70],
+  ['OFF', 'Meal', 35, 50],
+  ['D', '', 250, 280],
+  ['ON', 'Post-trip inspection', 10, 15],
+  ['OFF', '', 1, 1],
+];
+
+const LOOP = [
+  'Fort Worth, TX',
+  'Ardmore, OK',
+  'Oklahoma City, OK',
+  'Tulsa, OK',
+  'Joplin, MO',
+  'Fayetteville, AR',
+  'Russellville, AR',
+  'Little Rock, AR',
+  'Hope, AR',
+  'Shreveport, LA',
+  'Tyler, TX',
+];
+
+const WEDNESDAY = 3;
+const staysLocal = (date: LogDate): boolean => weekdayOf(date) !== WEDNESDAY;
+const isSunday = (date: LogDate): boolean => weekdayOf(date) === 0;
+
 export const ROUTINES = {
-  longHaul: { starts: [5 * HOUR, 8 * HOUR], dayOn: () => LONG_HAUL },
-  split: { starts: [4 * HOUR, 4 * HOUR], dayOn: () => SPLIT },
+  longHaul: {
+    starts: [5 * HOUR, 8 * HOUR],
+    dayOn: () => LONG_HAUL,
+    towns: LOOP,
+  },
+  split: { starts: [4 * HOUR, 4 * HOUR], dayOn: () => SPLIT, towns: LOOP },
+  local: {
+    starts: [5 * HOUR, 7 * HOUR],
+    dayOn: date =>
+      isSunday(date) ? [] : staysLocal(date) ? LOCAL : OUT_AND_BACK,
+    towns: ['Fort Worth, TX', 'San Antonio, TX'],
+    staysLocal,
+  },
 } satisfies Record<string, Routine>;

@@ -1,11 +1,9 @@
-import moment from 'moment-timezone';
-import { homeTerminalOf } from '../domain/day/letterhead';
 import { sum } from '../domain/lists';
-import type { DayCarrier, Letterhead } from '../domain/records';
-import { MS_PER_MINUTE, type Minute } from '../domain/time';
+import type { Letterhead } from '../domain/records';
+import type { Minute } from '../domain/time';
 import { html, type Html } from './html';
 import { STYLE } from './style';
-import { carrierName } from './wording';
+import { dateAndTime } from './wording';
 
 /** Each page starts on a new sheet of US Letter. The printer adds the margins. */
 export function documentOf(title: string, pages: Html[]): string {
@@ -44,19 +42,6 @@ function boxRow(row: Box[]): Html {
 
 export function boxes(...rows: Box[][]): Html {
   return html`<div class="boxes">${rows.map(boxRow)}</div>`;
-}
-
-export function carrierBoxes(carrier: DayCarrier, zone: string): Box[][] {
-  return [
-    [
-      ['Carrier', carrierName(carrier, zone), 3],
-      ['USDOT number', carrier.usdot],
-    ],
-    [
-      ['Main office address', carrier.mainOffice],
-      ['Home terminal', homeTerminalOf(carrier)],
-    ],
-  ];
 }
 
 /** Columns are a heading and a width in percent. The headings repeat on each sheet. */
@@ -98,10 +83,6 @@ export function signatureImage(
   return png
     ? html`<img alt="Signature" src="data:image/png;base64,${png}" />`
     : otherwise;
-}
-
-export function dateAndTime(zone: string, at: Minute): string {
-  return moment.tz(at * MS_PER_MINUTE, zone).format('MMM D, YYYY, h:mm A z');
 }
 
 export function signatureBoxes(

@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
-import { zoneAbbreviation } from '../domain/calendar';
+import { formatTime, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import { hasRecord } from '../domain/day/pageFacts';
 import { minutesOfKind } from '../domain/day/segments';
 import type { DutyEntry } from '../domain/records';
 import { formatDuration, minuteOf } from '../domain/time';
-import { DUTY_NAMES, timeOn, violationName } from './wording';
+import { DUTY_NAMES, violationName } from './wording';
 
 const COLUMNS = [
   'Date',
@@ -46,7 +46,7 @@ function entryRow(page: DayPage, entry: DutyEntry): CsvRow {
   const at = minuteOf(entry.startAt);
   return {
     Row: 'Entry',
-    Time: timeOn(page, at),
+    Time: formatTime(page.letterhead.homeTz, at),
     Zone: zoneAbbreviation(page.letterhead.homeTz, at),
     Status: DUTY_NAMES[entry.status],
     'PC or YM': entry.special === 'none' ? '' : entry.special,

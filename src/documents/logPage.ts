@@ -1,33 +1,29 @@
-import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage, PageWithSignature } from '../domain/day/dayPage';
 import { minutesWorked } from '../domain/day/pageFacts';
 import type { Segment } from '../domain/day/segments';
 import { formatNumber } from '../domain/formatNumber';
-import { SHORT_HAUL } from '../domain/hours/ruleBooks';
-import { formatDuration, HOUR, minuteOf } from '../domain/time';
+import { isShortHaul } from '../domain/hours/shortHaul';
+import { formatDuration, minuteOf } from '../domain/time';
+import { describeSpan, timeOn } from '../i18n/describeHours';
 import {
-  block,
-  boxes,
-  carrierBoxes,
-  dateAndTime,
-  pageHeader,
-  signatureBoxes,
-  table,
-} from './document';
+  headingFields,
+  pageTitle,
+  shortHaulStatement,
+  TIME_RECORD,
+  timeRecordFields,
+} from './dayFields';
+import { block, boxes, pageHeader, signatureBoxes, table } from './document';
 import { html, type Html } from './html';
 import { logGrid } from './logGrid';
 import {
   CERTIFICATION,
   DUTY_NAMES,
   exceptionLines,
-  EXEMPTION_CLAIMS,
-  licenseOf,
+  exemptionClaim,
+  inEnglish,
   longDate,
   MANUAL_RECORD,
-  milesOf,
-  rulesName,
   shortDate,
-  timeOn,
   violationName,
 } from './wording';
 
@@ -38,42 +34,8 @@ const HATCHED = {
   unreadable: 'Record unreadable',
 };
 
-/** What 49 CFR 395.8(d) requires above the grid. */
-function heading(page: DayPage): Html {
-  const { letterhead, details, start } = page;
-  const { homeTz } = letterhead;
-  const startsAt =
-    timeOfDay(homeTz, start) === 0 ? 'Midnight' : formatTime(homeTz, start);
-  return boxes(
-    [
-      ['Driver', letterhead.driverName, 2],
-      ['License', licenseOf(letterhead)],
-      ['Co-driver', details.coDrivers.join(', ') || 'None'],
-    ],
-    ...letterhead.carriers.flatMap(carrier => carrierBoxes(carrier, homeTz)),
-    [
-      ['Truck or tractor', details.trucks.join(', ')],
-      ['Trailer', details.trailers.join(', ')],
-      [
-        'Shipping documents, or shipper and commodity',
-        details.shipments.join(', '),
-        2,
-      ],
-    ],
-    [
-      ['Total miles driving today', milesOf(page)],
-      ['Cycle', rulesName(letterhead), 1.4],
-      [
-        '24-hour period starts',
-        `${startsAt}, home terminal time (${zoneAbbreviation(homeTz, start)})`,
-        1.6,
-      ],
-    ],
-  );
-}
-
 function changeRow(page: DayPage, segment: Segment): (Html | string)[] {
-  const time = timeOn(page, segment.from);
+  const time = timeOn(page, segment.from, inEnglish);
   const length = formatDuration(segment.to - segment.from);
   if (segment.kind !== 'logged') {
     return [time, HATCHED[segment.kind], length, '', '', 'Hatched on the grid'];
@@ -118,33 +80,25 @@ function notices(page: DayPage): Html[] {
 
 function violations(page: DayPage): Html {
   const lines = page.violations.map(violation => {
-    const { from, to } = violation;
-    const span = `${timeOn(page, from)} to ${timeOn(page, to)}`;
-    return html`<p><b>${span}:</b> ${violationName(page, violation)}.</p>`;
+    return html`<p>
+      <b>${violationName(page, violation)}:</b> ${describeSpan(
+        page,
+        violation,
+        inEnglish,
+      )}.
+    </p>`;
   });
   return lines.length > 0
     ? block('Violations', lines)
     : html`<p><b>Violations:</b> none recorded.</p>`;
 }
 
-function timeRecord({
-  shortHaul,
-  letterhead: { homeTz },
-}: DayPage): Html | false {
+function timeRecord(page: DayPage): Html | false {
   return (
-    shortHaul?.standing === 'met' &&
-    block('Short-haul time record, 49 CFR 395.1(e)(1)', [
-      html`<p>
-        Stayed within ${SHORT_HAUL.airMiles} air miles, returned, and was
-        released within ${SHORT_HAUL.span / HOUR} hours.
-      </p>`,
-      ...shortHaul.timeRecords.map(shift =>
-        boxes([
-          ['Reported for duty', dateAndTime(homeTz, shift.start)],
-          ['Released from duty', dateAndTime(homeTz, shift.release)],
-          ['Total hours on duty', formatDuration(shift.minutesWorked)],
-        ]),
-      ),
+    isShortHaul(page.shortHaul) &&
+    block(TIME_RECORD, [
+      html`<p>${shortHaulStatement(page)}</p>`,
+      boxes(...timeRecordFields(page)),
     ])
   );
 }
@@ -171,15 +125,16 @@ function signatureBlock({ page, signature }: PageWithSignature): Html {
   return block(`Certification for ${shortDate(date)}`, [
     html`<p>${CERTIFICATION}</p>`,
     signatureBoxes(letterhead, signedAt, signature),
-    html`<p>${MANUAL_RECORD} ${EXEMPTION_CLAIMS[letterhead.exemption]}</p>`,
+    html`<p>${MANUAL_RECORD} ${exemptionClaim(letterhead, date)}</p>`,
   ]);
 }
 
 export function logPage(signed: PageWithSignature): Html {
   const { page } = signed;
   return html`${[
-    pageHeader('Driver’s Record of Duty Status', longDate(page.date)),
-    heading(page),
+    pageHeader(pageTitle(page), longDate(page.date)),
+    boxes(...headingFields(page)),
+    timeRecord(page),
     logGrid(page),
     notices(page),
     html`<h2>Changes of duty status and remarks</h2>`,
@@ -196,7 +151,6 @@ export function logPage(signed: PageWithSignature): Html {
     ),
     exceptionLines(page).map(line => html`<p class="tight">${line}</p>`),
     violations(page),
-    timeRecord(page),
     recapBox(page),
     signatureBlock(signed),
   ]}`;

@@ -2,12 +2,7 @@ import type { Letterhead } from '../domain/records';
 import type { LogDate } from '../domain/time';
 import { boxes } from './document';
 import { html, type Html } from './html';
-import {
-  EXEMPTION_CLAIMS,
-  MANUAL_RECORD,
-  rulesName,
-  shortDate,
-} from './wording';
+import { exemptionClaim, MANUAL_RECORD, rulesName, shortDate } from './wording';
 
 /** The roadside view's first page, in type large enough to read at arm's length. */
 export function officerPage(
@@ -15,13 +10,12 @@ export function officerPage(
   first: LogDate,
   last: LogDate,
 ): Html {
-  const { driverName, licenseNo, licenseState, carriers, exemption } =
-    letterhead;
+  const { driverName, licenseNo, licenseState, carriers } = letterhead;
   const carrier = carriers.at(-1)!;
   return html`<div class="cover">
     <h1>For the inspecting officer</h1>
     <p>${MANUAL_RECORD}</p>
-    <p class="notice"><b>${EXEMPTION_CLAIMS[exemption]}</b></p>
+    <p class="notice"><b>${exemptionClaim(letterhead, last)}</b></p>
     ${boxes(
       [
         ['Driver', driverName],

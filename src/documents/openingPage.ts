@@ -2,17 +2,16 @@ import type { DayPage } from '../domain/day/dayPage';
 import type { PriorHoursPage } from '../domain/day/priorHoursPage';
 import { sum, unique } from '../domain/lists';
 import { formatDuration } from '../domain/time';
-import {
-  block,
-  boxes,
-  carrierBoxes,
-  dateAndTime,
-  pageHeader,
-  signatureBoxes,
-  table,
-} from './document';
+import { carrierFields } from './dayFields';
+import { block, boxes, pageHeader, signatureBoxes, table } from './document';
 import { html, type Html } from './html';
-import { CERTIFICATION, licenseOf, longDate, shortDate } from './wording';
+import {
+  CERTIFICATION,
+  dateAndTime,
+  licenseOf,
+  longDate,
+  shortDate,
+} from './wording';
 
 export function notLoggedNotice(days: DayPage[]): string {
   const dates = unique([days[0]!.date, days.at(-1)!.date]).map(shortDate);
@@ -33,7 +32,7 @@ export function openingPage(
       ['Driver', letterhead.driverName, 3],
       ['License', licenseOf(letterhead)],
     ],
-    ...carrierBoxes(letterhead.carriers[0]!, letterhead.homeTz),
+    ...carrierFields(letterhead.carriers[0]!, letterhead.homeTz),
   );
   if (!priorHours) {
     return [

@@ -1,3 +1,4 @@
+import { formatNumber } from '../domain/formatNumber';
 import {
   defectsOf,
   type Defect,
@@ -5,18 +6,11 @@ import {
   type SignedReport,
 } from '../domain/report';
 import { minuteOf } from '../domain/time';
-import { formatNumber } from '../domain/formatNumber';
-import {
-  block,
-  boxes,
-  carrierBoxes,
-  dateAndTime,
-  pageHeader,
-  signatureImage,
-  table,
-} from './document';
+import { carrierFields } from './dayFields';
+import { block, boxes, pageHeader, signatureImage, table } from './document';
 import { html, type Html } from './html';
 import {
+  dateAndTime,
   ITEM_NAMES,
   longDate,
   OUTCOME_NAMES,
@@ -35,7 +29,7 @@ function heading(report: Report): Html {
       ['Inspection', REPORT_KINDS[report.kind]],
       ['Result', REPORT_STATUSES[report.status]],
     ],
-    ...carrierBoxes(carrier, report.signedUnder.homeTz),
+    ...carrierFields(carrier, report.signedUnder.homeTz),
     [
       ['Truck or tractor', unit],
       ['Plate', plate],

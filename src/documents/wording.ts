@@ -1,6 +1,6 @@
 // Documents are read by inspectors, so their words are English in every locale.
 import moment from 'moment-timezone';
-import { formatTime, formatZonedTime } from '../domain/calendar';
+import { formatTime } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import type { Duty } from '../domain/duty';
 import { formatNumber } from '../domain/formatNumber';
@@ -13,7 +13,12 @@ import {
   type Rule,
 } from '../domain/hours/ruleBooks';
 import type { Violation } from '../domain/hours/violations';
-import type { DayCarrier, Exemption, Identity } from '../domain/records';
+import type {
+  DayCarrier,
+  DriverRules,
+  Exemption,
+  Identity,
+} from '../domain/records';
 import {
   HOUR,
   minuteOf,
@@ -85,7 +90,8 @@ export function exceptionLines(page: DayPage): string[] {
 export const MANUAL_RECORD =
   'This is a manual record entered by the driver. It is not from an electronic logging device (ELD).';
 
-export const EXEMPTION_CLAIMS: Record<Exemption, string> = {
+const EXEMPTION_CLAIMS: Record<Exemption, string> = {
+  eld_malfunction: 'ELD malfunction, 49 CFR 395.34.',
   short_haul:
     'ELD exemption: short-haul driver under 49 CFR 395.1(e), required to keep a log on no more than 8 days in any 30, 49 CFR 395.8(a)(1).',
   pre2000:
@@ -97,27 +103,29 @@ export const EXEMPTION_CLAIMS: Record<Exemption, string> = {
     'This is the driver’s own parallel record. No ELD exemption is claimed.',
 };
 
+/** Why the record of `date` is kept by hand. */
+export function exemptionClaim(
+  { exemption, malfunctionOn }: DriverRules,
+  date: LogDate,
+): string {
+  if (!malfunctionOn) {
+    return EXEMPTION_CLAIMS[exemption];
+  }
+  return `${EXEMPTION_CLAIMS[exemption]} The device failed on ${shortDate(
+    malfunctionOn,
+  )}, and this record is ${
+    date < malfunctionOn
+      ? 'a reconstruction'
+      : 'kept by hand until it works again'
+  }.`;
+}
+
 export function longDate(date: LogDate): string {
   return moment.utc(date).format('dddd, MMMM D, YYYY');
 }
 
 export function shortDate(date: LogDate): string {
   return moment.utc(date).format('MMM D, YYYY');
-}
-
-/** On a day whose clock changes, the zone and date tell a repeated hour's passes apart. */
-export function timeOn(
-  { letterhead: { homeTz }, clockChange, date }: DayPage,
-  at: Minute,
-): string {
-  if (clockChange === 0) {
-    return formatTime(homeTz, at);
-  }
-  const wallDate = moment.tz(at * MS_PER_MINUTE, homeTz).format('YYYY-MM-DD');
-  return (
-    formatZonedTime(homeTz, at) +
-    (wallDate === date ? '' : `, ${shortDate(wallDate)}`)
-  );
 }
 
 /** With the times worked for it, on a day that had several. */
@@ -135,15 +143,20 @@ export function licenseOf({ licenseNo, licenseState }: Identity): string {
   return `${licenseNo} (${licenseState})`;
 }
 
-/** Empty if the day had driving and its miles aren't known. */
+/** Empty if the day may have had driving and its miles aren't known. */
 export function milesOf({
   details,
   totals,
   priorMinutes,
   unreadable,
+  shortHaul,
 }: DayPage): string {
   const miles =
     details.miles ??
-    (totals.D + priorMinutes + unreadable === 0 ? 0 : undefined);
+    (totals.D + priorMinutes + unreadable === 0 && !shortHaul ? 0 : undefined);
   return miles === undefined ? '' : formatNumber(miles);
+}
+
+export function dateAndTime(zone: string, at: Minute): string {
+  return moment.tz(at * MS_PER_MINUTE, zone).format('MMM D, YYYY, h:mm A z');
 }

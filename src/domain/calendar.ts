@@ -39,8 +39,9 @@ export function rulesOf({
   cycle,
   restartHours,
   exemption,
+  malfunctionOn,
 }: DriverRules): DriverRules {
-  return { book, cycle, restartHours, exemption };
+  return { book, cycle, restartHours, exemption, malfunctionOn };
 }
 
 export function rulesOn(dated: DatedRules, date: LogDate): DriverRules {

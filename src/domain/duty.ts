@@ -41,3 +41,7 @@ export function isWork(
 ): status is 'D' | 'ON' {
   return status === 'D' || status === 'ON';
 }
+
+export function offeredDuties(farmWork: boolean): Duty[] {
+  return DUTIES.filter(duty => farmWork || duty !== 'AG');
+}

@@ -11,6 +11,12 @@ export const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES),
   reminders: z.record(z.enum(RULES), z.boolean()),
   lastBackupAt: instantSchema.optional(),
+  /** Where the driver's latest signature is stored. */
+  lastSignature: z.templateLiteral(['signature/', z.string()]).optional(),
+  /** The ELD malfunction whose steps the driver has seen, and when they shared its notice. */
+  malfunction: z
+    .object({ on: z.iso.date(), noticeSharedAt: instantSchema.optional() })
+    .optional(),
   /** The damaged records that the driver has been told about. */
   damageSeen: z.array(z.string()),
 });

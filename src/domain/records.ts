@@ -13,6 +13,7 @@ export const EXEMPTIONS = [
   'pre2000',
   'driveaway',
   'paper_8_in_30',
+  'eld_malfunction',
   'parallel',
 ] as const;
 
@@ -33,6 +34,8 @@ export const driverRulesSchema = z.object({
   cycle: z.enum(CYCLES),
   restartHours: z.literal(RESTART_HOURS),
   exemption: z.enum(EXEMPTIONS),
+  /** Set with that exemption alone. */
+  malfunctionOn: dateSchema.optional(),
 });
 
 const identitySchema = z.object({
@@ -146,8 +149,9 @@ const tripChangeSchema = tripSchema.extend({
   at: instantSchema,
   /** Set when the truck was chosen or inspected. */
   vehicleId: idSchema.optional(),
-  /** Set by an inspection. */
+  /** Both are set by an inspection. */
   odometer: wholeNumberSchema.optional(),
+  location: z.string().optional(),
   /** The load is old, and stays off the page until the driver confirms it. */
   inDoubt: z.boolean().optional(),
 });

@@ -1,9 +1,10 @@
 import { dayStart } from './calendar';
+import { movesTruck } from './duty';
 import type { Span } from './hours/stretches';
 import { countLeading } from './lists';
-import type { Log } from './log';
-import type { Driver, Trip, TripChange, Vehicle } from './records';
-import { minuteOf, type LogDate, type Minute } from './time';
+import { currentEntry, type Log } from './log';
+import type { Driver, DutyEntry, Trip, TripChange, Vehicle } from './records';
+import { HOUR, minuteOf, type LogDate, type Minute } from './time';
 
 export const NO_TRIP: Trip = { trailers: [], shipments: [], coDriver: '' };
 
@@ -71,4 +72,28 @@ export function currentVehicle({
   currentVehicleId,
 }: Driver): Vehicle | undefined {
   return vehicles.find(({ id }) => id === currentVehicleId);
+}
+
+/** Where the log last had the truck: at an inspection made since the current entry, or else at that entry. */
+export function whereaboutsAt(
+  log: Log,
+  now: Minute,
+): Partial<Pick<DutyEntry, 'location' | 'odometer'>> {
+  const entry = currentEntry(log, now);
+  const since = entry
+    ? Math.max(minuteOf(entry.startAt), movesTruck(entry) ? now - HOUR : 0)
+    : 0;
+  const inspection = tripsOf(log)
+    .filter(
+      ({ from, change }) =>
+        from >= since && from <= now && change.odometer !== undefined,
+    )
+    .at(-1)?.change;
+  return {
+    location: inspection?.location || entry?.location,
+    odometer:
+      inspection?.vehicleId === log.driver.currentVehicleId
+        ? inspection?.odometer
+        : undefined,
+  };
 }

@@ -1,6 +1,11 @@
 // What the rules made of a day, in words, for the screens and the printed page alike.
 import type { TFunction } from 'i18next';
-import { dateAt, formatTime, plainCalendar } from '../domain/calendar';
+import {
+  dateAt,
+  formatTime,
+  formatZonedTime,
+  plainCalendar,
+} from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import { dutyOf } from '../domain/duty';
 import { formatNumber } from '../domain/formatNumber';
@@ -8,24 +13,38 @@ import type { JudgedClaim } from '../domain/hours/claims';
 import type { Pair } from '../domain/hours/pairs';
 import { figureFor, RULE_BOOKS } from '../domain/hours/ruleBooks';
 import type { Rest } from '../domain/hours/shifts';
-import { lengthOf } from '../domain/hours/stretches';
+import { lengthOf, type Span } from '../domain/hours/stretches';
 import type { Violation } from '../domain/hours/violations';
 import type { DutyEntry } from '../domain/records';
 import { formatDuration, type Minute } from '../domain/time';
 import { createFormat } from './format';
 
-/** A time on the page's day, or with its date if it lies on another. */
-function timeNear(
-  { letterhead: { homeTz }, start, end }: DayPage,
+/** A time as a page gives it: with its zone if the clock changes that day, and with its date if that isn't the page's. */
+export function timeOn(
+  { letterhead: { homeTz }, clockChange, date, start, end }: DayPage,
   at: Minute,
   t: TFunction,
 ): string {
-  const time = formatTime(homeTz, at);
-  return at >= start && at < end
+  if (clockChange === 0 && at >= start && at < end) {
+    return formatTime(homeTz, at);
+  }
+  const time = (clockChange === 0 ? formatTime : formatZonedTime)(homeTz, at);
+  const wallDate = dateAt(plainCalendar(homeTz), at);
+  return wallDate === date
     ? time
-    : `${createFormat(t).shortDate(
-        dateAt(plainCalendar(homeTz), at),
-      )}, ${time}`;
+    : `${createFormat(t).shortDate(wallDate)}, ${time}`;
+}
+
+export function describeSpan(
+  page: DayPage,
+  { from, to }: Span,
+  t: TFunction,
+): string {
+  const times = { from: timeOn(page, from, t), to: timeOn(page, to, t) };
+  if (to === page.end) {
+    return t(from === page.start ? 'spans.allDay' : 'spans.toMidnight', times);
+  }
+  return t(from === to ? 'spans.from' : 'spans.between', times);
 }
 
 export function describeViolation(
@@ -33,11 +52,9 @@ export function describeViolation(
   violation: Violation,
   t: TFunction,
 ): string {
-  const { homeTz } = page.letterhead;
   return t('violations.line', {
     rule: t(`limits.${violation.rule}`, figureFor(violation)),
-    from: formatTime(homeTz, violation.from),
-    to: formatTime(homeTz, violation.to),
+    span: describeSpan(page, violation, t),
   });
 }
 
@@ -52,7 +69,7 @@ export function describeRests(
     const span = asBerth ? rest.berth : rest;
     return t(asBerth ? 'pairs.berth' : 'pairs.rest', {
       length: formatDuration(lengthOf(span)),
-      from: timeNear(page, span.from, t),
+      from: timeOn(page, span.from, t),
     });
   }
   return {
@@ -77,7 +94,7 @@ export function describeClaim(
     RULE_BOOKS[page.letterhead.book].sections[kind] ??
     RULE_BOOKS.federal.sections[kind];
   const line = t('claims.line', {
-    time: timeNear(page, at, t),
+    time: timeOn(page, at, t),
     name: `${t(`claims.names.${kind}`)}, ${section}${
       reason ? ` (${reason})` : ''
     }`,

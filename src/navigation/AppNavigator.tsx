@@ -10,6 +10,7 @@ import {
 } from '../features/backup';
 import { ExceptionsScreen } from '../features/exceptions';
 import { ExportScreen, RoadsideScreen } from '../features/export';
+import { FillInScreen } from '../features/fillIn';
 import {
   CorrectionScreen,
   NewReportScreen,
@@ -101,6 +102,7 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="Timeline" component={TimelineScreen} />
     <Stack.Screen name="AddEntry" component={AddEntryScreen} />
     <Stack.Screen name="EditEntry" component={EditEntryScreen} />
+    <Stack.Screen name="FillIn" component={FillInScreen} />
     <Stack.Screen name="DayDetails" component={DayDetailsScreen} />
     <Stack.Screen name="UnsignedDays" component={UnsignedDaysScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />

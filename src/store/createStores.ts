@@ -8,6 +8,7 @@ import {
   type BackupActions,
 } from './actions/backupActions';
 import { createDayActions, type DayActions } from './actions/dayActions';
+import { createDraftActions, type DraftActions } from './actions/draftActions';
 import {
   createDriverActions,
   type DriverActions,
@@ -47,6 +48,7 @@ export type Actions = AppActions &
   DayActions &
   TripActions &
   SetupActions &
+  DraftActions &
   DriverActions &
   ReportActions &
   BackupActions;
@@ -86,6 +88,7 @@ export function createStores(services: StoreServices): Stores {
   );
   const account = createAccountStore(services, entitlements);
   const reminders = createReminderStore(services.notifications, databases, now);
+  const drafts = createDraftActions(databases);
   const deps = {
     keeper,
     now,
@@ -178,7 +181,8 @@ export function createStores(services: StoreServices): Stores {
       ...createEntryActions(deps),
       ...createDayActions(deps),
       ...createTripActions(deps),
-      ...createSetupActions(deps, databases),
+      ...createSetupActions(deps, drafts),
+      ...drafts,
       ...createDriverActions(deps),
       ...createReportActions(deps),
       ...createBackupActions(deps, databases, services.files),

@@ -19,7 +19,7 @@ test('installing in mid-shift survives a restart and gives true clocks, and Sett
   await phone.choose('Yes');
   await phone.back();
   await phone.tap('Continue');
-  await expect(phone.control('textbox', 'Start time')).toHaveValue('7 am');
+  await expect(phone.control('textbox', 'Start time')).toHaveValue('7:00 AM');
   await phone.tap('Continue');
   await expect(phone.control('heading', 'Reminders')).toBeVisible();
   await expect

@@ -36,7 +36,10 @@ test('two defects stay open until both are corrected, and the next pre-trip revi
   await expect(phone.control('textbox', 'Location')).toHaveValue('Tyler, TX');
   await inspections.reportDefect('Tires', 'Left steer worn');
   await inspections.reportDefect('Horn', 'Weak');
+  await phone.waitUntil('08 20:05');
   await phone.sign();
+  await expect(phone.question).toContainText('from 8:00 PM CST to 8:05 PM CST');
+  await phone.tap('Log On duty');
   await phone.waitUntil('09 06:00');
   await inspections.correct('Tires');
   await expect(inspections.badge).toHaveText('1');
@@ -45,6 +48,7 @@ test('two defects stay open until both are corrected, and the next pre-trip revi
   await phone.tap('View');
 
   await phone.tap('Certify corrected');
+  await expect(phone.control('button', 'Use my last signature')).toBeHidden();
   await phone.tap(/^Date:/);
   await expect(
     phone.sheet.getByRole('button', { name: /, 2027$/, disabled: false }),
@@ -60,6 +64,7 @@ test('two defects stay open until both are corrected, and the next pre-trip revi
     'Repair not needed · Sample Mechanic',
   );
   await phone.sign();
+  await phone.tap('Not now');
   await expect(inspections.reports).toHaveCount(2);
   await inspections.reports.first().click();
   expect((await exporting.sharePdf())[0].text).toMatch(

@@ -131,7 +131,7 @@ test('every text field keeps markup, quotes and emoji as text, and refuses 10,00
   await today.button('Driving').click();
   await tryEach(['Location', 'Remark']);
   await timeline.open();
-  await phone.tap('Day details');
+  await phone.tap('Details');
   await tryEach(['Truck', 'Trailer', 'Shipping documents', 'Co-driver']);
 
   await phone.restart();

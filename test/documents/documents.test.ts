@@ -55,7 +55,7 @@ test('parallel records claim no exemption, and every other kind cites one', () =
       { ...pages[0].page.letterhead, exemption },
       jan(1),
       jan(8),
-    ).markup.includes('395.8(a)(1)');
+    ).markup.match(/395\.(8\(a\)\(1\)|34)/);
   expect(EXEMPTIONS.filter(exemption => !cites(exemption))).toEqual([
     'parallel',
   ]);
@@ -111,3 +111,17 @@ test('the CSV has each entry and then the day’s totals', () => {
     },
   ]);
 });
+
+test.each([
+  [5, '12:00 AM to 12:00 AM', /window, 395.3\(a\)\(2\):<\/b>\s+all day/],
+  [4, 'to 12:00 AM', /8:00 PM to midnight/],
+])(
+  'a violation that runs to the end of January %i never reads “%s”',
+  (day, wrong, right) => {
+    const { markup } = logPage({
+      page: dayPage(logOf([['04 06:00', 'D']]), jan(day), at('06 12:00')),
+    });
+    expect(markup).not.toContain(wrong);
+    expect(markup).toMatch(right);
+  },
+);

@@ -70,7 +70,7 @@ test('a cold link is logged once storage has loaded', async () => {
 test('a warm link leaves a half-filled form as it was', async () => {
   const { speak, openLink } = await openApp();
   await tap('Timeline');
-  await tap('Day details');
+  await tap('Details');
   fireEvent.changeText(screen.getByLabelText('Trailer'), 'T-77');
   await openLink('app://log?action=park');
   await openLink('app://DeleteData');

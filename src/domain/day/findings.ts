@@ -1,3 +1,4 @@
+import { needsFullLog } from '../hours/shortHaul';
 import { hasTownAndState } from '../input/places';
 import type { Log } from '../log';
 import type { DutyEntry } from '../records';
@@ -52,6 +53,10 @@ function faultOf(entry: DutyEntry, stale: Set<string>): EntryFault | null {
 }
 
 export function findingsOf(page: DayPage, { entries, days }: Log): Finding[] {
+  // A time record needs no towns, miles or shipments.
+  if (!needsFullLog(page.shortHaul)) {
+    return [];
+  }
   const stale = staleTowns(entries);
   const findings = page.changes.flatMap((entry): Finding[] => {
     const kind = faultOf(entry, stale);

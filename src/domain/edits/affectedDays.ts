@@ -53,7 +53,10 @@ export function affectedTimeRecords(
   now: Minute,
 ): LogDate[] {
   function timeRecord(log: Log, date: LogDate): string {
-    return JSON.stringify(dayPage(log, date, now).shortHaul?.timeRecords);
+    const { shortHaul } = dayPage(log, date, now);
+    return JSON.stringify(
+      shortHaul?.standing === 'met' && shortHaul.timeRecords,
+    );
   }
   return Object.values(before.days)
     .filter(day => day.shortHaul && day.signed)

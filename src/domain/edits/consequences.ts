@@ -15,6 +15,8 @@ export interface Consequences {
   /** The entries that a moved entry would jump over. */
   passed: DutyEntry[];
   otherDays: LogDate[];
+  /** The days whose prior hours would go. */
+  priorHours: LogDate[];
   /** Days that would stay signed, and gain a violation. */
   newViolations: LogDate[];
 }

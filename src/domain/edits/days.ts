@@ -3,6 +3,7 @@ import { eachList, loggedLists } from '../day/details';
 import { hasRecord } from '../day/pageFacts';
 import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
 import { isWork } from '../duty';
+import { isShortHaul } from '../hours/shortHaul';
 import { distinctTexts } from '../input/text';
 import { without } from '../lists';
 import { dayRecord, entriesAfter, withDays, type Log } from '../log';
@@ -55,6 +56,10 @@ export function setDetails(
     : written;
 }
 
+export function answerShortHaul(log: Log, date: LogDate, stayed: boolean): Log {
+  return withDays(log, [{ ...dayRecord(log, date), shortHaul: stayed }]);
+}
+
 export type SigningObstacle = Extract<
   RefusalReason,
   'inFuture' | 'beforeLog' | 'unreadableDay' | 'clockBehind' | 'stillWorking'
@@ -93,7 +98,10 @@ export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
   if (obstacle) {
     throw new Refusal(obstacle);
   }
-  if (signedContent(page) !== signedContent(seen)) {
+  if (
+    signedContent(page) !== signedContent(seen) ||
+    isShortHaul(page.shortHaul) !== isShortHaul(seen.shortHaul)
+  ) {
     throw new Refusal('dayChanged');
   }
   const { date, letterhead, details } = page;

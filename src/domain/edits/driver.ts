@@ -1,5 +1,6 @@
 import { dateAt, plainCalendar, rulesOf, valueOn, type Era } from '../calendar';
 import { identityOf, isSameCarrier } from '../day/letterhead';
+import { ROADSIDE_DAYS } from '../hours/ruleBooks';
 import { foldText } from '../input/text';
 import type { Log } from '../log';
 import type {
@@ -11,7 +12,8 @@ import type {
   Vehicle,
 } from '../records';
 import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
-import { addEntry, type EditContext, type EntryInput } from './entries';
+import { addEntry, type EditContext } from './entries';
+import { withPlacesCarried, type ChangeRow } from './fillIn';
 import { setPriorHours, type PriorHoursInput } from './priorHours';
 
 /** Whether an edit is a change that begins now, or mends what was always wrong. */
@@ -27,7 +29,7 @@ export interface OnboardingInput {
   carrier: Carrier;
   rules: RulesInput;
   vehicle?: VehicleInput;
-  firstDay?: { priorHours: PriorHoursInput; changesSince: EntryInput[] };
+  firstDay?: { priorHours: PriorHoursInput; changesSince: ChangeRow[] };
 }
 
 export function startLogbook(
@@ -50,8 +52,9 @@ export function startLogbook(
   if (!firstDay) {
     return empty;
   }
-  return firstDay.changesSince.reduce(
-    (log, change) => addEntry(log, change, context).log,
+  const rest = { duty: 'OFF', location: firstDay.priorHours.location } as const;
+  return withPlacesCarried(firstDay.changesSince, rest).reduce(
+    (log, change) => addEntry(log, { ...change, remark: '' }, context).log,
     setPriorHours(empty, firstDay.priorHours, context),
   );
 }
@@ -95,6 +98,22 @@ export function setIdentity(
   return { ...driver, profile };
 }
 
+/** The days before a malfunction are rebuilt under its rule, 395.34(a)(2), so their pages cite it too. */
+function withMalfunctionCited(
+  earlier: Era<DriverRules>[],
+  malfunctionOn: LogDate,
+): Era<DriverRules>[] {
+  const untouched = addDays(malfunctionOn, -ROADSIDE_DAYS);
+  const reached = earlier.filter(({ through }) => through > untouched);
+  return [
+    ...closeEras(earlier, reached[0]!.value, untouched),
+    ...reached.map(({ through, value }) => ({
+      through,
+      value: { ...value, exemption: 'eld_malfunction' as const, malfunctionOn },
+    })),
+  ];
+}
+
 /** New rules apply from today. */
 export function setRules(
   driver: Driver,
@@ -103,12 +122,16 @@ export function setRules(
 ): Driver {
   const { profile } = driver;
   const yesterday = addDays(dateAt(profile, now), -1);
-  const earlierRules = closeEras(
-    profile.earlierRules,
-    rulesOf(profile),
-    yesterday,
-  );
-  return { ...driver, profile: { ...profile, ...rules, earlierRules } };
+  const closed = closeEras(profile.earlierRules, rulesOf(profile), yesterday);
+  const { malfunctionOn } = rules;
+  const earlierRules =
+    malfunctionOn && malfunctionOn !== profile.malfunctionOn
+      ? withMalfunctionCited(closed, malfunctionOn)
+      : closed;
+  return {
+    ...driver,
+    profile: { ...profile, ...rules, malfunctionOn, earlierRules },
+  };
 }
 
 /** The new vehicle becomes the current one if there is none. */

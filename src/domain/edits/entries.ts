@@ -53,7 +53,7 @@ function fieldsOf(
   };
 }
 
-function newEntry(
+export function newEntry(
   { entries, driver }: Log,
   input: EntryInput,
   source: DutyEntry['source'],
@@ -225,6 +225,20 @@ function withTownCarried(log: Log, from: DutyEntry, location: string): Log {
 }
 
 /** Saving an entry, even unchanged, confirms its location. */
+export function revisedEntry(
+  old: DutyEntry,
+  input: EntryInput,
+  now: Minute,
+): DutyEntry {
+  const entry = {
+    ...old,
+    ...fieldsOf(input, now),
+    locationCopiedBy: undefined,
+  };
+  return printedPart(entry) === printedPart(old)
+    ? entry
+    : { ...entry, source: 'manual_edit', editedAt: isoOf(now) };
+}
 export function editEntry(
   log: Log,
   id: string,
@@ -232,15 +246,7 @@ export function editEntry(
   { now }: EditContext,
 ): Edited {
   const old = findEntry(log, id);
-  const entry: DutyEntry = {
-    ...old,
-    ...fieldsOf(input, now),
-    locationCopiedBy: undefined,
-  };
-  if (printedPart(entry) !== printedPart(old)) {
-    entry.source = 'manual_edit';
-    entry.editedAt = isoOf(now);
-  }
+  const entry = revisedEntry(old, input, now);
   const [earlier, later] = [old.startAt, entry.startAt].sort();
   return {
     ...putEntry(

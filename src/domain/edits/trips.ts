@@ -74,7 +74,11 @@ export function startTrip(
 
 export function chooseVehicle(log: Log, vehicleId: string, now: Minute): Log {
   const { change = NO_TRIP } = tripAt(log, now) ?? {};
-  return startTrip(log, { ...change, vehicleId, odometer: undefined }, now);
+  return startTrip(
+    log,
+    { ...change, vehicleId, odometer: undefined, location: undefined },
+    now,
+  );
 }
 
 export function changeTrip(

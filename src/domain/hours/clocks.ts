@@ -24,6 +24,7 @@ import {
   type Rule,
 } from './ruleBooks';
 import { hasClaim, ledgerOf, type Ledger } from './shifts';
+import { isShortHaul, shortHaulOf } from './shortHaul';
 import { isSixteenHourDay } from './sixteenHourDay';
 import type { HoursLog, Span } from './stretches';
 
@@ -36,6 +37,8 @@ export interface ClockReading {
   /** Driving past the limit, and no other time. */
   overBy: number;
   urgency: Urgency;
+  /** The limit doesn't bind this shift. Its clock runs on in case that changes. */
+  waived?: boolean;
 }
 
 export interface RunOut {
@@ -167,7 +170,15 @@ export function readClocks(
   const pause = countBreak(ledger);
   const cycle = countCycle(log, rules, ledger.stretches, now);
   const cycleLimit = CYCLE_LIMITS[rules.cycle].minutes;
-  const allowed = drivingAllowed(ledger, daily, cycle);
+  const breakWaived =
+    !!daily.reading &&
+    isShortHaul(shortHaulOf(log, ledger, ledger.shifts.at(-1)!));
+  const breakOwed = breakWaived ? null : book.break;
+  const allowed = drivingAllowed(
+    breakWaived ? { ...ledger, book: { ...book, break: null } } : ledger,
+    daily,
+    cycle,
+  );
   const proven = provable && readClocks(provable, now).readings;
 
   function reading(
@@ -190,7 +201,8 @@ export function readClocks(
   const runOutTimes: Record<Rule, Minute[]> = {
     drive11: dailyRunOuts(log, ledger, daily, 'drive11'),
     window14: dailyRunOuts(log, ledger, daily, 'window14'),
-    break: status === 'D' && breakLeft > 0 ? [now + breakLeft] : [],
+    break:
+      breakOwed && status === 'D' && breakLeft > 0 ? [now + breakLeft] : [],
     cycle: isWork(status) ? cycleRunOuts(cycle) : [],
   };
 
@@ -200,8 +212,10 @@ export function readClocks(
     readings: {
       drive11: dailyReading('drive11'),
       window14: dailyReading('window14'),
-      break:
-        book.break && reading('break', book.break.after, breakLeft, -breakLeft),
+      break: book.break && {
+        ...reading('break', book.break.after, breakLeft, -breakLeft),
+        ...(breakWaived && { waived: true, overBy: 0, urgency: 'fine' }),
+      },
       cycle: reading(
         'cycle',
         cycleLimit,
@@ -221,8 +235,8 @@ export function readClocks(
     },
     runOuts: RULES.flatMap(rule => runOutTimes[rule].map(at => ({ rule, at }))),
     breakEndsAt:
-      book.break && pause?.driven && status !== 'D'
-        ? now + book.break.length - pause.stopped
+      breakOwed && pause?.driven && status !== 'D'
+        ? now + breakOwed.length - pause.stopped
         : null,
     restart: isRest(status) && cycle.left < cycleLimit ? cycle.rested : null,
     leftRunningSince:

@@ -1,4 +1,4 @@
-import { dayEnd, daySpan, rulesOn } from '../calendar';
+import { dayEnd, daySpan } from '../calendar';
 import { remembered } from '../lists';
 import { DAY, minuteOf, type LogDate, type Minute } from '../time';
 import { countBreak } from './breaks';
@@ -10,11 +10,13 @@ import { judgeShift, type ShiftVerdict } from './readings';
 import { RULE_BOOKS, type HoursRules } from './ruleBooks';
 import { ledgerOf, shiftAt, shiftsDuring, type Shift } from './shifts';
 import {
+  isShortHaul,
   judgeShortHaul,
-  shortHaulStandingOf,
+  needsFullLog,
+  shortHaulOf,
   type ShortHaul,
 } from './shortHaul';
-import { drivenBy, type HoursLog, type Span } from './stretches';
+import { drivenBy, rulesJudging, type HoursLog, type Span } from './stretches';
 import { joinViolations, violationsWithin, type Violation } from './violations';
 
 /** What the rules make of one day. */
@@ -31,11 +33,6 @@ export interface DayVerdict {
   workByDay: number[];
 }
 
-/** A signed day keeps the rules that it was signed under. */
-function rulesJudging({ days, profile }: HoursLog, date: LogDate): HoursRules {
-  return days[date]?.signed?.letterhead ?? rulesOn(profile, date);
-}
-
 /** Judges days up to `end` as if one set of rules had always applied. */
 function judgeUnder(
   log: HoursLog,
@@ -50,7 +47,7 @@ function judgeUnder(
   // A short-haul shift needs no break, 395.3(a)(3)(ii).
   const missedBreaks = (countBreak(ledger)?.violations ?? []).filter(
     ({ from }) =>
-      shortHaulStandingOf(log, ledger, shiftAt(shifts, from)!) !== 'met',
+      !isShortHaul(shortHaulOf(log, ledger, shiftAt(shifts, from)!)),
   );
   const weeklyAndBreaks = [...cycle.violations, ...missedBreaks];
   const claimed = log.changes.filter(({ at, claims }) => claims && at <= until);
@@ -70,6 +67,7 @@ function judgeUnder(
       const margin = worked.includes(shiftAt(shifts, at)!) ? DAY : 0;
       return at >= day.from - margin && at < day.to + margin;
     };
+    const shortHaul = judgeShortHaul(log, ledger, date);
     const verdict: DayVerdict = {
       violations: violationsWithin(weeklyAndBreaks, day),
       pairs: [],
@@ -77,8 +75,12 @@ function judgeUnder(
         ledger,
         claimed.filter(({ at }) => concerns(at)),
       ),
-      shortHaul: judgeShortHaul(log, ledger, date),
-      needsLog: false,
+      shortHaul,
+      // A driver who has answered about the radius drove, even if the log doesn't show it yet.
+      needsLog:
+        !!shortHaul &&
+        needsFullLog(shortHaul) &&
+        log.days[date]?.shortHaul !== undefined,
       workByDay:
         cycle.workAtDayEnd.get(date) ?? priorHoursByDay(log.priorMinutes, date),
     };
@@ -99,7 +101,7 @@ function judgeUnder(
       verdict.needsLog ||=
         drivenBy(stretches, Math.min(day.to, shift.lastWorkEnd)) >
           drivenBy(stretches, Math.max(day.from, shift.start)) &&
-        (shortHaulStandingOf(log, ledger, shift) ?? 'lapsed') === 'lapsed';
+        needsFullLog(shortHaulOf(log, ledger, shift));
     }
     verdict.violations = joinViolations(verdict.violations);
     return verdict;

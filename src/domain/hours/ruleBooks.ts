@@ -168,6 +168,9 @@ export const ROADSIDE_DAYS = 8;
 /** 395.8(a)(1): paper logs on at most 8 days in any 30. */
 export const PAPER_ALLOWANCE = { days: 8, within: 30 };
 
+/** 395.34: the driver tells the carrier in writing, and the carrier repairs the ELD. */
+export const MALFUNCTION = { noticeHours: 24, repairDays: 8 };
+
 export const WARNING_LEAD = 30;
 
 /** The figures that the wording names, such as `{{driveHours}}`. */
@@ -195,6 +198,7 @@ export function figuresOf({
     airMiles: SHORT_HAUL.airMiles,
     shortHaulHours: SHORT_HAUL.span / HOUR,
     leadMinutes: WARNING_LEAD,
+    ...MALFUNCTION,
   };
 }
 

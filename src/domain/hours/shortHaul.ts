@@ -1,74 +1,106 @@
 import { dateAt, daySpan } from '../calendar';
+import { unique } from '../lists';
 import type { Exemption } from '../records';
 import { addDays, type LogDate, type Minute } from '../time';
 import { PAPER_ALLOWANCE, SHORT_HAUL } from './ruleBooks';
 import { shiftsDuring, type Ledger, type Shift } from './shifts';
-import { workedBy, type HoursLog } from './stretches';
+import { rulesJudging, workedBy, type HoursLog } from './stretches';
 
-/** One shift as a time record has it. */
+/** One shift as a time record has it. Until the driver is released, `end` is only their latest work. */
 export interface TimeRecord {
   start: Minute;
-  release: Minute;
+  end: Minute;
   minutesWorked: number;
 }
 
-/** What became of a day's mark under 49 CFR 395.1(e)(1). */
+/** How a day stands under 49 CFR 395.1(e)(1). */
 export interface ShortHaul {
-  standing: 'awaitingRelease' | 'met' | 'lapsed';
-  /** Empty unless the mark is met. */
+  standing: 'unanswered' | 'leftRadius' | 'lapsed' | 'awaitingRelease' | 'met';
   timeRecords: TimeRecord[];
 }
 
-/** A day's mark covers the shifts begun that day or, if none was, the one under way. */
-function shiftsMarkedOn({ shifts, calendar }: Ledger, date: LogDate): Shift[] {
-  const day = daySpan(calendar, date);
-  const worked = shiftsDuring(shifts, day);
-  const begun = worked.filter(({ start }) => start >= day.from);
-  return begun.length > 0 ? begun : worked;
+/** Whether the exception holds so far: the day needs no break and no full log. */
+export function isShortHaul(shortHaul: ShortHaul | null): boolean {
+  return (
+    shortHaul?.standing === 'met' || shortHaul?.standing === 'awaitingRelease'
+  );
 }
 
-export function judgeShortHaul(
-  { days }: HoursLog,
-  ledger: Ledger,
-  date: LogDate,
-): ShortHaul | null {
-  if (!days[date]?.shortHaul) {
-    return null;
-  }
-  const { stretches } = ledger;
-  const shifts = shiftsMarkedOn(ledger, date);
-  if (shifts.some(shift => shift.lastWorkEnd - shift.start > SHORT_HAUL.span)) {
-    return { standing: 'lapsed', timeRecords: [] };
-  }
-  const released = (shift: Shift): boolean =>
-    shift.rests.at(-1)?.from === shift.lastWorkEnd;
-  if (shifts.length === 0 || !shifts.every(released)) {
-    return { standing: 'awaitingRelease', timeRecords: [] };
-  }
+/** False also while the driver hasn't answered. */
+export function needsFullLog(shortHaul: ShortHaul | null): boolean {
+  return !isShortHaul(shortHaul) && shortHaul?.standing !== 'unanswered';
+}
+
+export function timeRecordOf(
+  { stretches }: Ledger,
+  { start, lastWorkEnd: end }: Shift,
+): TimeRecord {
   return {
-    standing: 'met',
-    timeRecords: shifts.map(({ start, lastWorkEnd: release }) => ({
-      start,
-      release,
-      minutesWorked: workedBy(stretches, release) - workedBy(stretches, start),
-    })),
+    start,
+    end,
+    minutesWorked: workedBy(stretches, end) - workedBy(stretches, start),
   };
 }
 
-/** The standing of the mark that covers a shift, if any does. */
-export function shortHaulStandingOf(
+/**
+ * Null for a day that is neither marked nor asked about. A mark covers the shifts begun
+ * that day or, if none was, the one under way.
+ */
+export function judgeShortHaul(
+  log: HoursLog,
+  ledger: Ledger,
+  date: LogDate,
+): ShortHaul | null {
+  const { shortHaul: stayed, signed } = log.days[date] ?? {};
+  if (!stayed && rulesJudging(log, date).exemption !== 'short_haul') {
+    return null;
+  }
+  const day = daySpan(ledger.calendar, date);
+  const worked = shiftsDuring(ledger.shifts, day);
+  const begun = worked.filter(({ start }) => start >= day.from);
+  const shifts = begun.length > 0 ? begun : worked;
+
+  // A stop is a release only once the driver signs for it, or it outlasts the shift.
+  const released = ({ rests, lastWorkEnd, closed, start }: Shift): boolean =>
+    rests.at(-1)?.from === lastWorkEnd &&
+    (closed || !!signed || ledger.until >= start + SHORT_HAUL.span);
+
+  function standing(): ShortHaul['standing'] {
+    if (
+      shifts.some(
+        ({ start, lastWorkEnd }) => lastWorkEnd - start > SHORT_HAUL.span,
+      )
+    ) {
+      return 'lapsed';
+    }
+    if (!stayed) {
+      return stayed === undefined ? 'unanswered' : 'leftRadius';
+    }
+    return shifts.length > 0 && shifts.every(released)
+      ? 'met'
+      : 'awaitingRelease';
+  }
+
+  return stayed || begun.length > 0
+    ? {
+        standing: standing(),
+        timeRecords: shifts.map(shift => timeRecordOf(ledger, shift)),
+      }
+    : null;
+}
+
+/** How a shift stands: by a mark on the day that it began or ended, or else by the day that it began. */
+export function shortHaulOf(
   log: HoursLog,
   ledger: Ledger,
   shift: Shift,
-): ShortHaul['standing'] | undefined {
-  const date = [shift.start, shift.lastWorkEnd]
-    .map(at => dateAt(log.profile, at))
-    .find(
-      each =>
-        log.days[each]?.shortHaul &&
-        shiftsMarkedOn(ledger, each).includes(shift),
-    );
-  return date ? judgeShortHaul(log, ledger, date)?.standing : undefined;
+): ShortHaul | null {
+  const covering = unique(
+    [shift.start, shift.lastWorkEnd].map(at => dateAt(log.profile, at)),
+  )
+    .map(date => judgeShortHaul(log, ledger, date))
+    .filter(day => day?.timeRecords.some(({ start }) => start === shift.start));
+  return covering.find(isShortHaul) ?? covering[0] ?? null;
 }
 
 export function hasPaperAllowance(exemption: Exemption): boolean {
@@ -77,4 +109,9 @@ export function hasPaperAllowance(exemption: Exemption): boolean {
 
 export function allowanceStart(today: LogDate): LogDate {
   return addDays(today, 1 - PAPER_ALLOWANCE.within);
+}
+
+/** The first day on which a log day no longer counts. */
+export function comesBackOn(logDay: LogDate): LogDate {
+  return addDays(logDay, PAPER_ALLOWANCE.within);
 }

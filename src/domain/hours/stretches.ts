@@ -1,7 +1,7 @@
-import type { Calendar, DatedRules } from '../calendar';
+import { rulesOn, type Calendar, type DatedRules } from '../calendar';
 import { isWork } from '../duty';
 import { clamp, countLeading } from '../lists';
-import type { Claim, LogDay, Status } from '../records';
+import type { Claim, DriverRules, LogDay, Status } from '../records';
 import type { LogDate, Minute } from '../time';
 
 export interface Span {
@@ -27,6 +27,14 @@ export interface HoursLog {
   priorMinutes: Record<LogDate, number>;
   /** For their short-haul marks, and the rules that they were signed under. */
   days: Record<LogDate, LogDay>;
+}
+
+/** A signed day keeps the rules that it was signed under. */
+export function rulesJudging(
+  { days, profile }: HoursLog,
+  date: LogDate,
+): DriverRules {
+  return days[date]?.signed?.letterhead ?? rulesOn(profile, date);
 }
 
 /** Unbroken time in one status, with the minutes driven and worked before it. */

@@ -1,5 +1,6 @@
+import { unique } from '../lists';
 import { OTHER_REGION_SPELLINGS, REGIONS } from './regions';
-import { foldText } from './text';
+import { foldText, tidyText } from './text';
 
 const CODE_BY_SPELLING = new Map(
   Object.entries(REGIONS).flatMap(([code, name]) => [
@@ -88,5 +89,30 @@ export function hasTownAndState(place: string): boolean {
   const beforeRoad = bare.replace(/[ ,(-]+(i-? ?|us-? ?|mm ?|exit )\d.*$/i, '');
   return [bare, beforeRoad].some(text =>
     namesTown(splitPlace(text)?.town ?? ''),
+  );
+}
+
+/** Newest first. */
+export function placesOf(entries: { location: string }[]): string[] {
+  return unique(entries.map(({ location }) => location).reverse()).filter(
+    Boolean,
+  );
+}
+
+/** The known places with a word that starts as typed. With none, the typed town in the states last visited. */
+export function placesLike(typed: string, known: string[]): string[] {
+  const words = (text: string): string =>
+    ` ${foldText(text.replace(/[,.]/g, ' '))}`;
+  const wanted = words(typed);
+  const matches = known.filter(place => words(place).includes(wanted));
+  if (matches.length > 0 || hasTownAndState(typed) || !namesTown(typed)) {
+    return unique([
+      ...matches.filter(place => words(place).startsWith(wanted)),
+      ...matches,
+    ]);
+  }
+  const town = capitalize(tidyText(typed.replace(/,.*/, '')));
+  return unique(known.flatMap(place => splitPlace(place)?.code ?? [])).map(
+    code => `${town}, ${code}`,
   );
 }

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { hourMarks } from '../../domain/calendar';
-import type { DayPage } from '../../domain/day/dayPage';
+import { gridOf, hourLabel } from '../../domain/day/grid';
+import type { DaySketch } from '../../domain/day/sketch';
 import { STATUSES } from '../../domain/records';
 import { DUTY_LOOK } from '../constants/dutyLook';
 import { useColors } from '../hooks/useColors';
-import { gridOf, hourLabel } from '../../domain/day/grid';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -18,7 +18,7 @@ export const GRAPH_MARGIN = { left: 18, right: 12 };
 export const HOURS_PER_LABEL = 4;
 
 /** The day in miniature, as on a paper log, with its hours across the top. */
-export function DayGraph({ page }: { page: DayPage }): ReactElement {
+export function DayGraph({ page }: { page: DaySketch }): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const grid = gridOf(page, width, ROW_HEIGHT);

@@ -1,22 +1,14 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayPage } from '../../domain/day/dayPage';
-import type { ShortHaul } from '../../domain/hours/shortHaul';
 import { formatDuration } from '../../domain/time';
-import { Banner, type Notice } from './Banner';
-
-export function shortHaulNotice({ standing }: ShortHaul, t: TFunction): Notice {
-  return {
-    icon: 'map-marker-radius-outline',
-    tone: standing === 'lapsed' ? 'warning' : 'info',
-    message: t(`day.shortHaul.${standing}`),
-  };
-}
+import { useShortHaulNotice } from '../hooks/useShortHaulNotice';
+import { Banner } from './Banner';
 
 /** What a day holds that its grid doesn't show. */
 export function DayNotes({ page }: { page: DayPage }): ReactElement {
   const { t } = useTranslation();
+  const shortHaul = useShortHaulNotice()(page);
   return (
     <>
       {page.unreadable > 0 && (
@@ -34,7 +26,7 @@ export function DayNotes({ page }: { page: DayPage }): ReactElement {
           })}
         />
       )}
-      {page.shortHaul && <Banner {...shortHaulNotice(page.shortHaul, t)} />}
+      {shortHaul && <Banner {...shortHaul} />}
     </>
   );
 }

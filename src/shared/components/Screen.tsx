@@ -27,6 +27,8 @@ export interface ScreenProps {
   isTab?: boolean;
   /** False for a screen that lays out and scrolls its own content. */
   scrolls?: boolean;
+  /** Stays under the header while the rest scrolls. */
+  pinned?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
 }
@@ -72,6 +74,7 @@ function Header({
 
 export function Screen({
   scrolls = true,
+  pinned,
   footer,
   children,
   ...header
@@ -94,6 +97,7 @@ export function Screen({
     <View style={[styles.page, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         {header.title !== undefined && <Header {...header} />}
+        {pinned}
         {scrolls ? (
           <ScrollArea style={styles.content}>{children}</ScrollArea>
         ) : (

@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ProFeature } from '../../domain/entitlement';
-import type { Report, ReportRef, ItemCode } from '../../domain/report';
 import type { DutyEntry } from '../../domain/records';
-import type { LogDate, Minute } from '../../domain/time';
+import type { ItemCode, Report, ReportRef } from '../../domain/report';
+import type { DateRange, LogDate, Minute } from '../../domain/time';
 
 export type TabParams = {
   Today: undefined;
@@ -21,7 +21,9 @@ export type StackParams = {
     /** The day that it was opened from. */ date?: LogDate;
   };
   DayDetails: { date: LogDate };
-  SignDay: { date: LogDate };
+  FillIn: DateRange;
+  /** `among` are the days being signed in a row. */
+  SignDay: { date: LogDate; among?: LogDate[] };
   UnsignedDays: undefined;
   SignSeveral: { dates: LogDate[]; why: 'daysOff' | 'corrected' };
   SignPriorHours: undefined;

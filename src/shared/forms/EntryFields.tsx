@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DUTIES, type Duty } from '../../domain/duty';
+import { offeredDuties, type Duty } from '../../domain/duty';
+import { formatNumber } from '../../domain/formatNumber';
 import { parseMiles } from '../../domain/input/numbers';
-import { unique } from '../../domain/lists';
 import type { DutyEntry } from '../../domain/records';
-import { useRecentLog } from '../../store/hooks';
-import { Chip, ChipStrip } from '../components/Chip';
 import { Column, Row } from '../components/Layout';
 import { DUTY_LOOK } from '../constants/dutyLook';
-import { formatNumber } from '../../domain/formatNumber';
-import { ChipsField, type Choice } from './ChoiceFields';
+import { ChipsField } from './ChoiceFields';
 import { LONGEST, optionalMiles, optionalText, placeText } from './schemas';
+import { PlaceSuggestions, Suggestions } from './Suggestions';
 import { TextField } from './TextField';
 
 export const entryNotesSchema = z.object({
@@ -39,35 +37,6 @@ const COMMON_REMARKS = {
   YM: ['toDock', 'dropAndHook'],
 } as const;
 
-const RECENT_PLACES = 6;
-
-export function Suggestions({
-  name,
-  choices,
-}: {
-  name: string;
-  choices: Choice[];
-}): ReactElement | null {
-  const { setValue } = useFormContext();
-  if (choices.length === 0) {
-    return null;
-  }
-  return (
-    <ChipStrip>
-      {choices.map(({ value, label, icon }) => (
-        <Chip
-          key={value}
-          label={label}
-          icon={icon}
-          onPress={() =>
-            setValue(name, value, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      ))}
-    </ChipStrip>
-  );
-}
-
 export function DutyField({
   name,
   label,
@@ -78,12 +47,11 @@ export function DutyField({
   farmWork: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const offered = DUTIES.filter(duty => farmWork || duty !== 'AG');
   return (
     <ChipsField
       name={name}
       label={label ?? t('entry.status')}
-      choices={offered.map(value => ({
+      choices={offeredDuties(farmWork).map(value => ({
         value,
         label: t(`duty.${value}`),
         icon: DUTY_LOOK[value].icon,
@@ -99,13 +67,16 @@ export function LocationField({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <TextField
-      name={name}
-      label={t('entry.location')}
-      placeholder={t('entry.townAndState')}
-      holds="name"
-      selectTextOnFocus
-    />
+    <Column gap="sm">
+      <TextField
+        name={name}
+        label={t('entry.location')}
+        placeholder={t('entry.townAndState')}
+        holds="name"
+        selectTextOnFocus
+      />
+      <PlaceSuggestions name={name} />
+    </Column>
   );
 }
 
@@ -118,15 +89,11 @@ export function EntryNotesFields({
   lastOdometer?: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { entries } = useRecentLog();
   const miles = parseMiles(useWatch({ name: 'odometer' })) ?? Infinity;
   const odometerHint =
     miles < lastOdometer
       ? t('entry.belowLast', { miles: formatNumber(lastOdometer) })
       : undefined;
-  const places = unique(entries.map(({ location }) => location).reverse())
-    .filter(Boolean)
-    .slice(0, RECENT_PLACES);
   // A remark is read by inspectors, so it goes into the log in English.
   const remarks = COMMON_REMARKS[duty].map(key => ({
     value: t(`remarks.${key}`, { lng: 'en' }),
@@ -135,14 +102,6 @@ export function EntryNotesFields({
   return (
     <Column gap="sm">
       <LocationField />
-      <Suggestions
-        name="location"
-        choices={places.map(value => ({
-          value,
-          label: value,
-          icon: 'history',
-        }))}
-      />
       <Row align="flex-start">
         <TextField name="remark" label={t('entry.remark')} fill />
         <TextField

@@ -18,7 +18,14 @@ type FormScreenProps<Typed extends FieldValues, Clean> = FormProps<
   Typed,
   Clean
 > &
-  Pick<ScreenProps, 'title' | 'subtitle'> & {
+  Pick<
+    ScreenProps,
+    'title' | 'subtitle' | 'headerAction' | 'onBack' | 'pinned'
+  > & {
+    /** Where to go once saved. Left out, it is back. */
+    goOn?(): void;
+    /** Whether earlier steps hold something unsaved. */
+    hasUnsaved?: boolean;
     /** What saving will do, where that isn't plain from the fields. */
     aboveButton?: ReactNode;
     /** Another way to be done, such as deleting. It too may resolve to "stay". */
@@ -31,6 +38,11 @@ type FormScreenProps<Typed extends FieldValues, Clean> = FormProps<
 export function FormScreen<Typed extends FieldValues, Clean>({
   title,
   subtitle,
+  headerAction,
+  onBack,
+  pinned,
+  goOn,
+  hasUnsaved = false,
   alternative,
   aboveButton,
   children,
@@ -47,20 +59,22 @@ export function FormScreen<Typed extends FieldValues, Clean>({
 
   function leave(): void {
     done.current = true;
-    navigation.goBack();
+    (goOn ?? navigation.goBack)();
   }
   const { save, busy } = useSaveOnce(props, leave);
 
-  usePreventRemove(props.form.formState.isDirty, async ({ data }) => {
-    if (done.current || (await askToDiscard())) {
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(
+    props.form.formState.isDirty || hasUnsaved,
+    async ({ data }) => {
+      if (done.current || (await askToDiscard())) {
+        navigation.dispatch(data.action);
+      }
+    },
+  );
 
   return (
     <Screen
-      title={title}
-      subtitle={subtitle}
+      {...{ title, subtitle, headerAction, onBack, pinned }}
       footer={
         <>
           {aboveButton}

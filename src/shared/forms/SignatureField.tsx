@@ -1,20 +1,31 @@
-import { useContext, useRef, type ReactElement } from 'react';
+import { useContext, useRef, useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
+import type { SignaturePadHandle } from '../../services/nativeViews';
+import { useServices } from '../../services/ServicesContext';
+import { useLogbook } from '../../store/hooks';
+import { lastSignature } from '../../store/queries/signingQueries';
+import { useQuery } from '../../store/useQuery';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Row } from '../components/Layout';
 import { ScrollContext } from '../components/ScrollArea';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
-import type { SignaturePadHandle } from '../../services/nativeViews';
-import { useServices } from '../../services/ServicesContext';
 import { FieldFrame } from './FieldFrame';
 
 const name = 'signature';
 
-export function SignatureField({ label }: { label: string }): ReactElement {
+/** `earlier` is a signature that the signer may apply with a tap, in place of drawing. */
+export function SignatureField({
+  label,
+  earlier,
+}: {
+  label: string;
+  earlier?: string | null;
+}): ReactElement {
+  const [applied, setApplied] = useState<string | null>(null);
   const { t } = useTranslation();
   const styles = useStyles();
   const { SignaturePad } = useServices().views;
@@ -33,9 +44,12 @@ export function SignatureField({ label }: { label: string }): ReactElement {
     });
   }
 
-  function clear(): void {
+  /** Wipes the pad, and puts `png` in its place if there is one. */
+  function replaceWith(png: string | null): void {
     pad.current?.clear();
-    setValue(name, null, { shouldDirty: true });
+    setApplied(png);
+    clearErrors(name);
+    setValue(name, png && (async () => png), { shouldDirty: true });
   }
 
   return (
@@ -48,7 +62,7 @@ export function SignatureField({ label }: { label: string }): ReactElement {
           kind="quiet"
           icon="eraser"
           label={t('signature.clear')}
-          onPress={clear}
+          onPress={() => replaceWith(null)}
         />
       </Row>
       <View style={[styles.pad, fieldState.invalid && styles.invalid]}>
@@ -59,8 +73,42 @@ export function SignatureField({ label }: { label: string }): ReactElement {
           onStrokeEnd={endStroke}
         />
         <View style={styles.line} />
+        {!!applied && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('signature.last')}
+            style={[StyleSheet.absoluteFill, styles.applied]}
+          >
+            <Image
+              source={{ uri: `data:image/png;base64,${applied}` }}
+              resizeMode="contain"
+              style={styles.image}
+            />
+          </View>
+        )}
       </View>
+      {!!earlier && (
+        <Button
+          kind="secondary"
+          icon="history"
+          label={t('signature.useLast')}
+          disabled={!!applied}
+          onPress={() => replaceWith(earlier)}
+        />
+      )}
     </FieldFrame>
+  );
+}
+
+export function DriverSignatureField(): ReactElement {
+  const { t } = useTranslation();
+  const remembered = useLogbook(state => state.preferences.lastSignature ?? '');
+  return (
+    <SignatureField
+      label={t('signature.driver')}
+      earlier={useQuery(lastSignature, remembered).data}
+    />
   );
 }
 
@@ -74,6 +122,8 @@ const useStyles = themedStyles(colors =>
       borderColor: colors.outline,
       backgroundColor: colors.paper,
     },
+    applied: { padding: SPACE.md, backgroundColor: colors.paper },
+    image: { flex: 1 },
     invalid: { borderColor: colors.over },
     line: {
       position: 'absolute',

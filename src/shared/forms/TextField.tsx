@@ -1,10 +1,11 @@
 import {
+  useImperativeHandle,
+  type RefObject,
   useCallback,
   useContext,
   useEffect,
   useRef,
   type ReactElement,
-  type Ref,
 } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -15,12 +16,12 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useServices } from '../../services/ServicesContext';
 import { useTextScale } from '../components/AppText';
 import { ScrollContext } from '../components/ScrollArea';
 import { InSheetContext } from '../components/Sheet';
 import { FONT, SPACE, TYPE } from '../constants/tokens';
 import { useColors } from '../hooks/useColors';
-import { useServices } from '../../services/ServicesContext';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
 
 const SHEET_RESIZE_MS = 300;
@@ -48,14 +49,19 @@ type TextBoxProps = Pick<FieldProps, 'name' | 'label'> &
     | 'autoFocus'
     | 'selectTextOnFocus'
     | 'onSubmitEditing'
+    | 'returnKeyType'
+    | 'submitBehavior'
     | 'style'
   > & {
     holds?: keyof typeof KEYBOARDS;
+    onFocus?(): void;
+    onBlur?(): void;
   };
 
 /** A sheet's button rides on the keyboard, so a field is scrolled clear of both. */
-function useClearOfFooter(): Pick<TextInputProps, 'onFocus'> & {
-  ref: Ref<TextInput>;
+function useClearOfFooter(): {
+  ref: RefObject<TextInput | null>;
+  reveal(): void;
 } {
   const scroll = useContext(ScrollContext);
   const inSheet = useContext(InSheetContext);
@@ -71,7 +77,7 @@ function useClearOfFooter(): Pick<TextInputProps, 'onFocus'> & {
     );
     return () => listener.remove();
   }, [reveal]);
-  return { ref, onFocus: () => Keyboard.isVisible() && reveal() };
+  return { ref, reveal: () => Keyboard.isVisible() && reveal() };
 }
 
 /** The input alone, for fields that lay out their own label. */
@@ -80,13 +86,17 @@ export function TextBox({
   label,
   holds = 'sentence',
   style,
+  onFocus,
+  onBlur,
   ...rest
 }: TextBoxProps): ReactElement {
   const colors = useColors();
   const { SheetTextInput } = useServices().views;
   const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
-  const clearOfFooter = useClearOfFooter();
+  const { ref, reveal } = useClearOfFooter();
   const { field, fieldState } = useController({ name });
+  // Lets the form move the focus here.
+  useImperativeHandle(field.ref, () => ref.current);
   const ink = {
     color: colors.text,
     fontSize: TYPE.body * useTextScale('row'),
@@ -96,14 +106,21 @@ export function TextBox({
       aria-label={label}
       value={field.value ?? ''}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onFocus={() => {
+        reveal();
+        onFocus?.();
+      }}
+      onBlur={() => {
+        field.onBlur();
+        onBlur?.();
+      }}
       allowFontScaling={false}
       returnKeyType="done"
       keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accentText}
       style={[useFieldBox(fieldState.invalid), styles.input, ink, style]}
-      {...clearOfFooter}
+      ref={ref}
       {...KEYBOARDS[holds]}
       {...rest}
       // A browser selects a moment late, which would swallow the first letter typed.

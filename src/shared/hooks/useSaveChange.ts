@@ -46,6 +46,7 @@ export function useSaveChange(): (
     removed,
     passed,
     otherDays,
+    priorHours,
     newViolations,
   }: Consequences): string =>
     [
@@ -55,6 +56,8 @@ export function useSaveChange(): (
         `${t('consequences.passes')}\n${describeEntries(passed)}`,
       otherDays.length > 0 &&
         t('consequences.otherDays', { dates: format.dates(otherDays) }),
+      priorHours.length > 0 &&
+        t('consequences.priorHours', { dates: format.dates(priorHours) }),
       newViolations.length > 0 &&
         t('consequences.newViolations', { dates: format.dates(newViolations) }),
     ]

@@ -128,6 +128,9 @@ async function planChange(
       removed: edit.replaced,
       passed: edit.passed ?? [],
       otherDays: dates.filter(date => date < meant[0]! || date > meant.at(-1)!),
+      priorHours: after.driver.priorHours
+        ? []
+        : Object.keys(before.driver.priorHours?.minutesWorked ?? {}),
       newViolations: signedDaysWithNewViolations(before, after, judged, now),
     };
     if (Object.values(consequences).some(list => list.length > 0)) {

@@ -2,6 +2,7 @@ import { dateAt, dayStart } from '../../domain/calendar';
 import type { DayPage } from '../../domain/day/dayPage';
 import { freshPriorHoursPage } from '../../domain/day/priorHoursPage';
 import {
+  answerShortHaul,
   setDetails,
   signDay,
   type DetailsInput,
@@ -13,7 +14,6 @@ import {
 } from '../../domain/edits/priorHours';
 import { requireUnlocked } from '../../domain/entitlement';
 import { Refusal } from '../../domain/refusal';
-import { signatureSchema } from '../../domain/signature';
 import {
   DAY,
   isoOf,
@@ -26,13 +26,14 @@ import {
   dayKey,
   daySignatureKey,
   priorHoursSignatureKey,
-  type StoredRecord,
 } from '../storage/records';
 import { changeLog, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
+import { driverSignatureRecords } from './driverSignature';
 
 export interface DayActions {
   saveDetails(date: LogDate, input: DetailsInput): Promise<SavedChange>;
+  answerShortHaul(date: LogDate, stayed: boolean): Promise<SavedChange>;
   /** Null removes them. */
   savePriorHours(input: PriorHoursInput | null): Promise<SavedChange>;
   signPriorHours(signature: string): Promise<void>;
@@ -73,6 +74,16 @@ export function createDayActions(deps: ActionDeps): DayActions {
         editsDay: date,
       }),
 
+    answerShortHaul: (date, stayed) =>
+      changeLog(deps, {
+        touches: ({ driver }) => [dayStart(driver.profile, date)],
+        apply: log => ({
+          log: answerShortHaul(log, date, stayed),
+          replaced: [],
+        }),
+        editsDay: date,
+      }),
+
     savePriorHours: input =>
       changeLog(deps, {
         touches: (logbook, now) => priorHoursTimes(logbook, input, now),
@@ -98,10 +109,11 @@ export function createDayActions(deps: ActionDeps): DayActions {
             key: 'driver',
             value: { ...driver, priorHours: { ...priorHours, signed } },
           },
-          {
-            key: priorHoursSignatureKey(priorHours),
-            value: signatureSchema.parse(signature),
-          },
+          ...driverSignatureRecords(
+            keeper,
+            [priorHoursSignatureKey(priorHours)],
+            signature,
+          ),
         ]);
       }),
 
@@ -110,14 +122,17 @@ export function createDayActions(deps: ActionDeps): DayActions {
         const now = deps.now();
         const today = dateAt(logbook.driver.profile, now);
         requireUnlocked(seen, today, hasPro());
-        const image = signatureSchema.parse(signature);
-        const records: StoredRecord[] = [];
+        const records = driverSignatureRecords(
+          keeper,
+          seen.map(({ date }) => daySignatureKey(date)),
+          signature,
+        );
         for (const page of seen) {
           const log = await readLog(logbook, page.date, page.date);
-          records.push(
-            { key: dayKey(page.date), value: signDay(log, page, now) },
-            { key: daySignatureKey(page.date), value: image },
-          );
+          records.push({
+            key: dayKey(page.date),
+            value: signDay(log, page, now),
+          });
         }
         await keeper.save(records);
       }),

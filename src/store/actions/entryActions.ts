@@ -1,3 +1,4 @@
+import { dayEnd, dayStart } from '../../domain/calendar';
 import {
   addEntry,
   changeStatus,
@@ -8,10 +9,11 @@ import {
   setClaim,
   type EntryInput,
 } from '../../domain/edits/entries';
+import { fillIn, type ChangeRow } from '../../domain/edits/fillIn';
 import { settleFutureEntries } from '../../domain/edits/wrongClock';
 import type { ClaimKind } from '../../domain/hours/ruleBooks';
 import type { Claim, DutyEntry } from '../../domain/records';
-import { minuteOf, type Minute } from '../../domain/time';
+import { minuteOf, type DateRange, type Minute } from '../../domain/time';
 import type { VoiceActionKey } from '../../domain/voiceActions';
 import { changeLog, type LogChange, type SavedChange } from './changeLog';
 import type { ActionDeps } from './context';
@@ -32,6 +34,11 @@ export interface EntryActions {
     confirmed?: boolean,
   ): Promise<SavedChange>;
   deleteEntry(entry: DutyEntry, confirmed?: boolean): Promise<SavedChange>;
+  fillIn(
+    range: DateRange,
+    rows: ChangeRow[],
+    confirmed?: boolean,
+  ): Promise<SavedChange>;
   makeClaim(entry: DutyEntry, claim: Claim): Promise<SavedChange>;
   withdrawClaim(entry: DutyEntry, kind: ClaimKind): Promise<SavedChange>;
   settleFutureEntries(keepLast: boolean): Promise<SavedChange>;
@@ -98,6 +105,19 @@ export function createEntryActions(deps: ActionDeps): EntryActions {
         meant: () => [minuteOf(entry.startAt)],
         apply: log => deleteEntry(log, entry.id),
       }).then(change => ({ ...change, replaced: [] })),
+
+    fillIn(range, rows, confirmed) {
+      const { profile } = deps.keeper.store.getState().recent!.driver;
+      const span = (now: Minute): Minute[] => [
+        dayStart(profile, range.first),
+        Math.min(now, dayEnd(profile, range.last) - 1),
+      ];
+      return askingFirst(confirmed, {
+        touches: (_, now) => span(now),
+        meant: span,
+        apply: (log, context) => fillIn(log, range, rows, context),
+      });
+    },
 
     makeClaim: (entry, claim) => changeClaim(entry, claim.kind, claim),
 

@@ -4,7 +4,6 @@ import {
   correctDefect,
   signReport,
   type CorrectionInput,
-  type ItemCode,
   type Report,
   type ReportInput,
   type ReportRef,
@@ -22,6 +21,7 @@ import {
 } from '../storage/records';
 import { changedRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
+import { driverSignatureRecords } from './driverSignature';
 
 export interface ReportActions {
   signReport(input: ReportInput, signature: string): Promise<Report>;
@@ -32,24 +32,16 @@ export interface ReportActions {
   ): Promise<Report>;
 }
 
-async function recordsOf(
+async function recordWith(
   { records }: OpenLogbook,
   report: Report,
-  signature: string,
-  corrected?: ItemCode,
-): Promise<StoredRecord[]> {
+): Promise<StoredRecord> {
   const filed = await reportsFiledWith(records, report.at);
   const byId = new Map([...filed, report].map(each => [each.id, each]));
-  return [
-    {
-      key: reportsKey(filingDate(report.at)),
-      value: [...byId.values()].sort((a, b) => minuteOf(a.at) - minuteOf(b.at)),
-    },
-    {
-      key: reportSignatureKey(report, corrected),
-      value: signatureSchema.parse(signature),
-    },
-  ];
+  return {
+    key: reportsKey(filingDate(report.at)),
+    value: [...byId.values()].sort((a, b) => minuteOf(a.at) - minuteOf(b.at)),
+  };
 }
 
 export function createReportActions({ keeper }: ActionDeps): ReportActions {
@@ -62,8 +54,15 @@ export function createReportActions({ keeper }: ActionDeps): ReportActions {
           editContext(logbook.now),
         );
         const { date } = report.signedUnder;
-        const records = await recordsOf(logbook, report, signature);
-        const { vehicleId, odometer, trailer } = report;
+        const records = [
+          await recordWith(logbook, report),
+          ...driverSignatureRecords(
+            keeper,
+            [reportSignatureKey(report)],
+            signature,
+          ),
+        ];
+        const { vehicleId, odometer, location, trailer } = report;
         const log = await readLog(logbook, date, date);
         const trip = knownTripAt(log, logbook.now);
         // Inspecting one of a set of doubles drops neither.
@@ -75,7 +74,7 @@ export function createReportActions({ keeper }: ActionDeps): ReportActions {
         const trailers = alreadyOn ? trip.trailers : inspected;
         const withTruck = startTrip(
           log,
-          { ...trip, trailers, vehicleId, odometer },
+          { ...trip, trailers, vehicleId, odometer, location },
           logbook.now,
         );
         await keeper.save([...records, ...changedRecords(log, withTruck)]);
@@ -90,9 +89,13 @@ export function createReportActions({ keeper }: ActionDeps): ReportActions {
           input,
           logbook.now,
         );
-        await keeper.save(
-          await recordsOf(logbook, report, signature, input.itemCode),
-        );
+        await keeper.save([
+          await recordWith(logbook, report),
+          {
+            key: reportSignatureKey(report, input.itemCode),
+            value: signatureSchema.parse(signature),
+          },
+        ]);
         return report;
       }),
   };

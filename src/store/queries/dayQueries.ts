@@ -119,3 +119,11 @@ export async function logRange(
     pages: all.filter(({ page }) => hasRecord(page)),
   };
 }
+
+export function logOfDays(
+  logbook: OpenLogbook,
+  first: LogDate,
+  last: LogDate,
+): Promise<Log> {
+  return readLog(logbook, first, last);
+}

@@ -1,4 +1,5 @@
 import { dateAt } from '../../domain/calendar';
+import { placesOf } from '../../domain/input/places';
 import { entryInForce, marksOf } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
 import { addDays, minuteOf, utcDateOf, type Minute } from '../../domain/time';
@@ -48,4 +49,14 @@ export async function placeAt(
     entryInForce((await readEntries(logbook, dates)).entries, at)?.location ??
     ''
   );
+}
+
+/** The places of the latest `days` logged days, newest first. */
+export async function pastPlaces(
+  logbook: OpenLogbook,
+  days: number,
+): Promise<string[]> {
+  const dates =
+    days > 0 ? logbook.records.datesWith('entries', { most: days }) : [];
+  return placesOf((await readEntries(logbook, dates)).entries);
 }

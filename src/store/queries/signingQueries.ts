@@ -12,6 +12,7 @@ import {
   type DateRange,
   type LogDate,
 } from '../../domain/time';
+import { daySignatureKey, type SignatureKey } from '../storage/records';
 import { damagedDays } from './damageQueries';
 import { firstLoggedDate } from './dateRangeQueries';
 import { freshPagesOn } from './dayQueries';
@@ -104,4 +105,14 @@ export async function unsignedPages(
     date => !signed.has(date),
   );
   return freshPagesOn(logbook, ...dates.reverse().slice(0, most));
+}
+
+/** The driver's own latest signature, never a mechanic's. */
+export async function lastSignature(
+  { records }: OpenLogbook,
+  remembered: SignatureKey | '',
+): Promise<string | null> {
+  const date = records.lastDateWith('signed');
+  const key = remembered || (date ? daySignatureKey(date) : null);
+  return (key && (await records.read([key]))[0]) ?? null;
 }

@@ -16,16 +16,14 @@ const reminderSchema = z.object({
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
+const draftSchema = z.looseObject({}).nullable();
+
 /** What belongs to this phone and stays out of backups. All can be made anew. */
 const PHONE_RECORDS = {
   slot: slotSchema,
-  setup: z
-    .object({
-      step: z.int(),
-      answers: z.looseObject({}),
-      drafts: z.looseObject({}),
-    })
-    .nullable(),
+  'draft/setup': draftSchema,
+  'draft/fillIn': draftSchema,
+  'draft/plan': draftSchema,
   entitlement: entitlementSchema,
   reminders: z.array(reminderSchema),
 };

@@ -32,14 +32,19 @@ export class Exports {
     await this.phone.choose(range);
   }
 
-  async sharePdfs(count) {
-    const files = await this.phone.shared('Share PDF', count);
+  async sharePdfs(count, button = 'Share PDF') {
+    const files = await this.phone.shared(button, count);
     await Promise.all(files.map(this.keepCopy));
     return Promise.all(files.map(readPdf));
   }
 
   async sharePdf() {
     return (await this.sharePdfs(1))[0].pages;
+  }
+
+  async pdf(range) {
+    await this.open(range);
+    return this.sharePdf();
   }
 
   async holdToLeaveRoadside() {

@@ -20,13 +20,13 @@ async function onboarding(tour, phone) {
   await tour.stop('rules');
   await tour.tap('onboarding.next');
   await tour.stop('truck');
-  await tour.tap('onboarding.skip');
+  await tour.tap('common.skip');
   await tour.stop('past week');
-  await tour.choose('onboarding.haveWorked');
+  await tour.choose('common.yes');
   await tour.stop('worked since');
-  await tour.tap('onboarding.skip');
+  await tour.tap('common.skip');
   await tour.stop('permission');
-  await tour.tap('onboarding.skip');
+  await tour.tap('common.skip');
   await tour.stop('empty today');
   await tour.visit('today.timeline', 'empty timeline');
   await tour.openTab('settings');
@@ -48,7 +48,7 @@ async function logging(tour, phone) {
   await tour.stop('delete entry');
   await tour.tap('common.cancel');
   await tour.tap('common.back');
-  await tour.visit('details.title', 'day details');
+  await tour.visit('timeline.details', 'day details');
   await tour.tap('entry.add');
   await phone.screen.getByRole('checkbox').click();
   await tour.tap('common.save');
@@ -117,13 +117,45 @@ async function documents(tour, phone, exporting) {
   await phone.screen.getByRole('switch').first().click();
   await tour.fill('inspection.whatIsWrong', 'Air leak at the rear axle');
   await tour.stop('new inspection');
-  await tour.sign();
+  await tour.tap('signature.useLast');
+  await tour.stop('last signature');
+  await tour.tap('signature.signAndSave');
+  await tour.stop('on duty for it');
+  await tour.tap('common.notNow');
   await tour.stop('open defect');
   await tour.tap('correction.title');
   await tour.fill('correction.by', 'Sample Mechanic');
   await tour.stop('correction');
   await tour.sign();
   await tour.visit('inspection.kinds.post', 'report');
+}
+
+async function shortHaul(tour, phone) {
+  await tour.beginWith('short-haul');
+  await tour.visit('certify.title', 'time record');
+  await phone.waitUntil('09 06:00');
+  await tour.tap('common.view');
+  await tour.stop('log days');
+  await tour.tap('common.close');
+  await tour.tap('duty.ON');
+  await tour.tap('common.save');
+  await tour.stop('radius question');
+  await phone.waitUntil('09 18:00');
+  await tour.tap('duty.OFF');
+  await tour.tap('common.save');
+  await tour.tap('common.no');
+  await phone.control('textbox', tour.label('entry.start')).nth(1).fill('630');
+  await phone.page.keyboard.press('Enter');
+  await phone.control('textbox', tour.label('entry.start')).nth(2).fill('11');
+  await tour.stop('fill in');
+  await phone.page.keyboard.press('Enter');
+  await tour.stop('fill in a place');
+  await tour.discard();
+  await tour.openTab('settings');
+  await tour.tap('rules.title');
+  await tour.choose('exemptions.eld_malfunction.name');
+  await tour.tap('common.save');
+  await tour.stop('malfunction');
 }
 
 async function settings(tour, phone) {
@@ -258,6 +290,7 @@ export const TOUR_LEGS = {
   onboarding,
   logging,
   documents,
+  shortHaul,
   settings,
   accountAndBackup,
 };

@@ -3,6 +3,7 @@ import { SAMPLE_TRUCK } from '../../../dev/scenarios/sampleDriver';
 import { dateAt } from '../../../src/domain/calendar';
 import { identityOf } from '../../../src/domain/day/letterhead';
 import { DUTIES } from '../../../src/domain/duty';
+import { rowOf } from '../../../src/domain/edits/fillIn';
 import {
   BOOK_NAMES,
   CLAIM_KINDS,
@@ -62,6 +63,16 @@ export const STEPS = {
     app.editEntry(entry, pastInput(app, random), true),
   ),
   delete: onEntry((app, entry) => app.deleteEntry(entry, true)),
+  async fillIn(app, random) {
+    const { date, start, changes } = await app.page(recentDate(app, random));
+    const rows = [
+      ...changes.map(rowOf).slice(random.between(0, 1)),
+      entryInput(random, start + random.between(0, 900)),
+    ];
+    return app.fillIn({ first: date, last: date }, rows, true);
+  },
+  shortHaul: (app, random) =>
+    app.answerShortHaul(recentDate(app, random), random.pick([true, false])),
   details: (app, random) =>
     app.saveDetails(
       recentDate(app, random),

@@ -10,8 +10,8 @@ import { AppText, Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Column } from '../../../shared/components/Layout';
-import { Suggestions } from '../../../shared/forms/EntryFields';
 import { LONGEST, requiredText } from '../../../shared/forms/schemas';
+import { Suggestions } from '../../../shared/forms/Suggestions';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 

@@ -21,6 +21,7 @@ import {
   type VehicleHistory,
 } from '../../../store/queries/reportQueries';
 import { useQuery } from '../../../store/useQuery';
+import { useOfferOnDuty } from './useOfferOnDuty';
 
 const itemSchema = z.discriminatedUnion('defect', [
   z.object({
@@ -59,6 +60,7 @@ export function useReportForm(
 ): ReportFormProps {
   const { t } = useTranslation();
   const { signReport } = useActions();
+  const offerOnDuty = useOfferOnDuty();
   const showToast = useFeedback(state => state.showToast);
   const form = useZodForm(reportFormSchema, {
     ...prefill,
@@ -76,17 +78,18 @@ export function useReportForm(
     toReview,
     lastOdometer: history?.lastOdometer,
     async onSave({ signature, ...typed }) {
-      const { status } = await signReport(
+      const report = await signReport(
         { kind, ...typed, reviewed: toReview },
         signature,
       );
       showToast({
         message: t(
-          status === 'no_defects'
+          report.status === 'no_defects'
             ? 'inspection.savedClean'
             : 'inspection.savedWithDefects',
         ),
       });
+      void offerOnDuty(report);
     },
   };
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../../domain/formatNumber';
 import { ITEM_CODES, type Report } from '../../../domain/report';
 import { Note } from '../../../shared/components/AppText';
 import { ListCard, Section } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Layout';
 import { PendingScreen } from '../../../shared/components/Pending';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { LocationField } from '../../../shared/forms/EntryFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
-import { SignatureField } from '../../../shared/forms/SignatureField';
+import { DriverSignatureField } from '../../../shared/forms/SignatureField';
 import { TextField } from '../../../shared/forms/TextField';
-import type { RouteProps } from '../../../shared/constants/routes';
-import { formatNumber } from '../../../domain/formatNumber';
 import { useToday } from '../../../store/hooks';
 import {
   reportPrefill,
@@ -76,7 +76,7 @@ function ReportForm({
         </ListCard>
       </Section>
       {toReview.length > 0 && <Note>{t('inspection.signingReviews')}</Note>}
-      <SignatureField label={t('signature.driver')} />
+      <DriverSignatureField />
     </FormScreen>
   );
 }

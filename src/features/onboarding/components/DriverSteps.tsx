@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dateAt, plainCalendar } from '../../../domain/calendar';
 import { Note } from '../../../shared/components/AppText';
 import {
   BLANK_CARRIER,
@@ -21,6 +22,7 @@ import {
   VehicleFields,
   vehicleSchema,
 } from '../../../shared/forms/driver/VehicleFields';
+import { useFromNow } from '../../../store/hooks';
 import type { Wizard } from '../hooks/useWizard';
 import { WizardStep } from './WizardStep';
 
@@ -52,14 +54,17 @@ export function CarrierStep({ wizard }: { wizard: Wizard }): ReactElement {
 }
 
 export function RulesStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const today = useFromNow(now =>
+    dateAt(plainCalendar(wizard.answers.identity!.homeTz), now),
+  );
   return (
     <WizardStep
       wizard={wizard}
       schema={rulesSchema}
-      blank={typedRules()}
+      blank={typedRules(today)}
       answer={rules => ({ rules })}
     >
-      <RulesFields />
+      <RulesFields today={today} />
     </WizardStep>
   );
 }

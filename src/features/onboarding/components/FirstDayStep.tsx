@@ -1,16 +1,17 @@
-import { useRef, type ReactElement } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dateAt, plainCalendar, type Calendar } from '../../../domain/calendar';
+import { tidyPlace } from '../../../domain/input/places';
+import { tidyText } from '../../../domain/input/text';
 import type { LogDate } from '../../../domain/time';
-import { AppText, Note } from '../../../shared/components/AppText';
-import { Button, IconButton } from '../../../shared/components/Button';
-import { Card, Section } from '../../../shared/components/Card';
-import { Row } from '../../../shared/components/Layout';
+import { Note } from '../../../shared/components/AppText';
+import { Section } from '../../../shared/components/Card';
 import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { PriorHoursFields } from '../../../shared/forms/driver/PriorHoursFields';
-import { DutyField, LocationField } from '../../../shared/forms/EntryFields';
-import { MomentField } from '../../../shared/forms/MomentField';
+import { DateField } from '../../../shared/forms/PickerFields';
+import { ChangeRows } from '../../../shared/forms/rows/ChangeRows';
+import { blankRow } from '../../../shared/forms/rows/rowsSchema';
 import { blankMoment } from '../../../shared/forms/schemas';
 import { useFromNow, useReadNow } from '../../../store/hooks';
 import type { Wizard } from '../hooks/useWizard';
@@ -27,74 +28,36 @@ function ChangesSince({
   today: LogDate;
 }): ReactElement {
   const { t } = useTranslation();
-  const { fields, append, remove, replace } = useFieldArray<TypedFirstDay>({
-    name: 'changes',
+  const [workedSince, first, location] = useWatch<
+    TypedFirstDay,
+    ['workedSince', 'backAtWorkOn', 'priorHours.location']
+  >({
+    name: ['workedSince', 'backAtWorkOn', 'priorHours.location'],
   });
-  const { getValues } = useFormContext<TypedFirstDay>();
-  const putAside = useRef<TypedFirstDay['changes']>([]);
-  const addChange = (): void =>
-    append(
-      { at: blankMoment(today), duty: '', location: '' },
-      { shouldFocus: false },
-    );
-
-  function answer(workedSince: string): void {
-    const typed = fields.length > 0 ? getValues('changes') : putAside.current;
-    putAside.current = typed;
-    if (workedSince === 'no') {
-      remove();
-    } else if (typed.length > 0) {
-      replace(typed);
-    } else {
-      addChange();
-    }
-  }
-
   return (
     <Section title={t('onboarding.sinceThen')}>
       <ChipsField
         name="workedSince"
         label={t('onboarding.workedSince')}
-        onChoose={answer}
         choices={[
           { value: 'no', label: t('onboarding.stillResting') },
-          { value: 'yes', label: t('onboarding.haveWorked') },
+          { value: 'yes', label: t('common.yes') },
         ]}
       />
-      {fields.map(({ id }, index) => {
-        const title = t('onboarding.change', { number: index + 1 });
-        return (
-          <Card key={id} role="group" aria-label={title}>
-            <Row>
-              <AppText variant="strong" fill>
-                {title}
-              </AppText>
-              {fields.length > 1 && (
-                <IconButton
-                  icon="trash-can-outline"
-                  label={t('onboarding.removeChange')}
-                  onPress={() => remove(index)}
-                />
-              )}
-            </Row>
-            <DutyField name={`changes.${index}.duty`} farmWork={farmWork} />
-            <MomentField
-              name={`changes.${index}.at`}
-              label={t('entry.start')}
-              calendar={calendar}
-              latest={today}
-            />
-            <LocationField name={`changes.${index}.location`} />
-          </Card>
-        );
-      })}
-      {fields.length > 0 && (
-        <Button
-          kind="secondary"
-          icon="plus"
-          label={t('onboarding.addChange')}
-          onPress={addChange}
-        />
+      {workedSince === 'yes' && (
+        <>
+          <DateField
+            name="backAtWorkOn"
+            label={t('onboarding.backAtWorkOn')}
+            hint={t('rows.hint')}
+            latest={today}
+          />
+          <ChangeRows
+            days={{ calendar, first, last: today }}
+            earlier={[{ duty: 'OFF', location: tidyPlace(tidyText(location)) }]}
+            farmWork={farmWork}
+          />
+        </>
       )}
     </Section>
   );
@@ -113,12 +76,19 @@ export function FirstDayStep({ wizard }: { wizard: Wizard }): ReactElement {
       blank={{
         priorHours: { rest: blankMoment(today), location: '', hours: {} },
         workedSince: '',
-        changes: [],
+        backAtWorkOn: today,
+        rows: [blankRow([])],
       }}
       answer={firstDay => ({ firstDay })}
       skipped={{ firstDay: undefined }}
     >
-      <Note>{t('onboarding.firstDayHint')}</Note>
+      <Note>
+        {t(
+          calendar.malfunctionOn
+            ? 'malfunction.firstDayHint'
+            : 'onboarding.firstDayHint',
+        )}
+      </Note>
       <PriorHoursFields calendar={calendar} today={today} />
       <ChangesSince
         farmWork={calendar.farmWork}

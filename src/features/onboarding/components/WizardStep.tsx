@@ -32,7 +32,7 @@ export function WizardPage({
       onBack={wizard.back}
       headerAction={
         onSkip && (
-          <Button kind="quiet" label={t('onboarding.skip')} onPress={onSkip} />
+          <Button kind="quiet" label={t('common.skip')} onPress={onSkip} />
         )
       }
       footer={footer}

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { OnboardingInput } from '../../../domain/edits/driver';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
-import type { SetupProgress } from '../../../store/actions/setupActions';
 import { useActions } from '../../../store/hooks';
 
 export const STEPS = [
@@ -17,6 +16,13 @@ export const STEPS = [
 type Step = (typeof STEPS)[number];
 export type Answers = Partial<OnboardingInput>;
 
+/** Setup as far as it has come: the step, the checked answers, and what is typed on each step. */
+export interface SetupProgress {
+  step: number;
+  answers: Answers;
+  drafts: Record<string, unknown>;
+}
+
 export interface Wizard {
   step: Step;
   answers: Answers;
@@ -29,15 +35,15 @@ export interface Wizard {
 
 /** Keeps its progress in storage, so that closing the app loses no answer. */
 export function useWizard(kept: SetupProgress | null): Wizard {
-  const { keepSetup } = useActions();
+  const { keepDraft } = useActions();
   const [index, setIndex] = useState(kept?.step ?? 0);
   const [answers, setAnswers] = useState<Answers>(kept?.answers ?? {});
   const [drafts] = useState(kept?.drafts ?? {});
   useEffect(() => {
     if (index > 0) {
-      void keepSetup({ step: index, answers, drafts });
+      void keepDraft('setup', { step: index, answers, drafts });
     }
-  }, [answers, drafts, index, keepSetup]);
+  }, [answers, drafts, index, keepDraft]);
   const back = index > 0 ? (): void => setIndex(index - 1) : null;
   useHardwareBack(back);
   return {
@@ -46,7 +52,7 @@ export function useWizard(kept: SetupProgress | null): Wizard {
     drafts,
     keepDraft(values) {
       drafts[STEPS[index]!] = values;
-      void keepSetup({ step: index, answers, drafts });
+      void keepDraft('setup', { step: index, answers, drafts });
     },
     back,
     next(given) {

@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import type { SetupProgress } from '../../../store/actions/setupActions';
-import { useActions } from '../../../store/hooks';
+import type { ReactElement } from 'react';
+import { useDraft } from '../../../shared/hooks/useDraft';
 import {
   CarrierStep,
   IdentityStep,
@@ -10,7 +9,7 @@ import {
 import { FirstDayStep } from '../components/FirstDayStep';
 import { NoticeStep } from '../components/NoticeStep';
 import { RemindersStep } from '../components/RemindersStep';
-import { useWizard } from '../hooks/useWizard';
+import { useWizard, type SetupProgress } from '../hooks/useWizard';
 
 const PAGES = {
   notice: NoticeStep,
@@ -29,10 +28,6 @@ function Steps({ kept }: { kept: SetupProgress | null }): ReactElement {
 }
 
 export function OnboardingScreen(): ReactElement | null {
-  const { loadSetup } = useActions();
-  const [kept, setKept] = useState<SetupProgress | null>();
-  useEffect(() => {
-    void loadSetup().then(setKept);
-  }, [loadSetup]);
+  const kept = useDraft<SetupProgress>('setup');
   return kept === undefined ? null : <Steps kept={kept} />;
 }

@@ -1,28 +1,27 @@
 import { z } from 'zod';
-import type { Calendar } from '../../../domain/calendar';
-import { DUTIES, dutyFields, isWork } from '../../../domain/duty';
+import { dateAt, type Calendar } from '../../../domain/calendar';
+import { dutyFields, isWork, type Duty } from '../../../domain/duty';
 import type { OnboardingInput } from '../../../domain/edits/driver';
 import { isFullRest } from '../../../domain/edits/priorHours';
 import { figuresOf, type HoursRules } from '../../../domain/hours/ruleBooks';
-import type { Minute } from '../../../domain/time';
+import { inOrder } from '../../../domain/log';
+import type { LogDate, Minute } from '../../../domain/time';
 import {
   priorHoursSchema,
   type TypedPriorHours,
 } from '../../../shared/forms/driver/priorHoursSchema';
 import {
-  oneOf,
-  pastMoment,
-  placeText,
-  problem,
-  reject,
-  requiredChoice,
-  type TypedMoment,
-} from '../../../shared/forms/schemas';
+  checkedRows,
+  typedRowsSchema,
+  type TypedRow,
+} from '../../../shared/forms/rows/rowsSchema';
+import { problem, reject, requiredChoice } from '../../../shared/forms/schemas';
 
 export interface TypedFirstDay {
   priorHours: TypedPriorHours;
   workedSince: string;
-  changes: { at: TypedMoment; duty: string; location: string }[];
+  backAtWorkOn: LogDate;
+  rows: TypedRow[];
 }
 
 export function firstDaySchema(
@@ -33,33 +32,37 @@ export function firstDaySchema(
     .object({
       priorHours: priorHoursSchema(calendar, now),
       workedSince: requiredChoice,
-      changes: z.array(
-        z.object({
-          at: pastMoment(calendar, now),
-          duty: oneOf(DUTIES),
-          location: placeText,
-        }),
-      ),
+      backAtWorkOn: z.string(),
+      rows: typedRowsSchema,
     })
-    .transform(({ priorHours, changes }, context) => {
-      changes.forEach(({ at, duty }, index) => {
-        const path = ['changes', index, 'at', 'time'];
-        if (at <= (changes[index - 1]?.at ?? priorHours.restBeganAt)) {
-          reject(context, problem('notAfterPrevious'), ...path);
-        } else if (
-          isWork(dutyFields(duty).status) &&
-          !isFullRest(calendar, priorHours.restBeganAt, at)
-        ) {
-          reject(
-            context,
-            problem('restTooShort', figuresOf(calendar).restHours),
-            ...path,
-          );
+    .transform(({ priorHours, workedSince, backAtWorkOn, rows }, context) => {
+      function faultOf(at: Minute, duty: Duty): string | false {
+        if (at <= priorHours.restBeganAt) {
+          return problem('beforeRest');
         }
-      });
+        return (
+          isWork(dutyFields(duty).status) &&
+          !isFullRest(calendar, priorHours.restBeganAt, at) &&
+          problem('restTooShort', figuresOf(calendar).restHours)
+        );
+      }
+      if (workedSince === 'no') {
+        return { priorHours, changesSince: [] };
+      }
+      if (!rows.some(({ time }) => time)) {
+        return reject(context, problem('noChanges'), 'workedSince');
+      }
+      const days = {
+        calendar,
+        first: backAtWorkOn,
+        last: dateAt(calendar, now()),
+      };
       return {
         priorHours,
-        changesSince: changes.map(change => ({ ...change, remark: '' })),
+        changesSince: inOrder(
+          checkedRows(rows, days, now(), context, faultOf),
+          ({ at }) => at,
+        ),
       };
     });
 }

@@ -20,7 +20,12 @@ import {
 } from '../../../shared/forms/driver/RulesFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useActions, useDriver, useFeedback } from '../../../store/hooks';
+import {
+  useActions,
+  useDriver,
+  useFeedback,
+  useToday,
+} from '../../../store/hooks';
 import { useOfferToSignAgain } from '../../signing';
 import { EditKindField, withEditKind } from '../components/EditKindField';
 
@@ -104,12 +109,13 @@ export function CarrierScreen({ route }: RouteProps<'Carrier'>): ReactElement {
   );
 }
 
-export function RulesScreen(): ReactElement {
+export function RulesScreen({ navigation }: RouteProps<'Rules'>): ReactElement {
+  const today = useToday();
   const { t } = useTranslation();
   const { saveRules } = useActions();
   const explainFirst = useExplainFirst();
   const { profile } = useDriver();
-  const form = useZodForm(rulesSchema, typedRules(profile));
+  const form = useZodForm(rulesSchema, typedRules(today, profile));
   const sameHours = (rules: HoursRules): boolean =>
     rules.book === profile.book &&
     rules.cycle === profile.cycle &&
@@ -123,8 +129,14 @@ export function RulesScreen(): ReactElement {
           ? saveRules(rules)
           : 'stay'
       }
+      // Today leads a driver through what a malfunction asks of them.
+      goOn={
+        form.watch('exemption') === 'eld_malfunction'
+          ? () => navigation.popTo('Home', { screen: 'Today' })
+          : undefined
+      }
     >
-      <RulesFields />
+      <RulesFields today={today} />
     </FormScreen>
   );
 }

@@ -1,26 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../../../domain/calendar';
 import type { DayPage } from '../../../domain/day/dayPage';
+import { isWork } from '../../../domain/duty';
 import { formatNumber } from '../../../domain/formatNumber';
-import { STATUSES } from '../../../domain/records';
+import { isShortHaul } from '../../../domain/hours/shortHaul';
 import { formatDuration, minuteOf } from '../../../domain/time';
 import {
   describeClaim,
   describeEntry,
   describePair,
+  timeOn,
 } from '../../../i18n/describeHours';
-import { AppText, Note } from '../../../shared/components/AppText';
+import { Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card, Fact } from '../../../shared/components/Card';
 import { DayGraph } from '../../../shared/components/DayGraph';
 import { DayNotes } from '../../../shared/components/DayNotes';
 import { DaySum } from '../../../shared/components/DaySum';
-import { Column, Row } from '../../../shared/components/Layout';
-import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
+import { DayTotals } from '../../../shared/components/DayTotals';
+import { Row } from '../../../shared/components/Layout';
 import { useChangeDay } from '../../../shared/hooks/useDay';
+import { useCurrentEntry } from '../../../store/hooks';
 import { useViolationNotice } from '../../exceptions';
 import { LetterheadCard } from './LetterheadCard';
 
@@ -30,39 +32,46 @@ export function DaySummary({ page }: { page: DayPage }): ReactElement {
   const violationNotice = useViolationNotice();
   const changeDay = useChangeDay();
   const { details, date } = page;
+  const working = isWork(useCurrentEntry()?.status);
   return (
     <>
+      <DayNotes page={page} />
       <Card>
         <DayGraph page={page} />
-        <Row gap="none">
-          {STATUSES.map(line => (
-            <Column key={line} accessible fill>
-              <AppText
-                variant="caption"
-                color={DUTY_LOOK[line].color}
-                room="tight"
-                centered
-              >
-                {t(`timeline.columns.${line}`)}
-              </AppText>
-              <AppText variant="title" room="tight" centered>
-                {formatDuration(page.totals[line])}
-              </AppText>
-            </Column>
-          ))}
-        </Row>
+        <DayTotals totals={page.totals} />
         <DaySum page={page} />
         {page.changes.map(entry => (
           <Note key={entry.id}>
-            {describeEntry(
-              entry,
-              formatTime(page.letterhead.homeTz, minuteOf(entry.startAt)),
-              t,
-            )}
+            {describeEntry(entry, timeOn(page, minuteOf(entry.startAt), t), t)}
           </Note>
         ))}
       </Card>
-      <DayNotes page={page} />
+      {isShortHaul(page.shortHaul) &&
+        page.shortHaul!.timeRecords.map(({ start, end, minutesWorked }) => (
+          <Card key={start}>
+            <Row align="flex-start">
+              <Fact
+                fill
+                label={t('shortHaul.start')}
+                value={timeOn(page, start, t)}
+              />
+              <Fact
+                fill
+                label={t('shortHaul.release')}
+                value={
+                  working && page.shortHaul!.standing !== 'met'
+                    ? ''
+                    : timeOn(page, end, t)
+                }
+              />
+              <Fact
+                fill
+                label={t('shortHaul.hours')}
+                value={formatDuration(minutesWorked)}
+              />
+            </Row>
+          </Card>
+        ))}
       {page.violations.map(violation => (
         <Banner
           key={violation.rule + violation.from}

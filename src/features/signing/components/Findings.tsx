@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../../../domain/calendar';
 import { findingsOf, type Finding } from '../../../domain/day/findings';
 import type { DutyEntry } from '../../../domain/records';
 import { minuteOf } from '../../../domain/time';
-import { describeEntry } from '../../../i18n/describeHours';
+import { describeEntry, timeOn } from '../../../i18n/describeHours';
 import { Note } from '../../../shared/components/AppText';
 import { ListCard, Section } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -26,11 +25,7 @@ export function Findings({
   }
 
   const describe = (entry: DutyEntry): string =>
-    describeEntry(
-      entry,
-      formatTime(page.letterhead.homeTz, minuteOf(entry.startAt)),
-      t,
-    );
+    describeEntry(entry, timeOn(page, minuteOf(entry.startAt), t), t);
   const mend = ({ entry }: Finding): void =>
     changeDay(page, () =>
       entry

@@ -4,16 +4,16 @@ import { z } from 'zod';
 import { AppText } from '../../../shared/components/AppText';
 import { Section } from '../../../shared/components/Card';
 import { Column } from '../../../shared/components/Layout';
+import type { ScreenProps } from '../../../shared/components/Screen';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { drawnSignature } from '../../../shared/forms/schemas';
-import { SignatureField } from '../../../shared/forms/SignatureField';
+import { DriverSignatureField } from '../../../shared/forms/SignatureField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 
 const signingSchema = z.object({ signature: drawnSignature });
 
-interface SigningFormProps {
-  title: string;
-  subtitle?: string;
+interface SigningFormProps
+  extends Pick<ScreenProps, 'title' | 'subtitle' | 'headerAction'> {
   onSign(signature: string): Promise<unknown>;
 }
 
@@ -35,7 +35,7 @@ export function SigningForm({
       <Section title={t('certify.section')}>
         <Column>
           <AppText variant="strong">{t('certify.statement')}</AppText>
-          <SignatureField label={t('signature.driver')} />
+          <DriverSignatureField />
         </Column>
       </Section>
     </FormScreen>

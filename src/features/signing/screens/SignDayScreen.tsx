@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { freshPage } from '../../../domain/day/dayPage';
+import { freshPage, type DayPage } from '../../../domain/day/dayPage';
 import { correctionsSince } from '../../../domain/day/pageFacts';
 import type { Duty } from '../../../domain/duty';
 import { obstacleToSigning } from '../../../domain/edits/days';
 import { isLocked } from '../../../domain/entitlement';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
 import { Section } from '../../../shared/components/Card';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
@@ -23,8 +24,15 @@ import { Findings } from '../components/Findings';
 import { SigningForm } from '../components/SigningForm';
 import { useSignDays } from '../hooks/useSignDays';
 
-export function SignDayScreen({ route }: RouteProps<'SignDay'>): ReactElement {
-  const { date } = route.params;
+export function SignDayScreen(props: RouteProps<'SignDay'>): ReactElement {
+  return <DayToSign key={props.route.params.date} {...props} />;
+}
+
+function DayToSign({ route, navigation }: RouteProps<'SignDay'>): ReactElement {
+  const { date, among = [date] } = route.params;
+  const position = among.indexOf(date) + 1;
+  const next = among[position];
+  const fullDate = useFormat().fullDate(date);
   const { t } = useTranslation();
   const when = useWhen();
   const [today, pro] = [useToday(), useHasPro()];
@@ -33,8 +41,32 @@ export function SignDayScreen({ route }: RouteProps<'SignDay'>): ReactElement {
   const [endingWith, setEndingWith] = useState<Duty | null>(null);
   const heading = {
     title: t('certify.title'),
-    subtitle: useFormat().fullDate(date),
+    subtitle:
+      among.length > 1
+        ? `${fullDate} · ${t('common.nthOf', {
+            position,
+            total: among.length,
+          })}`
+        : fullDate,
+    headerAction: !!next && (
+      <Button
+        kind="quiet"
+        label={t('common.skip')}
+        onPress={() => navigation.setParams({ date: next })}
+      />
+    ),
   };
+
+  async function signAndGoOn(
+    seen: DayPage,
+    drawn: string,
+  ): Promise<'stay' | void> {
+    await signDays([seen], drawn);
+    if (next) {
+      navigation.setParams({ date: next });
+      return 'stay';
+    }
+  }
   const query = useDay(date);
   if (!query.data) {
     return <PendingScreen title={heading.title} query={query} />;
@@ -85,7 +117,7 @@ export function SignDayScreen({ route }: RouteProps<'SignDay'>): ReactElement {
   const obstacle = obstacleToSigning(log, page, now);
   if (!obstacle && !locked) {
     return (
-      <SigningForm {...heading} onSign={drawn => signDays([page], drawn)}>
+      <SigningForm {...heading} onSign={drawn => signAndGoOn(page, drawn)}>
         {summary}
       </SigningForm>
     );

@@ -4,6 +4,7 @@ import { DUTIES, type Duty } from '../../../domain/duty';
 import type { EntryInput } from '../../../domain/edits/entries';
 import type { DutyEntry } from '../../../domain/records';
 import { minuteOf, type LogDate, type Minute } from '../../../domain/time';
+import { whereaboutsAt } from '../../../domain/trip';
 import {
   entryNotesSchema,
   typedEntryNotes,
@@ -24,6 +25,7 @@ import {
   useDriver,
   useNow,
   useReadNow,
+  useRecentLog,
 } from '../../../store/hooks';
 
 export const MINUTES_AGO = [0, 5, 15, 30] as const;
@@ -46,7 +48,8 @@ export function useStatusForm(
   date: LogDate,
 ): FormProps<TypedStatus, EntryInput> {
   const timeText = useWhen();
-  const { profile } = useDriver();
+  const log = useRecentLog();
+  const { profile } = log.driver;
   const current = useCurrentEntry();
   const now = useReadNow();
 
@@ -75,7 +78,7 @@ export function useStatusForm(
     });
 
   const form = useZodForm(schema, {
-    ...typedEntryNotes({ location: current?.location }),
+    ...typedEntryNotes(whereaboutsAt(log, useNow())),
     duty,
     when,
     at: blankMoment(date),

@@ -1,26 +1,33 @@
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useEffectEvent,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../domain/calendar';
 import type { DayPage } from '../../../domain/day/dayPage';
 import type { Segment } from '../../../domain/day/segments';
 import { isWork } from '../../../domain/duty';
-import { sum } from '../../../domain/lists';
 import { STATUSES } from '../../../domain/records';
 import { DAY, HOUR, type Minute } from '../../../domain/time';
-import { AppText } from '../../../shared/components/AppText';
 import {
   DayGraph,
   GRAPH_MARGIN,
   HOURS_PER_LABEL,
 } from '../../../shared/components/DayGraph';
+import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { Tappable } from '../../../shared/components/Tappable';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
-import { SPACE } from '../../../shared/constants/tokens';
+import { SPACE, TARGET } from '../../../shared/constants/tokens';
 import { themedStyles } from '../../../shared/hooks/useColors';
-import { COLUMN_WIDTH, columnMiddle, HOUR_GUTTER } from '../utils/columns';
-import { SegmentRow } from './SegmentRow';
+import { COLUMN_WIDTH, HOUR_GUTTER } from '../utils/columns';
+import { stripLayout } from '../utils/stripLayout';
+import { DayStrip } from './DayStrip';
+import { SegmentLabel } from './SegmentLabel';
 
 const JUMP = HOURS_PER_LABEL * HOUR;
 
@@ -45,30 +52,35 @@ export function DayColumns({
   const { t } = useTranslation();
   const styles = useStyles();
   const scroll = useRef<ScrollView>(null);
-  const heights = useRef(new Map<string, number>());
+  const [heights, setHeights] = useState<Record<string, number>>({});
   const [opened, setOpened] = useState(false);
+  const layout = stripLayout(
+    page,
+    page.segments.map(segment => heights[keyOf(segment)] ?? TARGET.least),
+  );
 
-  function scrollTo(at: Minute, animated: boolean): void {
-    const above = page.segments.map(segment => {
-      const passed = (at - segment.from) / (segment.to - segment.from || 1);
-      return (
-        (heights.current.get(keyOf(segment)) ?? 0) *
-        Math.max(0, Math.min(1, passed))
-      );
-    });
+  const scrollTo = (at: Minute, animated: boolean): void =>
     scroll.current?.scrollTo({
-      y: Math.max(0, sum(above) - SPACE.md),
+      y: Math.max(0, layout.y(at) - TARGET.least),
       animated,
     });
-  }
 
-  function measured(segment: Segment, height: number): void {
-    heights.current.set(keyOf(segment), height);
-    if (!opened && heights.current.size >= page.segments.length) {
+  // A covered screen measures as nothing, and must keep its layout for when it shows again.
+  const measured = (segment: Segment, height: number): void =>
+    setHeights(known =>
+      height === 0 || known[keyOf(segment)] === height
+        ? known
+        : { ...known, [keyOf(segment)]: height },
+    );
+
+  const placed = page.segments.every(segment => heights[keyOf(segment)]);
+  const openAtWork = useEffectEvent(() => scrollTo(openingMinute(page), false));
+  useEffect(() => {
+    if (placed && !opened) {
+      openAtWork();
       setOpened(true);
-      scrollTo(openingMinute(page), false);
     }
-  }
+  }, [opened, placed]);
 
   return (
     <>
@@ -92,17 +104,13 @@ export function DayColumns({
       </View>
       <Row aria-hidden gap="none" style={styles.headings}>
         {STATUSES.map(line => (
-          <AppText
-            key={line}
-            variant="caption"
-            color={DUTY_LOOK[line].color}
-            room="fixed"
-            centered
-            numberOfLines={1}
-            style={styles.heading}
-          >
-            {t(`timeline.columns.${line}`)}
-          </AppText>
+          <View key={line} style={styles.heading}>
+            <Icon
+              name={DUTY_LOOK[line].icon}
+              color={DUTY_LOOK[line].color}
+              size={18}
+            />
+          </View>
         ))}
       </Row>
       <ScrollView
@@ -111,24 +119,15 @@ export function DayColumns({
         testID="day-columns"
         style={!opened && styles.unplaced}
       >
-        {STATUSES.map(line => (
-          <View
-            key={line}
-            style={[
-              styles.lane,
-              { left: columnMiddle(line) - COLUMN_WIDTH / 2 + 1 },
-            ]}
-          />
-        ))}
-        {page.segments.map(segment => (
-          <SegmentRow
+        <DayStrip page={page} layout={layout} onOpen={onOpen} />
+        {page.segments.map((segment, index) => (
+          <SegmentLabel
             key={keyOf(segment)}
             page={page}
             segment={segment}
+            top={layout.labelTops[index]!}
             onPress={() => onOpen(segment)}
-            onLayout={event =>
-              measured(segment, event.nativeEvent.layout.height)
-            }
+            onHeight={height => measured(segment, height)}
           />
         ))}
       </ScrollView>
@@ -149,13 +148,6 @@ const useStyles = themedStyles(colors =>
       borderBottomWidth: 1,
       borderBottomColor: colors.hairline,
     },
-    heading: { width: COLUMN_WIDTH, letterSpacing: -0.3 },
-    lane: {
-      position: 'absolute',
-      top: 0,
-      bottom: 0,
-      width: COLUMN_WIDTH - 2,
-      backgroundColor: colors.surface,
-    },
+    heading: { width: COLUMN_WIDTH, alignItems: 'center' },
   }),
 );

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Segment } from '../../../domain/day/segments';
 import type { Minute } from '../../../domain/time';
 import { Button, IconButton } from '../../../shared/components/Button';
 import { CalendarSheet } from '../../../shared/components/CalendarSheet';
 import { DayNotes } from '../../../shared/components/DayNotes';
+import { DaySum } from '../../../shared/components/DaySum';
+import { DayTotals } from '../../../shared/components/DayTotals';
 import { Column, Row } from '../../../shared/components/Layout';
 import { PendingScreen } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
@@ -14,7 +16,6 @@ import { SPACE } from '../../../shared/constants/tokens';
 import { useChangeDay, useDay } from '../../../shared/hooks/useDay';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../store/hooks';
-import { ColumnTotals } from '../components/ColumnTotals';
 import { DayColumns } from '../components/DayColumns';
 import { DaySelector } from '../components/DaySelector';
 
@@ -74,12 +75,29 @@ export function TimelineScreen({
       }
       footer={
         <>
-          <ColumnTotals page={page} />
-          <Row align="stretch">
+          <Row>
+            <Column fill>
+              <DayTotals totals={page.totals} />
+            </Column>
+            <View style={styles.sum}>
+              <DaySum page={page} />
+            </View>
+          </Row>
+          <Row align="stretch" gap="xs">
             <Button
               fill
               kind="secondary"
-              label={t('details.title')}
+              label={t('fill.open')}
+              onPress={() =>
+                changeDay(page, () =>
+                  navigation.navigate('FillIn', { first: date, last: date }),
+                )
+              }
+            />
+            <Button
+              fill
+              kind="secondary"
+              label={t('timeline.details')}
               onPress={() =>
                 changeDay(page, () =>
                   navigation.navigate('DayDetails', { date }),
@@ -115,5 +133,6 @@ export function TimelineScreen({
 }
 
 const styles = StyleSheet.create({
+  sum: { maxWidth: 84 },
   top: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -28,9 +28,9 @@ export function ClockCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { inWords } = useFormat();
-  const { limit, remaining, overBy, urgency } = reading;
+  const { limit, remaining, overBy, urgency, waived } = reading;
   const look = URGENCY_LOOK[urgency];
-  const dueNow = rule === 'break' && remaining === 0;
+  const dueNow = rule === 'break' && remaining === 0 && !waived;
   const spoken = [
     dueNow
       ? t('clocks.breakDueSpoken')
@@ -39,6 +39,7 @@ export function ClockCard({
           ...figureFor({ rule, limit }),
         }),
     overBy > 0 && t('clocks.overBySpoken', { time: inWords(overBy) }),
+    waived && t('clocks.waived'),
   ];
   const borderColor = useColors()[look.border];
 
@@ -88,7 +89,9 @@ export function ClockCard({
           >
             {overBy > 0
               ? t('clocks.overBy', { time: formatDuration(overBy) })
-              : t('clocks.of', { limit: formatDuration(limit) })}
+              : t(waived ? 'clocks.waived' : 'clocks.of', {
+                  limit: formatDuration(limit),
+                })}
           </AppText>
         </Row>
       </View>

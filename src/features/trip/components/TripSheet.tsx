@@ -7,10 +7,10 @@ import { currentVehicle, knownTripAt } from '../../../domain/trip';
 import { Chip, ChipStrip } from '../../../shared/components/Chip';
 import { IconDisc } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
-import { Suggestions } from '../../../shared/forms/EntryFields';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { listText, LONGEST, optionalText } from '../../../shared/forms/schemas';
+import { Suggestions } from '../../../shared/forms/Suggestions';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useAnnounceChange } from '../../../shared/hooks/useAnnounceChange';
@@ -102,6 +102,7 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
         <TextField
           name="trailers"
           label={t('details.trailers')}
+          selectTextOnFocus
           holds="code"
           fill
         />
@@ -117,6 +118,7 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
         name="shipments"
         label={t('details.shippingDocs')}
         hint={t('details.shippingHint')}
+        selectTextOnFocus
       />
       <Row role="radiogroup" aria-label={t('trip.noLoad')}>
         <Chip

@@ -12,9 +12,10 @@ import {
   type BookName,
 } from '../../../domain/hours/ruleBooks';
 import { EXEMPTIONS, type Profile } from '../../../domain/records';
+import type { LogDate } from '../../../domain/time';
 import { Section } from '../../components/Card';
 import { CheckField, RadioField } from '../ChoiceFields';
-import { ListField } from '../PickerFields';
+import { DateField, ListField } from '../PickerFields';
 import { oneOf } from '../schemas';
 
 const [USUAL_RESTART, SHORT_RESTART] = RESTART_HOURS;
@@ -24,32 +25,39 @@ export const rulesSchema = z
     book: z.enum(BOOK_NAMES),
     cycle: z.enum(CYCLES),
     exemption: oneOf(EXEMPTIONS),
+    malfunctionOn: z.string(),
     shortRestart: z.boolean(),
     farmWork: z.boolean(),
   })
   .transform(({ shortRestart, ...rest }) => ({
     ...rest,
+    malfunctionOn:
+      rest.exemption === 'eld_malfunction' ? rest.malfunctionOn : undefined,
     restartHours: shortRestart ? SHORT_RESTART : USUAL_RESTART,
   }));
 
 type TypedRules = z.input<typeof rulesSchema>;
 
-export function typedRules(profile?: Profile): TypedRules {
+export function typedRules(today: LogDate, profile?: Profile): TypedRules {
   const { book, cycle, restartHours } = profile ?? FEDERAL_RULES;
   return {
     book,
     cycle,
     exemption: profile?.exemption ?? '',
+    malfunctionOn: profile?.malfunctionOn ?? today,
     shortRestart: restartHours === SHORT_RESTART,
     farmWork: profile?.farmWork ?? false,
   };
 }
 
-export function RulesFields(): ReactElement {
+export function RulesFields({ today }: { today: LogDate }): ReactElement {
   const { t } = useTranslation();
   const { setValue } = useFormContext<TypedRules>();
-  const [book, cycle] = useWatch<TypedRules, ['book', 'cycle']>({
-    name: ['book', 'cycle'],
+  const [book, cycle, exemption] = useWatch<
+    TypedRules,
+    ['book', 'cycle', 'exemption']
+  >({
+    name: ['book', 'cycle', 'exemption'],
   });
   const { cycles } = RULE_BOOKS[book];
   useEffect(() => {
@@ -72,6 +80,14 @@ export function RulesFields(): ReactElement {
             detail: t(`exemptions.${value}.detail`),
           }))}
         />
+        {exemption === 'eld_malfunction' && (
+          <DateField
+            name="malfunctionOn"
+            label={t('malfunction.date')}
+            hint={t('malfunction.dateHint')}
+            latest={today}
+          />
+        )}
       </Section>
       <Section title={t('rules.hours')}>
         <ListField

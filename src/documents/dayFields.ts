@@ -1,0 +1,105 @@
+// What a day's record says, as plain text, for the printed page and the roadside view alike.
+import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
+import type { DayPage } from '../domain/day/dayPage';
+import { homeTerminalOf } from '../domain/day/letterhead';
+import { SHORT_HAUL } from '../domain/hours/ruleBooks';
+import { isShortHaul } from '../domain/hours/shortHaul';
+import type { DayCarrier } from '../domain/records';
+import { formatDuration, HOUR } from '../domain/time';
+import {
+  carrierName,
+  dateAndTime,
+  licenseOf,
+  milesOf,
+  rulesName,
+} from './wording';
+
+/** A label, its value, and its share of a printed row's width. */
+export type Field = [label: string, value: string, share?: number];
+
+export const TIME_RECORD = 'Short-haul time record, 49 CFR 395.1(e)(1)';
+
+export function pageTitle({ shortHaul }: DayPage): string {
+  return isShortHaul(shortHaul)
+    ? 'Driver’s Time Record'
+    : 'Driver’s Record of Duty Status';
+}
+
+export function carrierFields(carrier: DayCarrier, zone: string): Field[][] {
+  return [
+    [
+      ['Carrier', carrierName(carrier, zone), 3],
+      ['USDOT number', carrier.usdot],
+    ],
+    [
+      ['Main office address', carrier.mainOffice],
+      ['Home terminal', homeTerminalOf(carrier)],
+    ],
+  ];
+}
+
+/** What 49 CFR 395.8(d) requires above the grid, in rows. A time record leaves out those that are empty. */
+export function headingFields(page: DayPage): Field[][] {
+  const { letterhead, details, start } = page;
+  const { homeTz } = letterhead;
+  const startsAt =
+    timeOfDay(homeTz, start) === 0 ? 'Midnight' : formatTime(homeTz, start);
+  const rows: Field[][] = [
+    [
+      ['Driver', letterhead.driverName, 2],
+      ['License', licenseOf(letterhead)],
+      ['Co-driver', details.coDrivers.join(', ') || 'None'],
+    ],
+    ...letterhead.carriers.flatMap(carrier => carrierFields(carrier, homeTz)),
+    [
+      ['Truck or tractor', details.trucks.join(', ')],
+      ['Trailer', details.trailers.join(', ')],
+      [
+        'Shipping documents, or shipper and commodity',
+        details.shipments.join(', '),
+        2,
+      ],
+    ],
+    [
+      ['Total miles driving today', milesOf(page)],
+      ['Cycle', rulesName(letterhead), 1.4],
+      [
+        '24-hour period starts',
+        `${startsAt}, home terminal time (${zoneAbbreviation(homeTz, start)})`,
+        1.6,
+      ],
+    ],
+  ];
+  return isShortHaul(page.shortHaul)
+    ? rows
+        .map(row => row.filter(([, value]) => value))
+        .filter(row => row.length > 0)
+    : rows;
+}
+
+export function shortHaulStatement({ shortHaul }: DayPage): string {
+  const { airMiles, span } = SHORT_HAUL;
+  const claim =
+    shortHaul?.standing === 'met'
+      ? `Stayed within ${airMiles} air miles, returned, and was released within ${
+          span / HOUR
+        } hours.`
+      : `Working within ${airMiles} air miles. Release is due within ${
+          span / HOUR
+        } hours of reporting.`;
+  return `${claim} On-duty time may include driving.`;
+}
+
+export function timeRecordFields({
+  shortHaul,
+  letterhead: { homeTz },
+}: DayPage): Field[][] {
+  return (shortHaul?.timeRecords ?? []).map(({ start, end, minutesWorked }) => [
+    ['Reported for duty', dateAndTime(homeTz, start)],
+    [
+      'Released from duty',
+      shortHaul?.standing === 'met' ? dateAndTime(homeTz, end) : 'Not yet',
+    ],
+    ['Total hours on duty', formatDuration(minutesWorked)],
+  ]);
+}

@@ -1,0 +1,2 @@
+export { useLogDays } from './hooks/useLogDays';
+export { useMalfunction } from './hooks/useMalfunction';

@@ -1,0 +1,1 @@
+export { FillInScreen } from './screens/FillInScreen';
