@@ -3,6 +3,7 @@ import { loggedLists } from '../../src/domain/day/details';
 import { letterheadOf } from '../../src/domain/day/letterhead';
 import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
+import { ROADSIDE_DAYS } from '../../src/domain/hours/ruleBooks';
 import { groupBy } from '../../src/domain/lists';
 import type { Log } from '../../src/domain/log';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
@@ -15,7 +16,9 @@ import {
 } from '../../src/domain/report';
 import {
   addDays,
+  countDates,
   datesThrough,
+  DAY,
   isoOf,
   minuteOf,
   type LogDate,
@@ -179,6 +182,10 @@ export function sampleLogbook({
     };
     log.days[date] = {
       ...day,
+      sentAt:
+        countDates(date, today) > ROADSIDE_DAYS - 2
+          ? isoOf(midnight + 2 * DAY)
+          : undefined,
       signed: {
         at: isoOf(Math.max(midnight, minuteOf(last.startAt))),
         digest: digestOf(whole, details),

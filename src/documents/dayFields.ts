@@ -2,13 +2,20 @@
 import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import { homeTerminalOf } from '../domain/day/letterhead';
+import { minutesWorked } from '../domain/day/pageFacts';
+import { movesTruck } from '../domain/duty';
+import { formatNumber } from '../domain/formatNumber';
 import { SHORT_HAUL } from '../domain/hours/ruleBooks';
 import { isShortHaul } from '../domain/hours/shortHaul';
-import type { DayCarrier } from '../domain/records';
-import { formatDuration, HOUR } from '../domain/time';
+import { lengthOf } from '../domain/hours/stretches';
+import type { DayCarrier, Letterhead } from '../domain/records';
+import { formatDuration, HOUR, minuteOf } from '../domain/time';
+import { timeOn } from '../i18n/describeHours';
 import {
   carrierName,
   dateAndTime,
+  DUTY_NAMES,
+  inEnglish,
   licenseOf,
   milesOf,
   rulesName,
@@ -102,4 +109,97 @@ export function timeRecordFields({
     ],
     ['Total hours on duty', formatDuration(minutesWorked)],
   ]);
+}
+
+const HATCHED = {
+  notRecorded: 'Not recorded',
+  beforeLog: 'Before this log',
+  notElapsed: 'Not yet elapsed',
+  unreadable: 'Record unreadable',
+};
+
+export type ChangeLine = Record<
+  'time' | 'status' | 'hours' | 'place' | 'odometer' | 'remark',
+  string
+>;
+
+export function changeLines(page: DayPage): ChangeLine[] {
+  return page.segments.map(segment => {
+    const [time, hours] = [
+      timeOn(page, segment.from, inEnglish),
+      formatDuration(lengthOf(segment)),
+    ];
+    if (segment.kind !== 'logged') {
+      return {
+        time,
+        status: HATCHED[segment.kind],
+        hours,
+        place: '',
+        odometer: '',
+        remark: 'Hatched on the grid',
+      };
+    }
+    const { status, special, startAt, location, odometer, remark } =
+      segment.entry;
+    const continued = minuteOf(startAt) < segment.from;
+    return {
+      time,
+      status: DUTY_NAMES[status],
+      hours,
+      // A truck that was moving at midnight had left that place behind.
+      place: continued && movesTruck(segment.entry) ? '' : location,
+      odometer:
+        continued || odometer === undefined ? '' : formatNumber(odometer),
+      remark: [
+        special !== 'none' && DUTY_NAMES[special],
+        continued ? 'Continued from the day before' : remark,
+      ]
+        .filter(Boolean)
+        .join(' '),
+    };
+  });
+}
+
+/** What the grid can't show. */
+export function gridNotices({ priorMinutes, unreadable }: DayPage): string[] {
+  return [
+    priorMinutes > 0 &&
+      `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
+        priorMinutes,
+      )} hours on duty on this date before this log began. They count in the recap and are not drawn on the grid.`,
+    unreadable > 0 &&
+      'Part of this day’s stored record is damaged. That time is not counted as off duty.',
+  ].flatMap(text => text || []);
+}
+
+export function recapTitle({ letterhead }: DayPage): string {
+  return `Recap, counted from any ${letterhead.restartHours}-hour restart`;
+}
+
+export function recapFields(page: DayPage): Field[] {
+  const { cycleDays, usedInCycle, carriedToTomorrow, availableTomorrow } =
+    page.recap;
+  return [
+    ['On duty today', formatDuration(minutesWorked(page))],
+    [
+      `Last ${cycleDays - 1} days, with today`,
+      formatDuration(carriedToTomorrow),
+    ],
+    ['Available tomorrow', formatDuration(availableTomorrow)],
+    [`Last ${cycleDays} days, with today`, formatDuration(usedInCycle)],
+  ];
+}
+
+/** The driver and the latest carrier. */
+export function whoseFields(letterhead: Letterhead): Field[][] {
+  return [
+    [
+      ['Driver', letterhead.driverName, 3],
+      ['License', licenseOf(letterhead)],
+    ],
+    ...carrierFields(
+      { ...letterhead.carriers.at(-1)!, worked: undefined },
+      letterhead.homeTz,
+    ),
+  ];
 }

@@ -1,11 +1,9 @@
-import { sum } from '../domain/lists';
-import type { Letterhead } from '../domain/records';
-import type { Minute } from '../domain/time';
+import { unique } from '../domain/lists';
 import { html, type Html } from './html';
+import { boxes, flatParts, heightOf, type Part, type Parts } from './parts';
 import { STYLE } from './style';
-import { dateAndTime } from './wording';
 
-/** Each page starts on a new sheet of US Letter. The printer adds the margins. */
+/** Each sheet is US Letter. The printer adds the margins. */
 export function documentOf(title: string, pages: Html[]): string {
   return html`<!DOCTYPE html>
     <html lang="en">
@@ -16,88 +14,64 @@ export function documentOf(title: string, pages: Html[]): string {
         ${STYLE}
       </head>
       <body>
-        ${pages.map(page => html`<section class="page">${page}</section>`)}
+        ${pages}
       </body>
     </html>`.markup;
 }
 
-export function pageHeader(title: string, date: string): Html {
-  return html`<header>
-    <h1>${title}</h1>
-    <b>${date}</b>
-  </header>`;
+/** Ten inches are 960 pixels. The rest is spare, as printers differ. */
+const SHEET_HEIGHT = 935;
+const HEADER_HEIGHT = 30;
+
+/** Whose page it is. Every sheet after its first repeats this. */
+export interface PageHeading {
+  title: string;
+  /** Its date, or its section. */
+  aside: string;
+  driverName: string;
+  carriers: { name: string }[];
 }
 
-/** A label, its value, and its share of the row's width. */
-type Box = [label: string, value: Html | string, share?: number];
-
-function boxRow(row: Box[]): Html {
-  const shares = sum(row.map(([, , share = 1]) => share));
-  const box = ([label, value, share = 1]: Box): Html =>
-    html`<div class="box" style="width: ${(share / shares) * 100}%">
-      <small>${label}</small><b>${value}</b>
-    </div>`;
-  return html`<div class="row">${row.map(box)}</div>`;
-}
-
-export function boxes(...rows: Box[][]): Html {
-  return html`<div class="boxes">${rows.map(boxRow)}</div>`;
-}
-
-/** Columns are a heading and a width in percent. The headings repeat on each sheet. */
-export function table(
-  columns: [string, number][],
-  rows: (Html | string)[][],
+/**
+ * Lays a page out on as many sheets as it needs. A phone's printer can neither number
+ * sheets nor repeat a heading, so the breaks are chosen here.
+ */
+export function sheetsOf(
+  { title, aside, driverName, carriers }: PageHeading,
+  ...content: Parts[]
 ): Html {
-  const headings = columns.map(
-    ([name, width]) => html`<th style="width: ${width}%">${name}</th>`,
-  );
-  const row = (cells: (Html | string)[]): Html =>
-    html`<tr>
-      ${cells.map(cell => html`<td>${cell}</td>`)}
-    </tr>`;
-  return html`<table>
-    <thead>
-      <tr>
-        ${headings}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows.map(row)}
-    </tbody>
-  </table>`;
-}
-
-/** A titled part that is never split between sheets. */
-export function block(title: string, content: Html | Html[]): Html {
-  return html`<div class="together">
-    <h2>${title}</h2>
-    ${content}
-  </div>`;
-}
-
-export function signatureImage(
-  png: string | undefined,
-  otherwise: string,
-): Html | string {
-  return png
-    ? html`<img alt="Signature" src="data:image/png;base64,${png}" />`
-    : otherwise;
-}
-
-export function signatureBoxes(
-  { driverName, homeTz }: Letterhead,
-  signedAt: Minute | null,
-  signature?: string,
-): Html {
-  return boxes([
-    [
-      `Driver’s signature: ${driverName}`,
-      signatureImage(
-        signedAt === null ? undefined : signature,
-        'NOT CERTIFIED',
-      ),
-    ],
-    ['Signed', signedAt === null ? '' : dateAndTime(homeTz, signedAt)],
+  const whose = boxes([
+    ['Driver', driverName],
+    ['Carrier', unique(carriers.map(({ name }) => name)).join('; ')],
   ]);
+  const sheets: Part[][] = [[]];
+  let run: Part[] = [];
+  for (const part of flatParts(content)) {
+    run.push(part);
+    if (!part.staysWithNext) {
+      if (
+        HEADER_HEIGHT + heightOf(sheets.at(-1)!) + heightOf(run) >
+        SHEET_HEIGHT
+      ) {
+        sheets.push([...whose, ...(run[0]!.continuedUnder ?? [])]);
+      }
+      sheets.at(-1)!.push(...run);
+      run = [];
+    }
+  }
+  sheets.at(-1)!.push(...run);
+
+  return html`${sheets.map(
+    (parts, index) =>
+      html`<section class="page">
+        <header>
+          <h1>${title}</h1>
+          <b
+            >${aside}${sheets.length > 1 &&
+            `, page ${index + 1} of ${sheets.length}`}</b
+          >
+        </header>
+        ${parts}
+      </section>`,
+  )}`;
 }

@@ -3,9 +3,11 @@ import { formatTime, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import { hasRecord } from '../domain/day/pageFacts';
 import { minutesOfKind } from '../domain/day/segments';
-import type { DutyEntry } from '../domain/records';
+import type { JudgedClaim } from '../domain/hours/claims';
+import type { DayCarrier, DutyEntry } from '../domain/records';
 import { formatDuration, minuteOf } from '../domain/time';
-import { DUTY_NAMES, violationName } from './wording';
+import { describeClaim } from '../i18n/describeHours';
+import { DUTY_NAMES, inEnglish, violationName } from './wording';
 
 const COLUMNS = [
   'Date',
@@ -35,12 +37,36 @@ const COLUMNS = [
   'Short-haul',
   'Violations',
   'Certified',
+  'Carrier',
+  'USDOT',
+  'Claims',
 ] as const;
 
 type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number>>;
 
 /** Tells a spreadsheet that the file is UTF-8, so that accents survive. */
 const BYTE_ORDER_MARK = '\ufeff';
+
+function carrierAt(
+  { letterhead: { carriers } }: DayPage,
+  instant: string,
+): DayCarrier {
+  return (
+    carriers.filter(({ worked }) => worked && worked.from <= instant).at(-1) ??
+    carriers[0]!
+  );
+}
+
+function carrierColumns(carriers: DayCarrier[]): CsvRow {
+  return {
+    Carrier: carriers.map(({ name }) => name).join('; '),
+    USDOT: carriers.map(({ usdot }) => usdot).join('; '),
+  };
+}
+
+function claimsText(page: DayPage, claims: JudgedClaim[]): string {
+  return claims.map(claim => describeClaim(page, claim, inEnglish)).join(' ');
+}
 
 function entryRow(page: DayPage, entry: DutyEntry): CsvRow {
   const at = minuteOf(entry.startAt);
@@ -53,6 +79,11 @@ function entryRow(page: DayPage, entry: DutyEntry): CsvRow {
     Place: entry.location,
     Odometer: entry.odometer,
     Remark: entry.remark,
+    ...carrierColumns([carrierAt(page, entry.startAt)]),
+    Claims: claimsText(
+      page,
+      page.claims.filter(claim => claim.at === at),
+    ),
   };
 }
 
@@ -90,6 +121,7 @@ function totalsRow(page: DayPage): CsvRow {
       .map(violation => `${violationName(page, violation)}.`)
       .join(' '),
     Certified: page.signedAt === null ? 'No' : 'Yes',
+    Claims: claimsText(page, page.claims),
   };
 }
 
@@ -100,6 +132,7 @@ export function logCsv(pages: DayPage[]): string {
       row => ({
         Date: page.date,
         Driver: page.letterhead.driverName,
+        ...carrierColumns(page.letterhead.carriers),
         ...row,
       }),
     ),

@@ -1,13 +1,13 @@
 import { hourMarks } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
+import { gridOf, type DayGrid } from '../domain/day/grid';
 import { dayTotal } from '../domain/day/pageFacts';
 import { STATUSES } from '../domain/records';
 import { formatDuration, formatSignedDuration, HOUR } from '../domain/time';
-import { gridOf, type DayGrid } from '../domain/day/grid';
 import { html, type Html } from './html';
+import { PAGE_WIDTH, type Part } from './parts';
 import { DUTY_NAMES } from './wording';
 
-const PAGE_WIDTH = 720;
 const LEFT = 90;
 const TOP = 14;
 const WIDTH = 576;
@@ -124,15 +124,11 @@ export function sumRows(page: DayPage): [string, string][] {
 }
 
 /** The graph grid of 49 CFR 395.8(g), with each line's total at the right. */
-export function logGrid(page: DayPage): Html {
+export function logGrid(page: DayPage): Part {
   const grid = gridOf(page, WIDTH, ROW);
   const hours = hourMarks(page.letterhead.homeTz, page.start, page.end);
   const sums = sumRows(page);
   const height = TOP + grid.height + LABEL_ROOM + sums.length * SUM_ROW + 2;
-  const rules = [
-    ...hours.map(({ at }) => `M${grid.x(at)} 0V${grid.height}`),
-    ...[0, 1, 2, 3, 4].map(row => `M0 ${row * ROW}H${RIGHT_EDGE}`),
-  ];
   const parts = [
     hours.map(({ at, hour }) => hourHeading(grid.x(at), hour)),
     STATUSES.map((line, index) => [
@@ -162,13 +158,13 @@ export function logGrid(page: DayPage): Html {
       ];
     }),
     path(hatching(page, grid), 0.4),
-    path(rules.join(''), 0.7),
+    path(grid.rules(hours, RIGHT_EDGE), 0.7),
     path(quarterHourTicks(page, grid), 0.5),
     path(grid.steppedLine(page.segments), 2.6),
     path(grid.bars('D', page.violations), 8),
     specialLabels(page, grid),
   ];
-  return html`<svg
+  const svg = html`<svg
     role="img"
     aria-label="24-hour duty status grid"
     viewBox="${-LEFT} ${-TOP} ${PAGE_WIDTH} ${height}"
@@ -176,4 +172,5 @@ export function logGrid(page: DayPage): Html {
   >
     ${parts}
   </svg>`;
+  return { ...svg, height };
 }

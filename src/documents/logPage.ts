@@ -1,157 +1,93 @@
 import type { DayPage, PageWithSignature } from '../domain/day/dayPage';
-import { minutesWorked } from '../domain/day/pageFacts';
-import type { Segment } from '../domain/day/segments';
-import { formatNumber } from '../domain/formatNumber';
 import { isShortHaul } from '../domain/hours/shortHaul';
-import { formatDuration, minuteOf } from '../domain/time';
-import { describeSpan, timeOn } from '../i18n/describeHours';
+import { describeSpan } from '../i18n/describeHours';
 import {
+  changeLines,
+  gridNotices,
   headingFields,
   pageTitle,
+  recapFields,
+  recapTitle,
   shortHaulStatement,
   TIME_RECORD,
   timeRecordFields,
 } from './dayFields';
-import { block, boxes, pageHeader, signatureBoxes, table } from './document';
-import { html, type Html } from './html';
+import { sheetsOf } from './document';
+import type { Html } from './html';
 import { logGrid } from './logGrid';
 import {
-  CERTIFICATION,
-  DUTY_NAMES,
+  boxes,
+  certification,
+  closedBy,
+  heading,
+  notice,
+  paragraph,
+  table,
+  type Parts,
+} from './parts';
+import {
   exceptionLines,
   exemptionClaim,
   inEnglish,
   longDate,
   MANUAL_RECORD,
-  shortDate,
   violationName,
 } from './wording';
 
-const HATCHED = {
-  notRecorded: 'Not recorded',
-  beforeLog: 'Before this log',
-  notElapsed: 'Not yet elapsed',
-  unreadable: 'Record unreadable',
-};
-
-function changeRow(page: DayPage, segment: Segment): (Html | string)[] {
-  const time = timeOn(page, segment.from, inEnglish);
-  const length = formatDuration(segment.to - segment.from);
-  if (segment.kind !== 'logged') {
-    return [time, HATCHED[segment.kind], length, '', '', 'Hatched on the grid'];
-  }
-  const { status, special, startAt, location, odometer, remark } =
-    segment.entry;
-  const mark = special !== 'none' && [html`<b>${DUTY_NAMES[special]}</b>`, ' '];
-  if (minuteOf(startAt) < segment.from) {
-    return [
-      time,
-      DUTY_NAMES[status],
-      length,
-      '',
-      '',
-      html`${mark}Continued from the day before`,
-    ];
-  }
-  const reading = odometer === undefined ? '' : formatNumber(odometer);
-  return [
-    time,
-    DUTY_NAMES[status],
-    length,
-    location,
-    reading,
-    html`${mark}${remark}`,
-  ];
-}
-
-function notices(page: DayPage): Html[] {
-  const { priorMinutes, unreadable } = page;
-  return [
-    priorMinutes > 0 &&
-      `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
-        priorMinutes,
-      )} hours on duty on this date before this log began. They count in the recap and are not drawn on the grid.`,
-    unreadable > 0 &&
-      'Part of this day’s stored record is damaged. That time is not counted as off duty.',
-  ].flatMap(notice =>
-    notice ? html`<p class="notice"><b>${notice}</b></p>` : [],
-  );
-}
-
-function violations(page: DayPage): Html {
-  const lines = page.violations.map(violation => {
-    return html`<p>
-      <b>${violationName(page, violation)}:</b> ${describeSpan(
+function violations(page: DayPage): Parts {
+  const lines = page.violations.map(violation =>
+    paragraph(
+      `${violationName(page, violation)}: ${describeSpan(
         page,
         violation,
         inEnglish,
-      )}.
-    </p>`;
-  });
-  return lines.length > 0
-    ? block('Violations', lines)
-    : html`<p><b>Violations:</b> none recorded.</p>`;
-}
-
-function timeRecord(page: DayPage): Html | false {
-  return (
-    isShortHaul(page.shortHaul) &&
-    block(TIME_RECORD, [
-      html`<p>${shortHaulStatement(page)}</p>`,
-      boxes(...timeRecordFields(page)),
-    ])
-  );
-}
-
-function recapBox(page: DayPage): Html {
-  const { cycleDays, usedInCycle, carriedToTomorrow, availableTomorrow } =
-    page.recap;
-  return block(
-    `Recap, counted from any ${page.letterhead.restartHours}-hour restart`,
-    boxes([
-      ['On duty today', formatDuration(minutesWorked(page))],
-      [
-        `Last ${cycleDays - 1} days, with today`,
-        formatDuration(carriedToTomorrow),
-      ],
-      ['Available tomorrow', formatDuration(availableTomorrow)],
-      [`Last ${cycleDays} days, with today`, formatDuration(usedInCycle)],
-    ]),
-  );
-}
-
-function signatureBlock({ page, signature }: PageWithSignature): Html {
-  const { signedAt, letterhead, date } = page;
-  return block(`Certification for ${shortDate(date)}`, [
-    html`<p>${CERTIFICATION}</p>`,
-    signatureBoxes(letterhead, signedAt, signature),
-    html`<p>${MANUAL_RECORD} ${exemptionClaim(letterhead, date)}</p>`,
-  ]);
-}
-
-export function logPage(signed: PageWithSignature): Html {
-  const { page } = signed;
-  return html`${[
-    pageHeader(pageTitle(page), longDate(page.date)),
-    boxes(...headingFields(page)),
-    timeRecord(page),
-    logGrid(page),
-    notices(page),
-    html`<h2>Changes of duty status and remarks</h2>`,
-    table(
-      [
-        [shortDate(page.date), 12],
-        ['Status', 15],
-        ['Hours', 7],
-        ['Place', 25],
-        ['Odometer', 10],
-        ['Remarks', 31],
-      ],
-      page.segments.map(segment => changeRow(page, segment)),
+      )}.`,
     ),
-    exceptionLines(page).map(line => html`<p class="tight">${line}</p>`),
-    violations(page),
-    recapBox(page),
-    signatureBlock(signed),
-  ]}`;
+  );
+  return lines.length > 0
+    ? [heading('Violations'), lines]
+    : paragraph('Violations: none recorded.');
+}
+
+export function logPage({ page, signature }: PageWithSignature): Html {
+  const { letterhead, date, signedAt } = page;
+  const changes = table(
+    'Changes of duty status and remarks',
+    [
+      ['Time', page.clockChange ? 14 : 10],
+      ['Status', 15],
+      ['Hours', 7],
+      ['Place', 25],
+      ['Odometer', 10],
+      ['Remarks', page.clockChange ? 29 : 33],
+    ],
+    changeLines(page).map(
+      ({ time, status, hours, place, odometer, remark }) => [
+        time,
+        status,
+        hours,
+        place,
+        odometer,
+        remark,
+      ],
+    ),
+  );
+  return sheetsOf(
+    { ...letterhead, title: pageTitle(page), aside: longDate(date) },
+    boxes(...headingFields(page)),
+    isShortHaul(page.shortHaul) && [
+      heading(TIME_RECORD),
+      paragraph(shortHaulStatement(page)),
+      boxes(...timeRecordFields(page)),
+    ],
+    logGrid(page),
+    gridNotices(page).map(notice),
+    closedBy(
+      [changes, exceptionLines(page).map(paragraph), violations(page)],
+      heading(recapTitle(page)),
+      boxes(recapFields(page)),
+      certification(letterhead, signedAt, signature),
+      paragraph(`${MANUAL_RECORD} ${exemptionClaim(letterhead, date)}`),
+    ),
+  );
 }

@@ -1,10 +1,11 @@
 import { MALFUNCTION } from '../domain/hours/ruleBooks';
 import type { Letterhead } from '../domain/records';
 import type { LogDate, Minute } from '../domain/time';
-import { carrierFields } from './dayFields';
-import { boxes, pageHeader } from './document';
-import { html, type Html } from './html';
-import { dateAndTime, licenseOf, longDate } from './wording';
+import { whoseFields } from './dayFields';
+import { sheetsOf } from './document';
+import type { Html } from './html';
+import { boxes, heading, notice, paragraph } from './parts';
+import { dateAndTime, longDate } from './wording';
 
 /** The written notice that a driver owes the carrier. */
 export function malfunctionNotice(
@@ -13,31 +14,24 @@ export function malfunctionNotice(
   unit: string,
   now: Minute,
 ): Html {
-  const { driverName, carriers, homeTz } = letterhead;
-  return html`${[
-    pageHeader('Notice of ELD Malfunction', '49 CFR 395.34(a)(1)'),
-    html`<h2>To</h2>`,
-    boxes(...carrierFields({ ...carriers.at(-1)!, worked: undefined }, homeTz)),
-    html`<h2>From</h2>`,
-    boxes(
-      [
-        ['Driver', driverName, 2],
-        ['License', licenseOf(letterhead)],
-        ['Truck or tractor', unit],
-      ],
-      [
-        ['Date of the malfunction', longDate(on)],
-        ['Notice written', dateAndTime(homeTz, now)],
-      ],
+  return sheetsOf(
+    {
+      ...letterhead,
+      title: 'Notice of ELD Malfunction',
+      aside: '49 CFR 395.34(a)(1)',
+    },
+    boxes(...whoseFields(letterhead), [
+      ['Truck or tractor', unit],
+      ['Date of the malfunction', longDate(on)],
+      ['Notice written', dateAndTime(letterhead.homeTz, now)],
+    ]),
+    heading('To the carrier'),
+    notice('The electronic logging device that I use has malfunctioned.'),
+    paragraph(
+      'I am keeping my record of duty status by hand until it works again.',
     ),
-    html`<p class="notice">
-        <b>The electronic logging device that I use has malfunctioned.</b>
-      </p>
-      <p>I am keeping my record of duty status by hand until it works again.</p>
-      <p>
-        Under 49 CFR 395.34(d), the carrier has ${MALFUNCTION.repairDays} days
-        from learning of a malfunction to correct it, unless FMCSA extends that
-        time.
-      </p>`,
-  ]}`;
+    paragraph(
+      `Under 49 CFR 395.34(d), the carrier has ${MALFUNCTION.repairDays} days from learning of a malfunction to correct it, unless FMCSA extends that time.`,
+    ),
+  );
 }

@@ -2,20 +2,35 @@ import type { DayPage } from '../domain/day/dayPage';
 import type { PriorHoursPage } from '../domain/day/priorHoursPage';
 import { sum, unique } from '../domain/lists';
 import { formatDuration } from '../domain/time';
-import { carrierFields } from './dayFields';
-import { block, boxes, pageHeader, signatureBoxes, table } from './document';
-import { html, type Html } from './html';
-import {
-  CERTIFICATION,
-  dateAndTime,
-  licenseOf,
-  longDate,
-  shortDate,
-} from './wording';
+import { pageTitle, whoseFields, type Field } from './dayFields';
+import { sheetsOf } from './document';
+import type { Html } from './html';
+import { boxes, certification, heading, notice, table } from './parts';
+import { dateAndTime, longDate, shortDate } from './wording';
+
+export const PRIOR_HOURS = {
+  title: 'Driver’s Statement of Prior Hours',
+  aside: '49 CFR 395.8(j)(2)',
+  about: 'Time on duty before this log began, since any restart',
+};
 
 export function notLoggedNotice(days: DayPage[]): string {
   const dates = unique([days[0]!.date, days.at(-1)!.date]).map(shortDate);
   return `No record for ${dates.join(' to ')}: this log had not begun.`;
+}
+
+export function priorHoursTotals({
+  days,
+  relievedAt,
+  letterhead,
+}: PriorHoursPage): Field[] {
+  return [
+    [
+      'Total hours on duty',
+      formatDuration(sum(days.map(({ minutes }) => minutes))),
+    ],
+    ['Last relieved from duty', dateAndTime(letterhead.homeTz, relievedAt)],
+  ];
 }
 
 /** Stands in for the days before the log began: the driver's prior hours, or a note that there are none. */
@@ -27,53 +42,35 @@ export function openingPage(
   if (!letterhead) {
     return [];
   }
-  const heading = boxes(
-    [
-      ['Driver', letterhead.driverName, 3],
-      ['License', licenseOf(letterhead)],
-    ],
-    ...carrierFields(letterhead.carriers[0]!, letterhead.homeTz),
-  );
+  const whose = boxes(...whoseFields(letterhead));
   if (!priorHours) {
     return [
-      html`${pageHeader('Driver’s Record of Duty Status', '')}${heading}
-        <p class="notice"><b>${notLoggedNotice(notLogged)}</b></p>`,
+      sheetsOf(
+        { ...letterhead, title: pageTitle(notLogged[0]!), aside: '' },
+        whose,
+        notice(notLoggedNotice(notLogged)),
+      ),
     ];
   }
-  const { days, relievedAt, signedAt, signature } = priorHours;
-  const rows = days.map(({ date, minutes }) => [
-    longDate(date),
-    formatDuration(minutes),
-  ]);
+  const { days, signedAt, signature } = priorHours;
   return [
-    html`${[
-      pageHeader('Driver’s Statement of Prior Hours', '49 CFR 395.8(j)(2)'),
-      heading,
-      html`<h2>Time on duty before this log began, since any restart</h2>`,
+    sheetsOf(
+      { ...letterhead, ...PRIOR_HOURS },
+      whose,
       table(
+        PRIOR_HOURS.about,
         [
           ['Date', 40],
           ['Hours on duty', 60],
         ],
-        rows,
-      ),
-      block(
-        'In all',
-        boxes([
-          [
-            'Total hours on duty',
-            formatDuration(sum(days.map(({ minutes }) => minutes))),
-          ],
-          [
-            'Last relieved from duty',
-            dateAndTime(letterhead.homeTz, relievedAt),
-          ],
+        days.map(({ date, minutes }) => [
+          longDate(date),
+          formatDuration(minutes),
         ]),
       ),
-      block('Certification', [
-        html`<p>${CERTIFICATION}</p>`,
-        signatureBoxes(letterhead, signedAt, signature),
-      ]),
-    ]}`,
+      heading('In all'),
+      boxes(priorHoursTotals(priorHours)),
+      certification(letterhead, signedAt, signature),
+    ),
   ];
 }

@@ -7,8 +7,18 @@ import {
 } from '../domain/report';
 import { minuteOf } from '../domain/time';
 import { carrierFields } from './dayFields';
-import { block, boxes, pageHeader, signatureImage, table } from './document';
-import { html, type Html } from './html';
+import { sheetsOf } from './document';
+import type { Html } from './html';
+import {
+  boxes,
+  closedBy,
+  heading,
+  notice,
+  signatureImage,
+  table,
+  together,
+  type Part,
+} from './parts';
 import {
   dateAndTime,
   ITEM_NAMES,
@@ -21,7 +31,7 @@ import {
 
 const LOST_SIGNATURE = 'Signature unreadable';
 
-function heading(report: Report): Html {
+function reportBoxes(report: Report): Part[] {
   const { driverName, carrier, unit, plate, vinLast6 } = report.signedUnder;
   return boxes(
     [
@@ -55,9 +65,9 @@ function reviewedRow({ reportedOn, code, note, correction }: Defect): string[] {
 function correctionBlock(
   { code, correction }: Defect,
   signature: string | undefined,
-): Html {
-  return block(
-    `Correction, 49 CFR 396.11(a)(3): ${ITEM_NAMES[code]}`,
+): Part[] {
+  return together(
+    heading(`Correction, 49 CFR 396.11(a)(3): ${ITEM_NAMES[code]}`),
     correction
       ? boxes([
           ['Action', OUTCOME_NAMES[correction.outcome]],
@@ -65,7 +75,7 @@ function correctionBlock(
           ['Date', shortDate(correction.correctedOn)],
           ['Signature', signatureImage(signature, LOST_SIGNATURE), 2],
         ])
-      : html`<p class="notice"><b>NOT YET CORRECTED</b></p>`,
+      : notice('NOT YET CORRECTED'),
   );
 }
 
@@ -74,38 +84,44 @@ export function reportPage({
   driverSignature,
   correctionSignatures,
 }: SignedReport): Html {
-  const { date, homeTz, driverName } = report.signedUnder;
-  return html`${[
-    pageHeader('Driver’s Vehicle Inspection Report', longDate(date)),
-    heading(report),
-    html`<h2>Items inspected, 49 CFR 396.11(a)(1)</h2>`,
-    table(
+  const { date, homeTz, driverName, carrier } = report.signedUnder;
+  return sheetsOf(
+    {
+      title: 'Driver’s Vehicle Inspection Report',
+      aside: longDate(date),
+      driverName,
+      carriers: [carrier],
+    },
+    reportBoxes(report),
+    closedBy(
       [
-        ['Item', 40],
-        ['Condition', 12],
-        ['Description of defect', 48],
-      ],
-      report.items.map(({ code, defect, note }) => [
-        ITEM_NAMES[code],
-        defect ? html`<b>DEFECT</b>` : 'No defect',
-        note,
-      ]),
-    ),
-    report.reviewed.length > 0 &&
-      block(
-        'Last reported defects, reviewed by the driver, 49 CFR 396.13',
         table(
+          'Items inspected, 49 CFR 396.11(a)(1)',
           [
-            ['Reported', 12],
-            ['Item', 28],
-            ['Defect', 28],
-            ['Correction', 32],
+            ['Item', 40],
+            ['Condition', 12],
+            ['Description of defect', 48],
           ],
-          report.reviewed.map(reviewedRow),
+          report.items.map(({ code, defect, note }) => [
+            ITEM_NAMES[code],
+            defect ? 'DEFECT' : 'No defect',
+            note,
+          ]),
+          index => report.items[index]!.defect,
         ),
-      ),
-    block(
-      'Driver',
+        report.reviewed.length > 0 &&
+          table(
+            'Last reported defects, reviewed by the driver, 49 CFR 396.13',
+            [
+              ['Reported', 12],
+              ['Item', 28],
+              ['Defect', 28],
+              ['Correction', 32],
+            ],
+            report.reviewed.map(reviewedRow),
+          ),
+      ],
+      heading('Driver'),
       boxes([
         [
           `Driver’s signature: ${driverName}`,
@@ -117,5 +133,5 @@ export function reportPage({
     defectsOf(report).map(defect =>
       correctionBlock(defect, correctionSignatures[defect.code]),
     ),
-  ]}`;
+  );
 }

@@ -8,7 +8,7 @@ export const STYLE = html`<style>
   body {
     margin: 0;
     color: #000;
-    font: 11px/1.3 Helvetica, Arial, sans-serif;
+    font: 11px/14px Helvetica, Arial, sans-serif;
     overflow-wrap: anywhere;
   }
   .page {
@@ -34,52 +34,58 @@ export const STYLE = html`<style>
     display: flex;
     justify-content: space-between;
     align-items: baseline;
-    padding-bottom: 6px;
+    height: 30px;
+    line-height: 24px;
+    white-space: nowrap;
   }
   h1 {
     margin: 0;
     font-size: 19px;
   }
   header b {
-    font-size: 16px;
+    font-size: 15px;
   }
   h2 {
-    margin: 8px 0 2px;
+    margin: 0;
+    padding: 6px 0 1px;
     font-size: 12px;
-    page-break-after: avoid;
+    line-height: 16px;
   }
   p {
-    margin: 4px 0;
+    margin: 3px 0 0;
   }
-  p.tight {
-    margin: 2px 0 0;
+  .notice {
+    margin: 4px 0 0;
+    padding: 5px 8px;
+    border: 2px solid #000;
+    font-weight: bold;
   }
   .boxes {
-    border: 1px solid #000;
-    border-bottom: 0;
-  }
-  .row {
     display: flex;
-    border-bottom: 1px solid #000;
+    border: 1px solid #000;
   }
-  .box {
+  .boxes + .boxes {
+    border-top: 0;
+  }
+  .boxes div {
     padding: 1px 6px 2px;
   }
-  .box + .box {
+  .boxes div + div {
     border-left: 1px solid #000;
   }
-  .box small,
-  th {
+  .boxes small {
+    display: block;
     font-size: 8.5px;
-    font-weight: normal;
+    line-height: 12px;
     text-transform: uppercase;
   }
-  .box b {
+  .boxes b {
     display: block;
-    min-height: 16px;
+    min-height: 15px;
     font-size: 12px;
+    line-height: 15px;
   }
-  .box img {
+  .boxes img {
     display: block;
     max-width: 240px;
     max-height: 48px;
@@ -93,52 +99,22 @@ export const STYLE = html`<style>
   svg + h2 {
     margin-top: -10px;
   }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-    table-layout: fixed;
-  }
-  th {
-    border-bottom: 1px solid #000;
-    text-align: left;
-  }
-  th,
-  td {
-    padding: 1px 6px 1px 0;
-    vertical-align: top;
-  }
-  td {
+  .line {
+    display: flex;
     border-bottom: 1px solid #aaa;
   }
-  tr,
-  .row,
-  .together {
+  .line span {
+    padding-right: 6px;
+  }
+  .line.head {
+    border-color: #000;
+    font-size: 8.5px;
+  }
+  .line.bold {
+    font-weight: bold;
+  }
+  .boxes,
+  .line {
     page-break-inside: avoid;
-  }
-  .notice {
-    margin: 6px 0;
-    padding: 5px 8px;
-    border: 2px solid #000;
-  }
-  .cover {
-    font-size: 26px;
-  }
-  .cover h1 {
-    font-size: 44px;
-  }
-  .cover p {
-    margin: 22px 0;
-  }
-  .cover .box {
-    padding: 8px 14px;
-  }
-  .cover .box small {
-    font-size: 20px;
-  }
-  .cover .box b {
-    font-size: 28px;
-  }
-  .cover .notice {
-    padding: 14px;
   }
 </style>`;

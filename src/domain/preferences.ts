@@ -10,6 +10,8 @@ export const preferencesSchema = z.object({
   theme: z.enum(THEMES),
   language: z.enum(LANGUAGE_CHOICES),
   reminders: z.record(z.enum(RULES), z.boolean()),
+  /** Set by a driver who has no office to send logs to. */
+  noOffice: z.boolean().optional(),
   lastBackupAt: instantSchema.optional(),
   /** Where the driver's latest signature is stored. */
   lastSignature: z.templateLiteral(['signature/', z.string()]).optional(),

@@ -180,6 +180,8 @@ export const logDaySchema = z.object({
   carrier: carrierSchema.optional(),
   /** Undefined until the driver has answered. */
   shortHaul: z.boolean().optional(),
+  /** When the page, as it now reads, was shared with the office. */
+  sentAt: instantSchema.optional(),
   /** A signed page prints these, whatever changes later. */
   signed: z
     .object({

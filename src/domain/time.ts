@@ -102,3 +102,8 @@ export function formatTimeOfDay(minutes: number): string {
   const half = hour < 12 ? 'AM' : 'PM';
   return `${hour % 12 || 12}:${twoDigits(minutes % HOUR)} ${half}`;
 }
+
+/** Today and the days before it, `count` in all. */
+export function lastDays(count: number, today: LogDate): DateRange {
+  return { first: addDays(today, 1 - count), last: today };
+}

@@ -4,6 +4,8 @@ import { HOUR, weekdayOf, type LogDate } from '../domain/time';
 export interface Format {
   /** "Fri", for 5. */
   weekday(index: number): string;
+  /** "Fri 8". */
+  weekdayAndDay(date: LogDate): string;
   /** "January 2027". */
   month(date: LogDate): string;
   /** "Fri, Jan 8". */
@@ -38,6 +40,8 @@ export function createFormat(t: TFunction): Format {
     };
   return {
     weekday: index => name('weekdays', index),
+    weekdayAndDay: date =>
+      `${name('weekdays', weekdayOf(date))} ${Number(date.slice(8))}`,
     month: written('month'),
     date: written('date'),
     shortDate: written('shortDate'),

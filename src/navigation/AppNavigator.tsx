@@ -8,8 +8,9 @@ import {
   DamagedRecordsScreen,
   RestoreScreen,
 } from '../features/backup';
+import { DaysScreen } from '../features/days';
 import { ExceptionsScreen } from '../features/exceptions';
-import { ExportScreen, RoadsideScreen } from '../features/export';
+import { ExportScreen } from '../features/export';
 import { FillInScreen } from '../features/fillIn';
 import {
   CorrectionScreen,
@@ -18,6 +19,7 @@ import {
 } from '../features/inspection';
 import { OnboardingScreen } from '../features/onboarding';
 import { RemindersScreen, ReminderSync } from '../features/reminders';
+import { RoadsideScreen } from '../features/roadside';
 import {
   ArticleScreen,
   CarrierScreen,
@@ -33,7 +35,6 @@ import {
   SignDayScreen,
   SignPriorHoursScreen,
   SignSeveralScreen,
-  UnsignedDaysScreen,
 } from '../features/signing';
 import {
   CannotOpenScreen,
@@ -53,7 +54,7 @@ import { useServices } from '../services/ServicesContext';
 import type { StackParams } from '../shared/constants/routes';
 import { FONT, PALETTES, type Colors } from '../shared/constants/tokens';
 import { useColors } from '../shared/hooks/useColors';
-import { useFromNow, useLogbook } from '../store/hooks';
+import { useAtRoadside, useFromNow, useLogbook } from '../store/hooks';
 import { linkingFor } from './linking';
 import { Tabs } from './Tabs';
 
@@ -85,13 +86,14 @@ function navigationTheme(colors: Colors): Theme {
 
 function Home(): ReactElement | null {
   const phase = useLogbook(state => state.phase);
+  const atRoadside = useAtRoadside();
   switch (phase) {
     case 'opening':
       return null;
     case 'new':
       return <OnboardingScreen />;
     case 'ready':
-      return <Tabs />;
+      return atRoadside ? <RoadsideScreen /> : <Tabs />;
     default:
       return <CannotOpenScreen cause={phase} />;
   }
@@ -104,19 +106,18 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="EditEntry" component={EditEntryScreen} />
     <Stack.Screen name="FillIn" component={FillInScreen} />
     <Stack.Screen name="DayDetails" component={DayDetailsScreen} />
-    <Stack.Screen name="UnsignedDays" component={UnsignedDaysScreen} />
+    <Stack.Screen name="Days" component={DaysScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />
     <Stack.Screen name="Exceptions" component={ExceptionsScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
-    {/* A stroke on a signature pad, or an officer's swipe, must not go back. */}
+    {/* A stroke on a signature pad must not go back. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
       <Stack.Screen name="SignDay" component={SignDayScreen} />
       <Stack.Screen name="SignSeveral" component={SignSeveralScreen} />
       <Stack.Screen name="SignPriorHours" component={SignPriorHoursScreen} />
       <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
-      <Stack.Screen name="Roadside" component={RoadsideScreen} />
     </Stack.Group>
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="Carrier" component={CarrierScreen} />
@@ -149,6 +150,7 @@ export function AppNavigator(): ReactElement {
     [links, navigationReady],
   );
   const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const atRoadside = useAtRoadside();
   const clockIsWrong = useFromNow(isClockWrong);
   if (clockIsWrong) {
     return <WrongClockScreen />;
@@ -178,7 +180,7 @@ export function AppNavigator(): ReactElement {
             animation: 'none',
           }}
         />
-        {phase === 'ready' && LOGBOOK_SCREENS}
+        {phase === 'ready' && !atRoadside && LOGBOOK_SCREENS}
       </Stack.Navigator>
       {phase === 'ready' && <ReminderSync />}
     </NavigationContainer>

@@ -32,6 +32,7 @@ import {
   type LogbookState,
 } from './logbookStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
+import { createRoadsideStore, type RoadsideState } from './roadsideStore';
 import { Databases } from './storage/databases';
 
 interface AppActions {
@@ -60,6 +61,7 @@ export interface Stores {
   account: StoreApi<AccountState>;
   reminders: StoreApi<ReminderState>;
   feedback: StoreApi<FeedbackState>;
+  roadside: StoreApi<RoadsideState>;
   actions: Actions;
   /** Runs one of the functions in `queries/`. */
   query: LogbookKeeper['withLogbook'];
@@ -88,6 +90,8 @@ export function createStores(services: StoreServices): Stores {
   );
   const account = createAccountStore(services, entitlements);
   const reminders = createReminderStore(services.notifications, databases, now);
+  const feedback = createFeedbackStore();
+  const roadside = createRoadsideStore(databases, feedback);
   const drafts = createDraftActions(databases);
   const deps = {
     keeper,
@@ -109,6 +113,7 @@ export function createStores(services: StoreServices): Stores {
       Promise.all([
         entitlements.getState().load(),
         reminders.getState().load(),
+        roadside.getState().load(),
       ]),
     );
   }
@@ -174,7 +179,8 @@ export function createStores(services: StoreServices): Stores {
     entitlements,
     account,
     reminders,
-    feedback: createFeedbackStore(),
+    feedback,
+    roadside,
     query: keeper.withLogbook,
     actions: {
       ...appActions,

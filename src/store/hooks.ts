@@ -115,3 +115,7 @@ export function useHasPro(): boolean {
 export function useFirstUnlockedDate(): LogDate {
   return firstUnlockedDate(useToday(), useHasPro());
 }
+
+export function useAtRoadside(): boolean {
+  return useStore(useStores().roadside, state => state.isOpen);
+}

@@ -258,10 +258,10 @@ test('the timeline opens at the day’s work, and its miniature jumps', async ({
   await phone.switchOn('08 20:00', '/?scenario=five-years');
   await phone.page.goto('/');
   await timeline.open();
-  await phone.tap('Pick a day');
+  await phone.tap('All days');
   await phone.tap('Previous year');
-  await phone.tap('Jan 2, 2026');
-  await expect(phone.control('heading', 'Jan 2, 2026')).toBeVisible();
+  await phone.tap(/^Fri, Jan 30.*on duty · \d+ mi.*Signed.*Sent/);
+  await expect(phone.control('heading', 'Jan 30, 2026')).toBeVisible();
   await expect(timeline.segment('Pre-trip')).toBeInViewport();
   await phone.tap('Jump to 8:00 PM');
   await expect(timeline.columns.getByText('11p')).toBeInViewport();

@@ -125,6 +125,7 @@ test('every text field keeps markup, quotes and emoji as text, and refuses 10,00
   await inspections.start();
   await inspections.reportDefect('Horn', '');
   await tryEach(['Trailer', 'Location', 'What’s wrong?'], 'Sign and save');
+  await phone.tap('Not now');
   await phone.tap('Certify corrected');
   await tryEach(['Name'], 'Sign and save');
   await phone.openTab('Today');
@@ -136,14 +137,14 @@ test('every text field keeps markup, quotes and emoji as text, and refuses 10,00
 
   await phone.restart();
   await exporting.open('Date range');
-  await phone.control('checkbox', 'Include inspection reports').click();
   await phone.tap('Use these dates');
+  await phone.control('checkbox', 'Include inspection reports').click();
   const pages = await exporting.sharePdf();
   expect(
     pages.map(
       ({ text }) => text.replace(/ /g, '').match(/<b>"Añil's"<\/b>&/gi).length,
     ),
-  ).toEqual([12, 11]);
+  ).toEqual([5, 12, 11]);
   const [csv] = await phone.shared('Share CSV');
   expect(csv.bytes.toString()).toContain(`"'=1+1 <b>""Añil's""</b> & 🚚"`);
   expect(csv.bytes.toString()).not.toMatch(/,"?=/);
@@ -159,6 +160,8 @@ test('a long range is shared as monthly PDFs, and more than a year is refused', 
   await phone.tap('Jan 1, 2026');
   await phone.tap('Use these dates');
   await expect(phone.text('Export one year at a time.')).toBeVisible();
+  await phone.pickDate('First day', 'Jan 20, 2026');
+  await expect(phone.text('Export one year at a time.')).toBeHidden();
   await phone.tap('Last month');
   await phone.tap(/^Last day/);
   await phone.tap('Next month');
@@ -171,6 +174,6 @@ test('a long range is shared as monthly PDFs, and more than a year is refused', 
     ]),
   ).toEqual([
     ['Fourline-log-2026-12-01-to-2026-12-31.pdf', 1],
-    ['Fourline-log-2027-01-01-to-2027-01-08.pdf', 8],
+    ['Fourline-log-2027-01-01-to-2027-01-08.pdf', 9],
   ]);
 });

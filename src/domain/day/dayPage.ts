@@ -53,6 +53,7 @@ export interface DayPage extends Omit<DayVerdict, 'workByDay'> {
   details: DayDetails;
   recap: DayRecap;
   signedAt: Minute | null;
+  isSent: boolean;
 }
 
 export interface PageWithSignature {
@@ -115,6 +116,7 @@ export function dayPages(
       priorMinutes,
       details: day.signed?.details ?? detailsOf(day, span, segments),
       recap: dayRecap(workByDay, letterhead.cycle),
+      isSent: day.sentAt !== undefined,
       signedAt: day.signed ? minuteOf(day.signed.at) : null,
     };
   });

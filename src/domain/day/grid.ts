@@ -8,6 +8,8 @@ export interface DayGrid {
   x(at: Minute): number;
   /** The middle of a duty line's row. */
   y(line: Status): number;
+  /** An SVG path of the lines between hours, and between rows as far as `right`. */
+  rules(hours: { at: Minute }[], right?: number): string;
   /** An SVG path that steps from line to line. Only unreadable time breaks it. */
   steppedLine(segments: Segment[]): string;
   /** An SVG path along one line. Even a stretch of no length shows. */
@@ -29,6 +31,11 @@ export function gridOf(
     height: STATUSES.length * rowHeight,
     x,
     y,
+    rules: (hours, right = width) =>
+      [
+        ...hours.map(({ at }) => `M${x(at)} 0V${STATUSES.length * rowHeight}`),
+        ...[0, 1, 2, 3, 4].map(row => `M0 ${row * rowHeight}H${right}`),
+      ].join(''),
     steppedLine: segments =>
       segments
         .map(({ line, from, to }, index) =>

@@ -1,4 +1,4 @@
-import { freshPage, type DayPage } from '../day/dayPage';
+import { dayPages, freshPage, type DayPage } from '../day/dayPage';
 import { eachList, loggedLists } from '../day/details';
 import { hasRecord } from '../day/pageFacts';
 import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
@@ -109,5 +109,33 @@ export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
   return {
     ...dayRecord(log, date),
     signed: { at: isoOf(now), digest, letterhead, details },
+    sentAt: undefined,
   };
+}
+
+/** Marks the pages that still read as they did when they were shared, and that can't change by themselves. */
+export function markSent(log: Log, shared: DayPage[], now: Minute): LogDay[] {
+  const current = dayPages(log, shared[0]!.date, shared.at(-1)!.date, now);
+  return shared
+    .filter(seen => {
+      const page = current.find(({ date }) => date === seen.date)!;
+      const isFinished =
+        seen.segments.at(-1)!.kind !== 'notElapsed' || seen.signedAt !== null;
+      return (
+        isFinished &&
+        page.signedAt === seen.signedAt &&
+        signedContent(page) === signedContent(seen)
+      );
+    })
+    .map(({ date }) => ({ ...dayRecord(log, date), sentAt: isoOf(now) }));
+}
+
+/** A changed day must go to the office again. */
+export function markUnsent(log: Log, dates: LogDate[]): Log {
+  return withDays(
+    log,
+    dates
+      .filter(date => log.days[date]?.sentAt)
+      .map(date => ({ ...dayRecord(log, date), sentAt: undefined })),
+  );
 }

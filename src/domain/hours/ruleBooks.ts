@@ -168,6 +168,9 @@ export const ROADSIDE_DAYS = 8;
 /** 395.8(a)(1): paper logs on at most 8 days in any 30. */
 export const PAPER_ALLOWANCE = { days: 8, within: 30 };
 
+/** A log is due at the office within 13 days, 395.8(a)(2), and is kept there for six months, 395.8(k)(1). */
+export const OFFICE = { dueDays: 13, remindFromDay: 10, keptMonths: 6 };
+
 /** 395.34: the driver tells the carrier in writing, and the carrier repairs the ELD. */
 export const MALFUNCTION = { noticeHours: 24, repairDays: 8 };
 
@@ -199,6 +202,7 @@ export function figuresOf({
     shortHaulHours: SHORT_HAUL.span / HOUR,
     leadMinutes: WARNING_LEAD,
     ...MALFUNCTION,
+    ...OFFICE,
   };
 }
 

@@ -1,2 +1,4 @@
+export { OfficeSwitch } from './components/OfficeSwitch';
+export { useOfficeNotice } from './hooks/useOfficeNotice';
 export { ExportScreen } from './screens/ExportScreen';
-export { RoadsideScreen } from './screens/RoadsideScreen';
+export { makePdfs } from './utils/exportFiles';

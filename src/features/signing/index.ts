@@ -6,4 +6,3 @@ export {
 export { SignDayScreen } from './screens/SignDayScreen';
 export { SignPriorHoursScreen } from './screens/SignPriorHoursScreen';
 export { SignSeveralScreen } from './screens/SignSeveralScreen';
-export { UnsignedDaysScreen } from './screens/UnsignedDaysScreen';

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  addMonths,
   datesThrough,
   monthEnd,
   monthStart,
@@ -12,18 +10,11 @@ import {
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { useFormat } from '../hooks/useFormat';
-import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
 import { AppText } from './AppText';
-import { IconButton } from './Button';
-import type { IconName } from './Icon';
 import { Row } from './Layout';
+import { MonthSwitcher, type DateLimits } from './MonthSwitcher';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
-
-export interface DateLimits {
-  earliest?: LogDate;
-  latest: LogDate;
-}
 
 interface CalendarSheetProps extends DateLimits {
   title: string;
@@ -42,40 +33,17 @@ export function CalendarSheet({
   onPick,
   onClose,
 }: CalendarSheetProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const [first, setFirst] = useState(monthStart(value));
-  useSpokenOnChange(format.month(first));
-
-  function pageButton(
-    months: number,
-    icon: IconName,
-    label: string,
-  ): ReactElement {
-    const target = addMonths(first, months);
-    const outside = target > latest || monthEnd(target) < earliest;
-    return (
-      <IconButton
-        icon={icon}
-        label={label}
-        disabled={outside}
-        onPress={() => setFirst(target)}
-      />
-    );
-  }
-
   return (
     <Sheet title={title} onClose={onClose}>
-      <Row gap="none" style={styles.wide}>
-        {pageButton(-12, 'chevron-double-left', t('calendar.previousYear'))}
-        {pageButton(-1, 'chevron-left', t('calendar.previousMonth'))}
-        <AppText variant="strong" room="tight" centered fill>
-          {format.month(first)}
-        </AppText>
-        {pageButton(1, 'chevron-right', t('calendar.nextMonth'))}
-        {pageButton(12, 'chevron-double-right', t('calendar.nextYear'))}
-      </Row>
+      <MonthSwitcher
+        month={first}
+        earliest={earliest}
+        latest={latest}
+        onChange={setFirst}
+      />
       <Row gap="none" wrap style={[styles.wide, styles.month]}>
         {WEEKDAYS.map(weekday => (
           <AppText

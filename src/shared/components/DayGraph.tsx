@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { hourMarks } from '../../domain/calendar';
+import { hourMarks, type HourMark } from '../../domain/calendar';
 import { gridOf, hourLabel } from '../../domain/day/grid';
 import type { DaySketch } from '../../domain/day/sketch';
 import { STATUSES } from '../../domain/records';
@@ -17,16 +17,58 @@ const LABEL_WIDTH = 32;
 export const GRAPH_MARGIN = { left: 18, right: 12 };
 export const HOURS_PER_LABEL = 4;
 
+interface DayPlotProps {
+  page: DaySketch;
+  width: number;
+  rowHeight: number;
+  /** Those that get a line. */
+  hours: HourMark[];
+}
+
+/** The four lines of a day, with no labels. */
+export function DayPlot({
+  page,
+  width,
+  rowHeight,
+  hours,
+}: DayPlotProps): ReactElement {
+  const colors = useColors();
+  const grid = gridOf(page, width, rowHeight);
+  return (
+    <Svg width="100%" height={grid.height}>
+      <Path d={grid.rules(hours)} stroke={colors.hairline} />
+      <Path
+        d={grid.steppedLine(
+          page.segments.filter(({ kind }) => kind !== 'notElapsed'),
+        )}
+        stroke={colors.outline}
+        fill="none"
+      />
+      {STATUSES.map(line => (
+        <Path
+          key={line}
+          d={grid.bars(
+            line,
+            page.segments.filter(({ entry }) => entry?.status === line),
+          )}
+          stroke={colors[DUTY_LOOK[line].color]}
+          strokeWidth={rowHeight / 2 - 1}
+        />
+      ))}
+      <Path
+        d={grid.bars('D', page.violations)}
+        stroke={colors.over}
+        strokeWidth={rowHeight - 2}
+      />
+    </Svg>
+  );
+}
+
 /** The day in miniature, as on a paper log, with its hours across the top. */
 export function DayGraph({ page }: { page: DaySketch }): ReactElement {
-  const colors = useColors();
   const [width, setWidth] = useState(0);
   const grid = gridOf(page, width, ROW_HEIGHT);
   const hours = hourMarks(page.letterhead.homeTz, page.start, page.end);
-  const rules = [
-    ...hours.map(({ at }) => `M${grid.x(at)} 0V${grid.height}`),
-    ...[0, 1, 2, 3, 4].map(row => `M0 ${row * ROW_HEIGHT}H${width}`),
-  ].join('');
 
   return (
     <Row aria-hidden gap="none" align="flex-start" style={styles.graph}>
@@ -59,32 +101,12 @@ export function DayGraph({ page }: { page: DaySketch }): ReactElement {
               {hourLabel(hour)}
             </AppText>
           ))}
-        <Svg width="100%" height={grid.height}>
-          <Path d={rules} stroke={colors.hairline} />
-          <Path
-            d={grid.steppedLine(
-              page.segments.filter(({ kind }) => kind !== 'notElapsed'),
-            )}
-            stroke={colors.outline}
-            fill="none"
-          />
-          {STATUSES.map(line => (
-            <Path
-              key={line}
-              d={grid.bars(
-                line,
-                page.segments.filter(({ entry }) => entry?.status === line),
-              )}
-              stroke={colors[DUTY_LOOK[line].color]}
-              strokeWidth={6}
-            />
-          ))}
-          <Path
-            d={grid.bars('D', page.violations)}
-            stroke={colors.over}
-            strokeWidth={ROW_HEIGHT - 2}
-          />
-        </Svg>
+        <DayPlot
+          page={page}
+          width={width}
+          rowHeight={ROW_HEIGHT}
+          hours={hours}
+        />
       </View>
     </Row>
   );

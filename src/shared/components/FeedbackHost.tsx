@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal, Snackbar } from 'react-native-paper';
-import { useFeedback } from '../../store/hooks';
+import { useAtRoadside, useFeedback } from '../../store/hooks';
 import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { useSpokenOnChange } from '../hooks/useSpokenOnChange';
@@ -20,7 +20,8 @@ function ToastHost(): ReactElement | null {
   const bottom = useFeedback(state => state.toastClearance);
   const hideToast = useFeedback(state => state.hideToast);
   useSpokenOnChange(toast?.message);
-  if (!toast) {
+  // An Undo would let an officer's thumb change the log.
+  if (useAtRoadside() || !toast) {
     return null;
   }
   const { id, message, action } = toast;

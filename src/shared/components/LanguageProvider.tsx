@@ -17,9 +17,11 @@ export function useLanguage(): Language {
 }
 
 export function LanguageProvider({
+  always,
   children,
-}: PropsWithChildren): ReactElement {
-  const language = useLanguage();
+}: PropsWithChildren<{ always?: Language }>): ReactElement {
+  const chosen = useLanguage();
+  const language = always ?? chosen;
   const { book, cycle, restartHours } = useLogbook(
     state => state.recent?.driver.profile ?? FEDERAL_RULES,
   );

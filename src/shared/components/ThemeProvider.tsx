@@ -6,7 +6,7 @@ import {
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
-import { useLogbook } from '../../store/hooks';
+import { useAtRoadside, useLogbook } from '../../store/hooks';
 import { FONT, PALETTES, type Colors } from '../constants/tokens';
 import { ColorsContext } from '../hooks/useColors';
 import { Glyph, type IconName } from './Icon';
@@ -80,7 +80,9 @@ function paperIcon(props: {
 const SETTINGS = { icon: paperIcon };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const name = useLogbook(state => state.preferences.theme);
+  const chosen = useLogbook(state => state.preferences.theme);
+  // An officer reads in daylight.
+  const name = useAtRoadside() ? 'light' : chosen;
   const theme = useMemo(
     () => ({
       ...(name === 'dark' ? MD3DarkTheme : MD3LightTheme),

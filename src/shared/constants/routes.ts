@@ -24,13 +24,12 @@ export type StackParams = {
   FillIn: DateRange;
   /** `among` are the days being signed in a row. */
   SignDay: { date: LogDate; among?: LogDate[] };
-  UnsignedDays: undefined;
+  Days: { showing: LogDate | 'unsigned' };
   SignSeveral: { dates: LogDate[]; why: 'daysOff' | 'corrected' };
   SignPriorHours: undefined;
   Recap: undefined;
   Exceptions: { at: Minute };
-  Export: undefined;
-  Roadside: undefined;
+  Export: { unsent: boolean } | undefined;
   NewReport: Pick<Report, 'kind'>;
   Report: ReportRef;
   Correction: { report: Report; itemCode: ItemCode };

@@ -10,9 +10,9 @@ import {
 } from '../../domain/calendar';
 import { NOON, parseTimeOfDay } from '../../domain/input/timeOfDay';
 import { formatTimeOfDay, type LogDate } from '../../domain/time';
-import type { DateLimits } from '../components/CalendarSheet';
 import { Chip } from '../components/Chip';
 import { Column, Row } from '../components/Layout';
+import type { DateLimits } from '../components/MonthSwitcher';
 import { ChipsField } from './ChoiceFields';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { DateBox } from './PickerFields';

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
   type FieldValues,
+  type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,12 +22,23 @@ export function useZodForm<Typed extends FieldValues, Clean>(
   schema: z.ZodType<Clean, Typed>,
   defaults: NoInfer<Typed>,
 ): ZodForm<Typed, Clean> {
-  return useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: defaults as DefaultValues<Typed>,
     // Focusing would raise the keyboard over the message; it is scrolled to instead.
     shouldFocusError: false,
   });
+  // An error can come from two fields together, so a change to any field checks it again.
+  const { watch, trigger } = form;
+  const faulty = Object.keys(form.formState.errors).join();
+  useEffect(
+    () =>
+      faulty
+        ? watch(() => trigger(faulty.split(',') as Path<Typed>[])).unsubscribe
+        : undefined,
+    [faulty, trigger, watch],
+  );
+  return form;
 }
 
 export interface FormProps<Typed extends FieldValues, Clean> {

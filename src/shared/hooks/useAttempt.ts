@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ProRequired } from '../../domain/entitlement';
 import { Refusal } from '../../domain/refusal';
 import { BadBackup, LARGEST_BACKUP_MB } from '../../store/backup/format';
-import { useFeedback } from '../../store/hooks';
+import { useFeedback, useStores } from '../../store/hooks';
 import { SaveFailed } from '../../store/outcomes';
 
 function explainFailure(
@@ -41,15 +41,16 @@ export function useAttempt(): Attempt {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useFeedback(state => state.ask);
+  const { roadside } = useStores();
   return async task => {
     try {
       await task();
       return true;
     } catch (error) {
-      if (error instanceof ProRequired) {
-        navigation.navigate('GoPro', { feature: error.feature });
-      } else {
+      if (!(error instanceof ProRequired)) {
         void ask({ ...explainFailure(error, t), confirmLabel: t('common.ok') });
+      } else if (!roadside.getState().isOpen) {
+        navigation.navigate('GoPro', { feature: error.feature });
       }
       return false;
     }

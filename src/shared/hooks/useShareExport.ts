@@ -9,17 +9,19 @@ type MakeFiles = (onProgress: OnProgress) => Promise<CachedFile[]>;
 /** Makes files and hands them to the share sheet, which needs Pro. */
 export function useShareExport(title: string): {
   progress: number | null;
-  share(make: MakeFiles): void;
+  share(make: MakeFiles, onShared?: () => unknown): void;
 } {
   const { sharing } = useServices();
   const requirePro = useEntitlements(state => state.requirePro);
   const { progress, run } = useJob();
   return {
     progress,
-    share: make =>
+    share: (make, onShared) =>
       run(async onProgress => {
         requirePro('exports');
-        await sharing.share(await make(onProgress), title);
+        if ((await sharing.share(await make(onProgress), title)) === 'shared') {
+          await onShared?.();
+        }
       }),
   };
 }

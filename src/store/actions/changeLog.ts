@@ -9,6 +9,7 @@ import {
   signedDaysWithNewViolations,
   type Consequences,
 } from '../../domain/edits/consequences';
+import { markUnsent } from '../../domain/edits/days';
 import type { EditContext, Edited } from '../../domain/edits/entries';
 import { guardPriorHours } from '../../domain/edits/priorHours';
 import { withTripFollowingEntries } from '../../domain/edits/trips';
@@ -121,7 +122,7 @@ async function planChange(
     ...affectedTimeRecords(before, edited, now),
   ]);
   const unsigned = dates.filter(date => before.days[date]?.signed);
-  const after = clearSignatures(edited, unsigned);
+  const after = markUnsent(clearSignatures(edited, unsigned), dates);
   const meant = change.meant?.(now).map(dateOf).sort();
   if (meant) {
     const consequences: Consequences = {

@@ -3,6 +3,7 @@ import type { DayPage } from '../../domain/day/dayPage';
 import { freshPriorHoursPage } from '../../domain/day/priorHoursPage';
 import {
   answerShortHaul,
+  markSent,
   setDetails,
   signDay,
   type DetailsInput,
@@ -39,6 +40,8 @@ export interface DayActions {
   signPriorHours(signature: string): Promise<void>;
   /** Signs the days as they were shown. */
   signDays(seen: DayPage[], signature: string): Promise<void>;
+  /** Notes that some pages, in date order, went to the office. Resolves to how many are marked. */
+  markSent(shared: DayPage[]): Promise<number>;
 }
 
 /** The first entry and every day with prior hours, before and after. */
@@ -115,6 +118,23 @@ export function createDayActions(deps: ActionDeps): DayActions {
             signature,
           ),
         ]);
+      }),
+
+    markSent: shared =>
+      keeper.withLogbook(async logbook => {
+        if (shared.length === 0) {
+          return 0;
+        }
+        const log = await readLog(
+          logbook,
+          shared[0]!.date,
+          shared.at(-1)!.date,
+        );
+        const days = markSent(log, shared, logbook.now);
+        await keeper.save(
+          days.map(value => ({ key: dayKey(value.date), value })),
+        );
+        return days.length;
       }),
 
     signDays: (seen, signature) =>

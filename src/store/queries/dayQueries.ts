@@ -64,6 +64,19 @@ export async function allowanceLog(
     : null;
 }
 
+export async function pagesThrough(
+  logbook: OpenLogbook,
+  first: LogDate,
+  last: LogDate,
+): Promise<DayPage[]> {
+  return dayPages(
+    await readLog(logbook, first, last),
+    first,
+    last,
+    logbook.now,
+  );
+}
+
 /** Some days as they would be signed now. */
 export async function freshPagesOn(
   logbook: OpenLogbook,

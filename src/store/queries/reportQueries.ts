@@ -178,3 +178,10 @@ export async function reportPrefill(
     location: (reportIsLatest ? report : entry)?.location ?? '',
   };
 }
+
+export async function signedReportsOn(
+  logbook: OpenLogbook,
+  date: LogDate,
+): Promise<SignedReport[]> {
+  return withSignatures(logbook, await reportsOn(logbook, date, date));
+}

@@ -24,6 +24,7 @@ const PHONE_RECORDS = {
   'draft/setup': draftSchema,
   'draft/fillIn': draftSchema,
   'draft/plan': draftSchema,
+  roadside: z.boolean(),
   entitlement: entitlementSchema,
   reminders: z.array(reminderSchema),
 };

@@ -54,6 +54,7 @@ export const RECORD_KINDS = {
       day: () => true,
       trip: day => Boolean(day.tripChanges?.length),
       signed: day => Boolean(day.signed),
+      sent: day => Boolean(day.sentAt),
     },
   }),
   reports: kind({

@@ -1,7 +1,7 @@
 export class Timeline {
   constructor(phone) {
     this.phone = phone;
-    this.columns = phone.screen.getByTestId('day-columns');
+    this.columns = phone.screen.getByTestId('day-columns').last();
     /** Off, sleeper, driving and on duty. */
     this.totals = phone.screen.getByTestId(/^total-/);
   }

@@ -40,9 +40,7 @@ async function logging(tour, phone) {
   await tour.visit('certify.title', 'certified day');
   await tour.tap('today.timeline');
   await tour.stop('timeline');
-  await tour.tap('timeline.pickDay');
-  await tour.stop('calendar');
-  await tour.tap('common.close');
+  await tour.visit('days.title', 'all days');
   await phone.control('button', /Dock 4/).click();
   await tour.tap('entry.delete');
   await tour.stop('delete entry');
@@ -92,10 +90,19 @@ async function documents(tour, phone, exporting) {
   await phone.waitUntil('09 06:00');
   await tour.tap('roadside.open');
   await tour.stop('roadside');
+  await phone.openTab('Fri 8');
+  await tour.stop('roadside day');
   await exporting.holdToLeaveRoadside();
   await tour.tap('export.title');
   await tour.stop('export');
+  await tour.choose('office.unsent');
+  await tour.stop('not yet sent');
   await tour.choose('export.range');
+  await tour.tap('export.first');
+  await tour.stop('calendar');
+  await phone.press(
+    phone.control('button', tour.label('common.close'), phone.sheet),
+  );
   await tour.tap('export.sixMonths');
   await tour.stop('date range');
   await tour.tap('export.useRange');
@@ -149,6 +156,7 @@ async function shortHaul(tour, phone) {
   await phone.control('textbox', tour.label('entry.start')).nth(2).fill('11');
   await tour.stop('fill in');
   await phone.page.keyboard.press('Enter');
+  await phone.page.keyboard.type('sa');
   await tour.stop('fill in a place');
   await tour.discard();
   await tour.openTab('settings');

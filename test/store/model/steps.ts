@@ -82,6 +82,8 @@ export const STEPS = {
       }),
     ),
   sign: (app, random) => app.sign(recentDate(app, random)),
+  send: async (app, random) =>
+    app.markSent([await app.page(recentDate(app, random))]),
   signYesterday: app => app.sign(addDays(todayOf(app), -1)),
   inspect: (app, random) =>
     app.signReport(reportInput(random.pick([...ITEM_CODES, null])), SIGNATURE),

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { documentOf } from '../../../documents/document';
 import { malfunctionNotice } from '../../../documents/malfunctionNotice';
 import { MALFUNCTION, ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
-import { addDays, isoOf, minuteOf, type LogDate } from '../../../domain/time';
+import {
+  addDays,
+  isoOf,
+  lastDays,
+  minuteOf,
+  type LogDate,
+} from '../../../domain/time';
 import { currentVehicle } from '../../../domain/trip';
 import { useServices } from '../../../services/ServicesContext';
 import { AppText, Note } from '../../../shared/components/AppText';
@@ -60,10 +66,7 @@ export function MalfunctionSheet({
 
   function fillIn(): void {
     onClose();
-    navigate('FillIn', {
-      first: addDays(today, 1 - ROADSIDE_DAYS),
-      last: today,
-    });
+    navigate('FillIn', lastDays(ROADSIDE_DAYS, today));
   }
 
   return (

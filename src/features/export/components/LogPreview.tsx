@@ -1,37 +1,41 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { documentOf } from '../../../documents/document';
-import type { Html } from '../../../documents/html';
-import type { DateRange } from '../../../domain/time';
+import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
 import { useServices } from '../../../services/ServicesContext';
 import { Column } from '../../../shared/components/Layout';
 import { Pending } from '../../../shared/components/Pending';
-import { logRange, type LogRange } from '../../../store/queries/dayQueries';
+import type { OpenLogbook } from '../../../store/queries/readLog';
 import { useQuery } from '../../../store/useQuery';
+import {
+  logDocument,
+  printableParts,
+  type ExportRequest,
+} from '../utils/exportFiles';
 
-interface LogPreviewProps extends DateRange {
-  arrange(range: LogRange): Html[];
+function previewDocument(
+  logbook: OpenLogbook,
+  requestText: string,
+): Promise<string> {
+  return logDocument(
+    logbook,
+    printableParts(JSON.parse(requestText) as ExportRequest)[0]!,
+    ROADSIDE_DAYS,
+  );
 }
 
-/** The printed sheets of some days, on screen. */
+/** The first printed sheets of an export, on screen. */
 export function LogPreview({
-  first,
-  last,
-  arrange,
-}: LogPreviewProps): ReactElement {
+  request,
+}: {
+  request: ExportRequest;
+}): ReactElement {
   const { t } = useTranslation();
   const { DocumentPreview } = useServices().views;
-  const query = useQuery(logRange, first, last);
-  const pages = query.data;
-  const label = t('export.preview');
-  const document = useMemo(
-    () => pages && documentOf(label, arrange(pages)),
-    [arrange, label, pages],
-  );
+  const query = useQuery(previewDocument, JSON.stringify(request));
   return (
     <Column fill>
-      {document ? (
-        <DocumentPreview html={document} label={label} />
+      {query.data ? (
+        <DocumentPreview html={query.data} label={t('export.preview')} />
       ) : (
         <Pending query={query} />
       )}

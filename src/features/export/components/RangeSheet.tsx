@@ -19,10 +19,10 @@ import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useDriver, useToday } from '../../../store/hooks';
 import { firstLoggedDate } from '../../../store/queries/dateRangeQueries';
 import { useQuery } from '../../../store/useQuery';
-import { LONGEST_EXPORT_DAYS, type ExportRequest } from '../utils/exportFiles';
+import { LONGEST_EXPORT_DAYS } from '../utils/exportFiles';
 
 const rangeSchema = z
-  .object({ first: z.string(), last: z.string(), withReports: z.boolean() })
+  .object({ first: z.string(), last: z.string(), summaryAlone: z.boolean() })
   .transform((range, context) => {
     const days = countDates(range.first, range.last);
     if (days === 0) {
@@ -33,20 +33,23 @@ const rangeSchema = z
       : range;
   });
 
+export type ChosenRange = z.infer<typeof rangeSchema>;
+
 interface RangeSheetProps {
-  request: ExportRequest;
-  onChoose(request: ExportRequest): void;
+  chosen: ChosenRange;
+  onChoose(range: ChosenRange): void;
   onClose(): void;
 }
 
 export function RangeSheet({
-  request,
+  chosen,
   onChoose,
   onClose,
 }: RangeSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useZodForm(rangeSchema, request);
+  const form = useZodForm(rangeSchema, chosen);
+  const isLocal = useDriver().profile.exemption === 'short_haul';
   const [firstPriorDate] = Object.keys(
     useDriver().priorHours?.minutesWorked ?? {},
   ).sort();
@@ -86,7 +89,10 @@ export function RangeSheet({
       </Row>
       <DateField name="first" label={t('export.first')} latest={today} />
       <DateField name="last" label={t('export.last')} latest={today} />
-      <CheckField name="withReports" label={t('export.withReports')} />
+      <CheckField
+        name="summaryAlone"
+        label={t(isLocal ? 'export.timeSheetAlone' : 'export.summaryAlone')}
+      />
     </FormSheet>
   );
 }

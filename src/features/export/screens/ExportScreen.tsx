@@ -1,26 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Html } from '../../../documents/html';
-import { logPage } from '../../../documents/logPage';
-import { openingPage } from '../../../documents/openingPage';
 import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
-import { addDays, earlierOf } from '../../../domain/time';
-import { useServices } from '../../../services/ServicesContext';
+import { countDates, lastDays, type LogDate } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
+import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { Chip } from '../../../shared/components/Chip';
 import { Column, Row } from '../../../shared/components/Layout';
+import { ToggleRow } from '../../../shared/components/ListRow';
+import { Pending } from '../../../shared/components/Pending';
 import { JobProgress } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useShareExport } from '../../../shared/hooks/useShareExport';
-import { useStores, useToday } from '../../../store/hooks';
-import type { LogRange } from '../../../store/queries/dayQueries';
+import { useLogbook, useToday } from '../../../store/hooks';
+import { unsentDates } from '../../../store/queries/officeQueries';
+import { useQuery } from '../../../store/useQuery';
 import { LogPreview } from '../components/LogPreview';
-import { RangeSheet } from '../components/RangeSheet';
+import { RangeSheet, type ChosenRange } from '../components/RangeSheet';
 import { UnsignedWarning } from '../components/UnsignedWarning';
+import { useShareLogs } from '../hooks/useShareLogs';
 import {
   makeCsv,
   makePdfs,
@@ -28,36 +29,105 @@ import {
   type ExportRequest,
 } from '../utils/exportFiles';
 
-const inDateOrder = ({ pages, priorHours, notLogged }: LogRange): Html[] => [
-  ...openingPage(priorHours, notLogged),
-  ...pages.map(logPage),
-];
+type Choice = 'today' | 'lastEight' | 'unsent' | ChosenRange;
 
-export function ExportScreen(): ReactElement {
+/** Null if there is nothing to export. */
+function daysOf(
+  choice: Choice,
+  today: LogDate,
+  unsent: LogDate[],
+): Omit<ExportRequest, 'withReports'> | null {
+  switch (choice) {
+    case 'today':
+      return lastDays(1, today);
+    case 'lastEight':
+      return lastDays(ROADSIDE_DAYS, today);
+    case 'unsent':
+      return unsent[0]
+        ? {
+            first: unsent[0],
+            last: unsent.at(-1)!,
+            only: unsent,
+            summary: 'first',
+          }
+        : null;
+    default:
+      return {
+        first: choice.first,
+        last: choice.last,
+        summary: choice.summaryAlone ? 'alone' : 'first',
+      };
+  }
+}
+
+export function ExportScreen({ route }: RouteProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const deps = { ...useServices(), query: useStores().query };
-  const { progress, share } = useShareExport(t('export.shareTitle'));
-  /** A number of days ending today, or a range of the driver's own. */
-  const [choice, setChoice] = useState<number | ExportRequest>(1);
+  const noOffice = useLogbook(state => state.preferences.noOffice);
+  const { progress, share, markAsSent } = useShareLogs();
+  const [choice, setChoice] = useState<Choice>(
+    route.params?.unsent ? 'unsent' : 'today',
+  );
+  const [withReports, setWithReports] = useState(false);
   const [choosingRange, setChoosingRange] = useState(false);
+  const unsent = useQuery(unsentDates, today);
+  const days = daysOf(choice, today, unsent.data ?? []);
+  const request = days && { ...days, withReports };
+  const [isRange, toOffice] = [typeof choice === 'object', choice === 'unsent'];
 
-  const isRange = typeof choice !== 'number';
-  const request = isRange
-    ? choice
-    : { first: addDays(today, 1 - choice), last: today, withReports: false };
-  const { first, last } = request;
-  const previewEnd = earlierOf(last, addDays(first, ROADSIDE_DAYS - 1));
-  const description = [
-    t('export.span', {
-      first: format.fullDate(first),
-      last: format.fullDate(last),
-      count: printableParts(request).length,
-    }),
-    request.withReports && t('export.reportsIncluded'),
-    previewEnd < last && t('export.partPreview', { days: ROADSIDE_DAYS }),
-  ];
+  function describe(range: ExportRequest): string {
+    const count = range.only?.length ?? countDates(range.first, range.last);
+    return [
+      range.only && t('office.days', { count }),
+      t('export.span', {
+        first: format.fullDate(range.first),
+        last: format.fullDate(range.last),
+        count: printableParts(range).length,
+      }),
+      count > ROADSIDE_DAYS &&
+        range.summary !== 'alone' &&
+        t('export.partPreview', { days: ROADSIDE_DAYS }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  const chip = (name: Choice & string, label: string): ReactElement => (
+    <Chip
+      label={label}
+      chosen={choice === name}
+      onPress={() => setChoice(name)}
+    />
+  );
+
+  const buttons = request && (
+    <Row align="stretch">
+      <Button
+        fill
+        kind="secondary"
+        label={t(toOffice ? 'office.mark' : 'export.shareCsv')}
+        onPress={() =>
+          toOffice ? markAsSent(request) : share(makeCsv, request)
+        }
+      />
+      <Button
+        fill
+        label={t('export.sharePdf')}
+        onPress={() => share(makePdfs, request, toOffice)}
+      />
+    </Row>
+  );
+  const nothingToSend = unsent.data ? (
+    <CenteredMessage
+      icon="send-check-outline"
+      color="fine"
+      title={t('office.noneTitle')}
+      message={t('office.noneMessage')}
+    />
+  ) : (
+    <Pending query={unsent} />
+  );
 
   return (
     <Screen
@@ -65,51 +135,42 @@ export function ExportScreen(): ReactElement {
       scrolls={false}
       footer={
         progress === null ? (
-          <Row align="stretch">
-            <Button
-              fill
-              kind="secondary"
-              label={t('export.shareCsv')}
-              onPress={() => share(report => makeCsv(deps, request, report))}
-            />
-            <Button
-              fill
-              label={t('export.sharePdf')}
-              onPress={() => share(report => makePdfs(deps, request, report))}
-            />
-          </Row>
+          buttons
         ) : (
           <JobProgress label={t('export.working')} fraction={progress} />
         )
       }
     >
-      <Column gap="sm" style={styles.options}>
-        <Row wrap role="radiogroup" aria-label={t('export.days')}>
-          <Chip
-            label={t('tabs.today')}
-            chosen={choice === 1}
-            onPress={() => setChoice(1)}
-          />
-          <Chip
-            label={t('export.lastEight')}
-            chosen={choice === ROADSIDE_DAYS}
-            onPress={() => setChoice(ROADSIDE_DAYS)}
-          />
+      <Column gap="xs" style={styles.options}>
+        <Row wrap gap="xs" role="radiogroup" aria-label={t('export.days')}>
+          {chip('today', t('tabs.today'))}
+          {chip('lastEight', t('export.lastEight'))}
           <Chip
             label={t('export.range')}
             chosen={isRange}
             onPress={() => setChoosingRange(true)}
           />
+          {!noOffice && chip('unsent', t('office.unsent'))}
         </Row>
-        {isRange && (
-          <Note room="tight">{description.filter(Boolean).join(' ')}</Note>
-        )}
-        <UnsignedWarning first={first} last={last} />
+        {request?.summary && <Note room="fixed">{describe(request)}</Note>}
+        {request && <UnsignedWarning request={request} />}
       </Column>
-      <LogPreview first={first} last={previewEnd} arrange={inDateOrder} />
+      {request && (
+        <ToggleRow
+          kind="checkbox"
+          title={t('export.withReports')}
+          checked={withReports}
+          onChange={setWithReports}
+        />
+      )}
+      {request ? <LogPreview request={request} /> : nothingToSend}
       {choosingRange && (
         <RangeSheet
-          request={request}
+          chosen={
+            typeof choice === 'object'
+              ? choice
+              : { ...(days ?? lastDays(1, today)), summaryAlone: false }
+          }
           onChoose={setChoice}
           onClose={() => setChoosingRange(false)}
         />
@@ -119,5 +180,5 @@ export function ExportScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  options: { paddingHorizontal: SPACE.md },
 });

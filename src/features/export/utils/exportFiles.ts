@@ -3,64 +3,95 @@ import { logCsv } from '../../../documents/logCsv';
 import { logPage } from '../../../documents/logPage';
 import { openingPage } from '../../../documents/openingPage';
 import { reportPage } from '../../../documents/reportPage';
+import { summaryPage } from '../../../documents/summaryPage';
 import type { DayPage } from '../../../domain/day/dayPage';
-import { unique } from '../../../domain/lists';
+import { groupBy, unique } from '../../../domain/lists';
 import {
-  addDays,
   countDates,
-  earlierOf,
-  monthEnd,
+  datesThrough,
+  monthStart,
   type DateRange,
+  type LogDate,
 } from '../../../domain/time';
 import type { CachedFile } from '../../../services/files';
 import type { Services } from '../../../services/services';
 import type { Stores } from '../../../store/createStores';
 import type { OnProgress } from '../../../store/outcomes';
-import {
-  logRange,
-  pagesWithSignatures,
-} from '../../../store/queries/dayQueries';
+import { logRange, pagesThrough } from '../../../store/queries/dayQueries';
 import type { OpenLogbook } from '../../../store/queries/readLog';
 import {
   reportsOn,
   withSignatures,
 } from '../../../store/queries/reportQueries';
 
-export type ExportRequest = DateRange & { withReports: boolean };
+export interface ExportRequest extends DateRange {
+  withReports: boolean;
+  /** Whether a summary sheet opens the file, or is all of it. */
+  summary?: 'first' | 'alone';
+  /** The days to take from the range. Left out, it is all of them. */
+  only?: LogDate[];
+}
 
 type ExportDeps = Pick<Stores, 'query'> & Pick<Services, 'pdf' | 'files'>;
 
 export const LONGEST_EXPORT_DAYS = 366;
 const LONGEST_PDF_DAYS = 31;
 
+const takes = ({ only }: ExportRequest, date: LogDate): boolean =>
+  !only || only.includes(date);
+
 /** A long range is split by calendar month, so that a phone can print each part. */
-export function printableParts({ first, last }: DateRange): DateRange[] {
-  if (countDates(first, last) <= LONGEST_PDF_DAYS) {
-    return [{ first, last }];
-  }
-  const parts: DateRange[] = [];
-  for (let date = first; date <= last; date = addDays(monthEnd(date), 1)) {
-    parts.push({ first: date, last: earlierOf(monthEnd(date), last) });
-  }
-  return parts;
+export function printableParts(request: ExportRequest): ExportRequest[] {
+  const dates = request.only ?? datesThrough(request.first, request.last);
+  const isShort = countDates(request.first, request.last) <= LONGEST_PDF_DAYS;
+  return [...groupBy(dates, date => isShort || monthStart(date)).values()].map(
+    part => ({
+      ...request,
+      first: part[0]!,
+      last: part.at(-1)!,
+    }),
+  );
 }
 
-function nameOf({ first, last }: DateRange): string {
-  return `Fourline-log-${unique([first, last]).join('-to-')}`;
+function nameOf({ first, last, summary }: ExportRequest): string {
+  return `Fourline-${summary === 'alone' ? 'summary' : 'log'}-${unique([
+    first,
+    last,
+  ]).join('-to-')}`;
 }
 
+/** A preview stops after `mostDays` pages. */
 export async function logDocument(
   logbook: OpenLogbook,
-  { first, last, withReports }: ExportRequest,
+  request: ExportRequest,
+  mostDays: number = Infinity,
 ): Promise<string> {
-  const { pages, priorHours, notLogged } = await logRange(logbook, first, last);
+  const { first, last, summary, withReports } = request;
+  const { priorHours, notLogged, ...range } = await logRange(
+    logbook,
+    first,
+    last,
+  );
+  const days = range.pages.filter(({ page }) => takes(request, page.date));
+  const opening =
+    summary && days.length > 0
+      ? [summaryPage(days.map(({ page }) => page))]
+      : [];
+  if (summary === 'alone' && days.length > 0) {
+    return documentOf(nameOf(request), opening);
+  }
   const reports = withReports
-    ? await withSignatures(logbook, await reportsOn(logbook, first, last))
+    ? await reportsOn(logbook, first, days[mostDays - 1]?.page.date ?? last)
     : [];
-  return documentOf(nameOf({ first, last }), [
+  const signedReports = await withSignatures(
+    logbook,
+    reports.filter(({ signedUnder }) => takes(request, signedUnder.date)),
+  );
+  return documentOf(nameOf(request), [
+    ...opening,
     ...openingPage(priorHours, notLogged),
-    ...pages.map(logPage),
-    ...reports.map(reportPage),
+    ...days.slice(0, mostDays).map(logPage),
+    ...signedReports.map(reportPage),
   ]);
 }
 
@@ -72,13 +103,25 @@ export async function makePdfs(
   const parts = printableParts(request);
   const files: CachedFile[] = [];
   for (const part of parts) {
-    const document = await query(logbook =>
-      logDocument(logbook, { ...request, ...part }),
-    );
+    const document = await query(logbook => logDocument(logbook, part));
     files.push(await pdf.print(document, `${nameOf(part)}.pdf`));
     onProgress(files.length / parts.length);
   }
   return files;
+}
+
+export async function requestedPages(
+  query: Stores['query'],
+  request: ExportRequest,
+  onProgress?: OnProgress,
+): Promise<DayPage[]> {
+  const parts = printableParts(request);
+  const pages: DayPage[] = [];
+  for (const [done, { first, last }] of parts.entries()) {
+    pages.push(...(await query(logbook => pagesThrough(logbook, first, last))));
+    onProgress?.((done + 1) / parts.length);
+  }
+  return pages.filter(({ date }) => takes(request, date));
 }
 
 export async function makeCsv(
@@ -86,15 +129,11 @@ export async function makeCsv(
   request: ExportRequest,
   onProgress: OnProgress,
 ): Promise<CachedFile[]> {
-  const pages: DayPage[] = [];
-  for (const { first, last } of printableParts(request)) {
-    const part = await query(logbook =>
-      pagesWithSignatures(logbook, first, last),
-    );
-    pages.push(...part.map(({ page }) => page));
-    onProgress(pages.length / countDates(request.first, request.last));
-  }
-  const writer = await files.create(`${nameOf(request)}.csv`, 'text/csv');
+  const pages = await requestedPages(query, request, onProgress);
+  const writer = await files.create(
+    `${nameOf({ ...request, summary: undefined })}.csv`,
+    'text/csv',
+  );
   await writer.append(logCsv(pages));
   return [await writer.finish()];
 }

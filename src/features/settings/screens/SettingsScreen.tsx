@@ -9,6 +9,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { useAccount, useDriver } from '../../../store/hooks';
 import { useBackupNotice, useLastBackup } from '../../backup';
+import { OfficeSwitch } from '../../export';
 import { usePlanName } from '../../subscription';
 import { PreferenceChips } from '../components/PreferenceChips';
 
@@ -59,6 +60,7 @@ function LogbookRows(): ReactElement {
         }
         onPress={() => navigate('PriorHours')}
       />
+      <OfficeSwitch />
     </ListCard>
   );
 }

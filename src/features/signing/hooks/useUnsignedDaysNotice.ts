@@ -22,7 +22,7 @@ export function useUnsignedDaysNotice(): Notice | null {
         message: t('unsigned.notice', { count }),
         action: {
           label: t('unsigned.review'),
-          onPress: () => navigation.navigate('UnsignedDays'),
+          onPress: () => navigation.navigate('Days', { showing: 'unsigned' }),
         },
       }
     : null;

@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROADSIDE_DAYS } from '../../../domain/hours/ruleBooks';
-import {
-  addDays,
-  datesThrough,
-  weekdayOf,
-  type LogDate,
-} from '../../../domain/time';
+import { addDays, datesThrough, type LogDate } from '../../../domain/time';
 import { Chip, ChipStrip } from '../../../shared/components/Chip';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../store/hooks';
@@ -32,9 +27,7 @@ export function DaySelector({
         .reverse()
         .map(date => {
           const label =
-            date === today
-              ? t('tabs.today')
-              : `${format.weekday(weekdayOf(date))} ${Number(date.slice(8))}`;
+            date === today ? t('tabs.today') : format.weekdayAndDay(date);
           const isSigned = signed.includes(date);
           return (
             <Chip

@@ -1,6 +1,7 @@
+import { useId } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { hourMarks, zoneAbbreviation } from '../../../domain/calendar';
 import type { DayPage } from '../../../domain/day/dayPage';
 import { hourLabel } from '../../../domain/day/grid';
@@ -8,6 +9,7 @@ import type { Segment } from '../../../domain/day/segments';
 import type { Span } from '../../../domain/hours/stretches';
 import { STATUSES, type Status } from '../../../domain/records';
 import { AppText } from '../../../shared/components/AppText';
+import { Hatch } from '../../../shared/components/Hatch';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useColors } from '../../../shared/hooks/useColors';
@@ -40,6 +42,7 @@ export function DayStrip({
   onOpen,
 }: DayStripProps): ReactElement {
   const colors = useColors();
+  const hatch = useId();
   const { segments, start, end } = page;
   const zone = page.letterhead.homeTz;
   const hours = hourMarks(zone, start, end - 1);
@@ -67,16 +70,7 @@ export function DayStrip({
   return (
     <View aria-hidden style={{ height, width: LABELS_START }}>
       <Svg width={LABELS_START} height={height}>
-        <Defs>
-          <Pattern
-            id="hatch"
-            width={8}
-            height={8}
-            patternUnits="userSpaceOnUse"
-          >
-            <Path d="M0 8L8 0" stroke={colors.outline} />
-          </Pattern>
-        </Defs>
+        <Hatch id={hatch} />
         {STATUSES.map(line => (
           <Rect
             key={line}
@@ -96,7 +90,7 @@ export function DayStrip({
             fill={
               segment.entry
                 ? colors[DUTY_LOOK[segment.line].color]
-                : 'url(#hatch)'
+                : `url(#${hatch})`
             }
           />
         ))}

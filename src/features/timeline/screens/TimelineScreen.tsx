@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Segment } from '../../../domain/day/segments';
 import type { Minute } from '../../../domain/time';
 import { Button, IconButton } from '../../../shared/components/Button';
-import { CalendarSheet } from '../../../shared/components/CalendarSheet';
 import { DayNotes } from '../../../shared/components/DayNotes';
 import { DaySum } from '../../../shared/components/DaySum';
 import { DayTotals } from '../../../shared/components/DayTotals';
@@ -28,7 +27,6 @@ export function TimelineScreen({
   const today = useToday();
   const changeDay = useChangeDay();
   const [chosen, setChosen] = useState(route.params.date);
-  const [pickingDate, setPickingDate] = useState(false);
   const query = useDay(chosen);
   if (!query.data) {
     return <PendingScreen title={format.date(chosen)} query={query} />;
@@ -62,9 +60,11 @@ export function TimelineScreen({
       headerAction={
         <>
           <IconButton
-            icon="calendar-outline"
-            label={t('timeline.pickDay')}
-            onPress={() => setPickingDate(true)}
+            icon="calendar-month-outline"
+            label={t('days.title')}
+            onPress={() =>
+              navigation.navigate('Days', { showing: date }, { pop: true })
+            }
           />
           <IconButton
             icon="plus"
@@ -119,15 +119,6 @@ export function TimelineScreen({
         <DayNotes page={page} />
       </Column>
       <DayColumns key={date} page={page} onOpen={open} />
-      {pickingDate && (
-        <CalendarSheet
-          title={t('timeline.pickDay')}
-          value={chosen}
-          latest={today}
-          onPick={setChosen}
-          onClose={() => setPickingDate(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dutyOf } from '../../../domain/duty';
@@ -10,12 +9,13 @@ import { IconDisc } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { useWhen } from '../../../shared/hooks/useFormat';
+import { useStores } from '../../../store/hooks';
 
 const NO_STATUS = { icon: 'notebook-outline', color: 'accentText' } as const;
 
 export function CurrentStatus({ entry }: { entry?: DutyEntry }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { roadside } = useStores();
   const when = useWhen();
   const { icon, color } = entry ? DUTY_LOOK[dutyOf(entry)] : NO_STATUS;
   const name =
@@ -44,7 +44,7 @@ export function CurrentStatus({ entry }: { entry?: DutyEntry }): ReactElement {
       <Chip
         icon="police-badge-outline"
         label={t('roadside.open')}
-        onPress={() => navigation.navigate('Roadside')}
+        onPress={() => roadside.getState().setOpen(true)}
       />
     </Row>
   );

@@ -5,6 +5,7 @@ import { useTodayPage } from '../../../shared/hooks/useDay';
 import { useBackupNotice, useDamageNotice } from '../../backup';
 import { useSplitNotice, useViolationNotice } from '../../exceptions';
 import { useLogDays, useMalfunction } from '../../exemption';
+import { useOfficeNotice } from '../../export';
 import { useOpenDefectsNotice } from '../../inspection';
 import { useReminderNotice } from '../../reminders';
 import { usePriorHoursNotice, useUnsignedDaysNotice } from '../../signing';
@@ -41,6 +42,7 @@ export function TodayNotices({
     oldLoad.notice,
     useConfirmLocationNotice(),
     usePriorHoursNotice(),
+    useOfficeNotice(),
     useUnsignedDaysNotice(),
     logDays.count,
     useReminderNotice(),
