@@ -12,7 +12,19 @@ import {
   RESTART_HOURS,
 } from '../src/domain/hours/ruleBooks';
 import { parseHours } from '../src/domain/input/numbers';
-import { clocksOf, inOrder, violationsOf, type Log } from '../src/domain/log';
+import {
+  clocksOf,
+  hoursOf,
+  inOrder,
+  violationsOf,
+  type Log,
+} from '../src/domain/log';
+import {
+  drivingTime,
+  MOST_PLANNED_MILES,
+  planLoad,
+  SLOWEST_MPH,
+} from '../src/domain/plan/plan';
 import { dutyEntrySchema, zoneSchema } from '../src/domain/records';
 import {
   formatDuration,
@@ -45,6 +57,19 @@ export const replayInputSchema = z.array(
     restartHours: z.literal(RESTART_HOURS).nullish(),
     now: instant,
     carriedIn: z.record(z.iso.date(), hours).nullish(),
+    trip: z
+      .object({
+        driving: hours.pipe(
+          z
+            .number()
+            .max(
+              drivingTime(MOST_PLANNED_MILES, SLOWEST_MPH),
+              'Too long a trip to plan',
+            ),
+        ),
+        split: z.boolean().nullish(),
+      })
+      .nullish(),
     entries: z.array(
       z.object({
         at: instant,
@@ -106,6 +131,29 @@ function logOf({
 
 const shortIso = (at: Minute): string => `${isoOf(at).slice(0, 16)}Z`;
 
+function planned(log: Log, { now, trip }: ReplayInput): object {
+  if (!trip) {
+    return {};
+  }
+  const request = {
+    driving: trip.driving,
+    split: !!trip.split,
+    departure: now,
+    preTrip: 0,
+    dock: 0,
+  };
+  const { whole, split } = planLoad(hoursOf(log), now, request);
+  const { changes, arrival } = split ?? whole;
+  return {
+    plan: changes.map(({ at, status, claims }) => ({
+      at: shortIso(at),
+      status,
+      claims: claims?.map(({ kind }) => kind),
+    })),
+    arrival: shortIso(arrival),
+  };
+}
+
 /** What the app's own hours rules make of one log. */
 export function replayLog(input: ReplayInput): object {
   const { now } = input;
@@ -136,6 +184,7 @@ export function replayLog(input: ReplayInput): object {
       from: shortIso(from),
       to: shortIso(to),
     })),
+    ...planned(log, input),
     totals: Object.fromEntries(
       dayPages(log, firstDate, today, now).map(
         ({ date, totals, beforeLog }) => [

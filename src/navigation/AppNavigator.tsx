@@ -18,6 +18,7 @@ import {
   ReportScreen,
 } from '../features/inspection';
 import { OnboardingScreen } from '../features/onboarding';
+import { PlanScreen } from '../features/planner';
 import { RemindersScreen, ReminderSync } from '../features/reminders';
 import { RoadsideScreen } from '../features/roadside';
 import {
@@ -108,6 +109,7 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="DayDetails" component={DayDetailsScreen} />
     <Stack.Screen name="Days" component={DaysScreen} />
     <Stack.Screen name="Recap" component={RecapScreen} />
+    <Stack.Screen name="Plan" component={PlanScreen} />
     <Stack.Screen name="Exceptions" component={ExceptionsScreen} />
     <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />

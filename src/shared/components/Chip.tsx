@@ -19,6 +19,8 @@ interface ChipProps {
   icon?: IconName;
   /** Given for one of several choices. Left out, the chip is a plain button. */
   chosen?: boolean;
+  /** For a choice that stands alone. */
+  role?: 'checkbox';
   disabled?: boolean;
   spokenLabel?: string;
 }
@@ -28,6 +30,7 @@ export function Chip({
   onPress,
   icon,
   chosen,
+  role,
   disabled,
   spokenLabel,
 }: ChipProps): ReactElement {
@@ -35,7 +38,7 @@ export function Chip({
   const ink = chosen ? 'onAccent' : 'text';
   return (
     <Tappable
-      role={chosen === undefined ? 'button' : 'radio'}
+      role={role ?? (chosen === undefined ? 'button' : 'radio')}
       aria-checked={chosen}
       aria-label={spokenLabel}
       disabled={disabled}

@@ -28,6 +28,7 @@ export type StackParams = {
   SignSeveral: { dates: LogDate[]; why: 'daysOff' | 'corrected' };
   SignPriorHours: undefined;
   Recap: undefined;
+  Plan: undefined;
   Exceptions: { at: Minute };
   Export: { unsent: boolean } | undefined;
   NewReport: Pick<Report, 'kind'>;

@@ -108,7 +108,7 @@ export function minuteMeant(
   calendar: Calendar,
   typed: TypedMoment,
 ): Minute | undefined {
-  return pastMoment(calendar, () => Infinity).safeParse(typed).data;
+  return anyMoment(calendar).safeParse(typed).data;
 }
 
 /** A date and time at the home terminal that has already come. */
@@ -116,6 +116,12 @@ export function pastMoment(
   calendar: Calendar,
   now: () => Minute,
 ): z.ZodType<Minute, TypedMoment> {
+  return anyMoment(calendar).transform((at, context) =>
+    at > now() ? reject(context, problem('inFuture'), 'time') : at,
+  );
+}
+
+export function anyMoment(calendar: Calendar): z.ZodType<Minute, TypedMoment> {
   return z
     .object({
       date: z.string(),
@@ -132,10 +138,7 @@ export function pastMoment(
         return reject(context, problem('repeatedHour'), 'time');
       }
       const at = passes[passes.length > 1 ? Number(pass) : 0];
-      if (at === undefined) {
-        return reject(context, problem('skippedHour'), 'time');
-      }
-      return at > now() ? reject(context, problem('inFuture'), 'time') : at;
+      return at ?? reject(context, problem('skippedHour'), 'time');
     });
 }
 

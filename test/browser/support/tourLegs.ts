@@ -37,6 +37,14 @@ async function logging(tour, phone) {
   await tour.beginWith('week');
   await tour.stop('resting');
   await tour.visit('recap.title', 'recap');
+  await tour.tap('plan.title');
+  await tour.fill('plan.miles', '1150');
+  await tour.stop('plan');
+  await phone.screen.getByRole('checkbox').first().click();
+  await phone.screen.getByRole('checkbox').last().click();
+  await tour.fill('plan.extras.deadline', '6 am');
+  await tour.stop('plan with a deadline');
+  await tour.tap('common.back');
   await tour.visit('certify.title', 'certified day');
   await tour.tap('today.timeline');
   await tour.stop('timeline');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ClockReading } from '../../../domain/hours/clocks';
 import { figureFor, type Rule } from '../../../domain/hours/ruleBooks';
 import { formatDuration } from '../../../domain/time';
@@ -9,10 +9,11 @@ import { useCardSurface } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { ProgressPill } from '../../../shared/components/ProgressPill';
-import { SPACE, tint } from '../../../shared/constants/tokens';
-import { themedStyles, useColors } from '../../../shared/hooks/useColors';
+import { SPACE } from '../../../shared/constants/tokens';
+import { useColors } from '../../../shared/hooks/useColors';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { URGENCY_LOOK } from '../utils/urgencyLook';
+import { CardButton } from './CardButton';
 
 interface ClockCardProps {
   rule: Rule;
@@ -26,7 +27,6 @@ export function ClockCard({
   onPress,
 }: ClockCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { inWords } = useFormat();
   const { limit, remaining, overBy, urgency, waived } = reading;
   const look = URGENCY_LOOK[urgency];
@@ -96,34 +96,26 @@ export function ClockCard({
         </Row>
       </View>
       {onPress && (
-        <Pressable
-          role="button"
-          aria-label={
+        <CardButton
+          label={
             rule === 'cycle'
               ? t('recap.title')
               : t('counting.open', { clock: t(`clocks.names.${rule}`) })
           }
           onPress={onPress}
-          style={({ pressed }) => [
-            StyleSheet.absoluteFill,
-            pressed && styles.pressed,
-          ]}
         />
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles(colors =>
-  StyleSheet.create({
-    card: { flex: 1, overflow: 'hidden' },
-    face: { alignItems: 'center', paddingVertical: SPACE.sm },
-    pressed: { backgroundColor: tint(colors.text) },
-    figure: { height: 30, justifyContent: 'center' },
-    bar: {
-      alignSelf: 'stretch',
-      paddingHorizontal: SPACE.sm,
-      paddingVertical: SPACE.xs,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  card: { flex: 1, overflow: 'hidden' },
+  face: { alignItems: 'center', paddingVertical: SPACE.sm },
+  figure: { height: 30, justifyContent: 'center' },
+  bar: {
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+});

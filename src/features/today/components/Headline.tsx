@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Clocks } from '../../../domain/hours/clocks';
 import { AppText, Note } from '../../../shared/components/AppText';
@@ -8,9 +10,12 @@ import { Row } from '../../../shared/components/Layout';
 import { SPACE } from '../../../shared/constants/tokens';
 import { useHeadline } from '../hooks/useHeadline';
 import { URGENCY_LOOK } from '../utils/urgencyLook';
+import { CardButton } from './CardButton';
 
 export function Headline({ clocks }: { clocks: Clocks }): ReactElement {
   const { title, spokenTitle, detail, progress } = useHeadline(clocks);
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const look = URGENCY_LOOK[clocks.canDrive.urgency];
   return (
     <Card featured tone={look.border} style={styles.headline} testID="headline">
@@ -26,6 +31,10 @@ export function Headline({ clocks }: { clocks: Clocks }): ReactElement {
         >
           {title}
         </AppText>
+        <Row gap="none">
+          <Icon name="map-marker-distance" size={20} color="accentText" />
+          <Icon name="chevron-right" size={14} color="accentText" />
+        </Row>
       </Row>
       <Note room="tight">{detail}</Note>
       {progress.map(line => (
@@ -33,10 +42,16 @@ export function Headline({ clocks }: { clocks: Clocks }): ReactElement {
           {line}
         </AppText>
       ))}
+      <CardButton label={t('plan.title')} onPress={() => navigate('Plan')} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: 0, paddingHorizontal: 12, paddingVertical: SPACE.xs },
+  headline: {
+    gap: 0,
+    overflow: 'hidden',
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.xs,
+  },
 });

@@ -6,10 +6,12 @@ import { hoursOf } from '../../../domain/log';
 import { addDays, formatDuration } from '../../../domain/time';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
 import { Card, ListCard, Section } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ProgressPill } from '../../../shared/components/ProgressPill';
 import { Screen } from '../../../shared/components/Screen';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { useFormat, useWhen } from '../../../shared/hooks/useFormat';
 import { useClocks, useNow, useRecentLog } from '../../../store/hooks';
 import { URGENCY_LOOK } from '../utils/urgencyLook';
@@ -28,7 +30,7 @@ function Hours({
   );
 }
 
-export function RecapScreen(): ReactElement {
+export function RecapScreen({ navigation }: RouteProps<'Recap'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const when = useWhen();
@@ -50,7 +52,18 @@ export function RecapScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('recap.title')} subtitle={t('rules.cycleName')}>
+    <Screen
+      title={t('recap.title')}
+      subtitle={t('rules.cycleName')}
+      footer={
+        <Button
+          kind="secondary"
+          icon="map-marker-distance"
+          label={t('plan.title')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      }
+    >
       <Card featured tone={look.border}>
         <AppText variant="label" color="secondary">
           {t('recap.left')}
