@@ -33,6 +33,7 @@ export const browserFiles: FileService = {
         resolve(picker.files?.[0] ? pickedBlob(picker.files[0]) : null);
       picker.click();
     }),
+  saveAs: async file => (await downloads.share([file], '')) === 'shared',
   clearCache: async () =>
     cachedUris.splice(0).forEach(uri => URL.revokeObjectURL(uri)),
 };

@@ -13,6 +13,7 @@ import { EMPTY_NOTIFICATION_CENTER } from '../standIns/localNotifications';
 import { appStore, browserServices, movableClock } from './browserServices';
 import { DevPanel } from './DevPanel';
 import { devSettings } from './devSettings';
+import { holdLogbook } from './holdLogbook';
 import { NotificationShade } from './NotificationShade';
 
 async function loadScenario(
@@ -37,6 +38,11 @@ function mount(id: string, element: ReactElement): void {
 const address = new URLSearchParams(window.location.search);
 // A browser has no system text size, so `?textScale=1.5` stands in for it.
 Dimensions.get('window').fontScale = Number(address.get('textScale') ?? 1);
+await holdLogbook(() => {
+  document.getElementById('app')!.innerHTML =
+    '<p class="waiting">Fourline is open in another tab. Close that one to use it here.</p>';
+});
+
 const scenario = SCENARIOS[address.get('scenario') ?? ''];
 if (scenario) {
   await loadScenario(scenario);

@@ -111,3 +111,9 @@ body {
     display: block;
   }
 }
+
+.waiting {
+  padding: 24px;
+  color: #fff;
+  font: 18px Inter-Regular, sans-serif;
+}

@@ -2,6 +2,7 @@ import { dateAt, dayStart } from '../../src/domain/calendar';
 import { loggedLists } from '../../src/domain/day/details';
 import { letterheadOf } from '../../src/domain/day/letterhead';
 import { digestOf, wholeDaysOf } from '../../src/domain/day/signedContent';
+import { defectsOf, refTo } from '../../src/domain/defects';
 import { dutyFields, isWork, type Duty } from '../../src/domain/duty';
 import { ROADSIDE_DAYS } from '../../src/domain/hours/ruleBooks';
 import { groupBy } from '../../src/domain/lists';
@@ -12,6 +13,7 @@ import {
   correctDefect,
   ITEM_CODES,
   signReport,
+  withReview,
   type Report,
 } from '../../src/domain/report';
 import {
@@ -113,7 +115,7 @@ function reportAt(driver: Driver, entry: DutyEntry, random: Random): Report {
         defect: code === faulty,
         note: code === faulty ? 'Worn, needs a look' : '',
       })),
-      reviewed: [],
+      earlier: [],
     },
     { now, newId: () => entry.id },
   );
@@ -122,9 +124,16 @@ function reportAt(driver: Driver, entry: DutyEntry, random: Random): Report {
     correctedBy: 'Sample Mechanic',
     correctedOn: report.signedUnder.date,
   } as const;
-  return faulty
-    ? correctDefect(driver, report, { ...correction, itemCode: faulty }, now)
-    : report;
+  if (!faulty) {
+    return report;
+  }
+  const corrected = correctDefect(
+    driver,
+    report,
+    { ...correction, itemCode: faulty },
+    now,
+  );
+  return withReview(corrected, defectsOf(corrected).map(refTo), false);
 }
 
 /** A driver's signed days, ending today, as the app would have stored them. */

@@ -39,6 +39,7 @@ function filesIn(cache: Map<string, string>): FileService {
       };
     },
     pick: async () => null,
+    saveAs: async () => true,
     clearCache: async () => cache.clear(),
   };
 }

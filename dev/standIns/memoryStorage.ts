@@ -8,6 +8,7 @@ export class MemoryStorage implements StorageService {
   writes = 0;
   bytesRead = 0;
   failReads = false;
+  unreadableKeys: string[] = [];
   /** Wraps each write. It may throw or wait, before or after applying it. */
   aroundWrite = async (apply: () => void): Promise<void> => apply();
   private readonly databases = new Map<string, Map<string, string>>();
@@ -37,6 +38,9 @@ export class MemoryStorage implements StorageService {
     const rows = this.rowsOf(name);
     return {
       getMany: async keys => {
+        if (this.unreadableKeys.some(key => keys.includes(key))) {
+          throw new Error('Row too big to fit into CursorWindow');
+        }
         this.countRead(keys.map(key => rows.get(key) ?? ''));
         return Object.fromEntries(
           keys.map(key => [key, rows.get(key) ?? null]),

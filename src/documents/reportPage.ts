@@ -1,11 +1,8 @@
+import { defectsOf, type Defect, type SignedReport } from '../domain/defects';
 import { formatNumber } from '../domain/formatNumber';
-import {
-  defectsOf,
-  type Defect,
-  type Report,
-  type SignedReport,
-} from '../domain/report';
+import type { Report } from '../domain/report';
 import { minuteOf } from '../domain/time';
+import { describeOrigin } from '../i18n/describeDefect';
 import { carrierFields } from './dayFields';
 import { sheetsOf } from './document';
 import type { Html } from './html';
@@ -14,6 +11,7 @@ import {
   closedBy,
   heading,
   notice,
+  paragraph,
   signatureImage,
   table,
   together,
@@ -21,6 +19,7 @@ import {
 } from './parts';
 import {
   dateAndTime,
+  inEnglish,
   ITEM_NAMES,
   longDate,
   OUTCOME_NAMES,
@@ -30,6 +29,7 @@ import {
 } from './wording';
 
 const LOST_SIGNATURE = 'Signature unreadable';
+const NO_DEFECT = 'No defect';
 
 function reportBoxes(report: Report): Part[] {
   const { driverName, carrier, unit, plate, vinLast6 } = report.signedUnder;
@@ -37,7 +37,7 @@ function reportBoxes(report: Report): Part[] {
     [
       ['Driver', driverName, 2],
       ['Inspection', REPORT_KINDS[report.kind]],
-      ['Result', REPORT_STATUSES[report.status]],
+      ['Result', report.voided ? 'VOID' : REPORT_STATUSES[report.status]],
     ],
     ...carrierFields(carrier, report.signedUnder.homeTz),
     [
@@ -53,13 +53,42 @@ function reportBoxes(report: Report): Part[] {
   );
 }
 
-function reviewedRow({ reportedOn, code, note, correction }: Defect): string[] {
-  const outcome = correction
-    ? `${OUTCOME_NAMES[correction.outcome]}: ${
-        correction.correctedBy
-      }, ${shortDate(correction.correctedOn)}`
-    : 'Not yet corrected';
-  return [shortDate(reportedOn), ITEM_NAMES[code], note, outcome];
+function reviewedRows(earlier: Defect[]): string[][] {
+  return earlier.flatMap(({ reportedOn, code, note, correction }) =>
+    correction
+      ? [
+          [
+            shortDate(reportedOn),
+            ITEM_NAMES[code],
+            note,
+            `${OUTCOME_NAMES[correction.outcome]}: ${
+              correction.correctedBy
+            }, ${shortDate(correction.correctedOn)}`,
+          ],
+        ]
+      : [],
+  );
+}
+
+/** A row for each item, or one for each of its defects, old and new. */
+function itemRows({ report, earlier }: SignedReport): string[][] {
+  return report.items.flatMap(({ code, defect, note, onTrailer }) => {
+    const defects = [
+      ...earlier
+        .filter(each => each.code === code && !each.correction)
+        .map(each => [
+          'STILL OPEN',
+          `${each.note} (${describeOrigin(each, inEnglish)})`,
+        ]),
+      ...(defect
+        ? [['DEFECT', onTrailer ? `${note} (Trailer ${onTrailer})` : note]]
+        : []),
+    ];
+    return (defects.length > 0 ? defects : [[NO_DEFECT, '']]).map(cells => [
+      ITEM_NAMES[code],
+      ...cells,
+    ]);
+  });
 }
 
 function correctionBlock(
@@ -79,11 +108,9 @@ function correctionBlock(
   );
 }
 
-export function reportPage({
-  report,
-  driverSignature,
-  correctionSignatures,
-}: SignedReport): Html {
+export function reportPage(signed: SignedReport): Html {
+  const { report, earlier, driverSignature, correctionSignatures } = signed;
+  const [items, reviewed] = [itemRows(signed), reviewedRows(earlier)];
   const { date, homeTz, driverName, carrier } = report.signedUnder;
   return sheetsOf(
     {
@@ -93,6 +120,13 @@ export function reportPage({
       carriers: [carrier],
     },
     reportBoxes(report),
+    !!report.voided &&
+      notice(
+        `VOID. The driver voided this report on ${dateAndTime(
+          homeTz,
+          minuteOf(report.voided.at),
+        )}: ${report.voided.reason}`,
+      ),
     closedBy(
       [
         table(
@@ -102,14 +136,10 @@ export function reportPage({
             ['Condition', 12],
             ['Description of defect', 48],
           ],
-          report.items.map(({ code, defect, note }) => [
-            ITEM_NAMES[code],
-            defect ? 'DEFECT' : 'No defect',
-            note,
-          ]),
-          index => report.items[index]!.defect,
+          items,
+          index => items[index]![1] !== NO_DEFECT,
         ),
-        report.reviewed.length > 0 &&
+        reviewed.length > 0 &&
           table(
             'Last reported defects, reviewed by the driver, 49 CFR 396.13',
             [
@@ -118,7 +148,12 @@ export function reportPage({
               ['Defect', 28],
               ['Correction', 32],
             ],
-            report.reviewed.map(reviewedRow),
+            reviewed,
+          ),
+        report.kind === 'pre' &&
+          earlier.length > reviewed.length &&
+          paragraph(
+            'The driver reviewed the defects that are still open, 49 CFR 396.13.',
           ),
       ],
       heading('Driver'),

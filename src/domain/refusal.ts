@@ -17,6 +17,8 @@ export type RefusalReason =
   | 'dayChanged'
   | 'alreadyCorrected'
   | 'correctionDate'
+  | 'unitTaken'
+  | 'tooMuchInOneDay'
   | 'undoExpired';
 
 /** A change that the rules don't allow. Nothing was saved. */

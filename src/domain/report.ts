@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateAt, zoneOn } from './calendar';
+import { dateAt, plainCalendar, zoneOn } from './calendar';
 import type { EditContext } from './edits/entries';
 import {
   carrierSchema,
@@ -10,7 +10,7 @@ import {
   type Driver,
 } from './records';
 import { Refusal } from './refusal';
-import { isoOf, laterOf, type LogDate, type Minute } from './time';
+import { earlierOf, isoOf, type LogDate, type Minute } from './time';
 
 /** The eleven items of 49 CFR 396.11(a)(1), and one for anything else. */
 export const ITEM_CODES = [
@@ -28,6 +28,17 @@ export const ITEM_CODES = [
   'other',
 ] as const;
 
+/** The items that a trailer has too. */
+export const TRAILER_ITEMS: ItemCode[] = [
+  'serviceBrakes',
+  'parkingBrake',
+  'lights',
+  'tires',
+  'coupling',
+  'wheels',
+  'other',
+];
+
 /** 396.11(a)(3). */
 export const CORRECTION_OUTCOMES = ['repaired', 'notNeeded'] as const;
 
@@ -44,15 +55,24 @@ const correctionSchema = z.object({
   /** The date of the work, and when it was signed for. */
   correctedOn: z.iso.date(),
   correctedAt: instantSchema,
+  /** Set until a pre-trip has shown it to the driver, 396.13. */
+  awaitsReview: z.boolean().optional(),
 });
 
-/** A defect as the driver saw it before the next trip, 396.13. */
-const reviewedDefectSchema = z.object({
+const itemSchema = z.object({
+  code: itemCodeSchema,
+  /** True only in the report that first found it. Later ones refer to that. */
+  defect: z.boolean(),
+  note: z.string(),
+  /** Null for the truck. If the driver didn't say, the defect follows the truck and its trailers alike. */
+  onTrailer: z.string().nullish(),
+});
+
+const defectRefSchema = z.object({
   reportId: idSchema,
   reportedOn: z.iso.date(),
   code: itemCodeSchema,
-  note: z.string(),
-  correction: correctionSchema.optional(),
+  wasOpen: z.boolean(),
 });
 
 export const reportSchema = z.object({
@@ -63,12 +83,12 @@ export const reportSchema = z.object({
   odometer: wholeNumberSchema,
   location: z.string(),
   at: instantSchema,
-  items: z.array(
-    z.object({ code: itemCodeSchema, defect: z.boolean(), note: z.string() }),
-  ),
+  items: z.array(itemSchema),
   status: z.enum(['no_defects', 'defects_open', 'corrected']),
   corrections: z.array(correctionSchema),
-  reviewed: z.array(reviewedDefectSchema),
+  /** The earlier defects that its form showed: those still open, and corrections to review. */
+  earlier: z.array(defectRefSchema),
+  voided: z.object({ at: instantSchema, reason: z.string() }).optional(),
   signedUnder: z.object({
     date: z.iso.date(),
     homeTz: zoneSchema,
@@ -82,7 +102,7 @@ export const reportSchema = z.object({
 
 export type ItemCode = (typeof ITEM_CODES)[number];
 export type Correction = z.infer<typeof correctionSchema>;
-export type Defect = z.infer<typeof reviewedDefectSchema>;
+export type DefectRef = z.infer<typeof defectRefSchema>;
 export type Report = z.infer<typeof reportSchema>;
 /** Enough to find a report in storage. */
 export type ReportRef = Pick<Report, 'id' | 'at'>;
@@ -95,25 +115,9 @@ export type ReportInput = Pick<
   | 'odometer'
   | 'location'
   | 'items'
-  | 'reviewed'
+  | 'earlier'
 >;
 export type CorrectionInput = Omit<Correction, 'reportId' | 'correctedAt'>;
-
-export function defectsOf(report: Report): Defect[] {
-  return report.items
-    .filter(item => item.defect)
-    .map(({ code, note }) => ({
-      reportId: report.id,
-      reportedOn: report.signedUnder.date,
-      code,
-      note,
-      correction: report.corrections.find(({ itemCode }) => itemCode === code),
-    }));
-}
-
-export function openDefectsOf(report: Report): Defect[] {
-  return defectsOf(report).filter(defect => !defect.correction);
-}
 
 export function signReport(
   { profile, carrier, vehicles }: Driver,
@@ -124,7 +128,7 @@ export function signReport(
   if (!vehicle) {
     throw new Refusal('gone');
   }
-  const date = dateAt(profile, now);
+  const homeTz = zoneOn(profile, dateAt(profile, now));
   const { unit, plate, vinLast6 } = vehicle;
   return {
     id: newId(),
@@ -135,8 +139,9 @@ export function signReport(
       : 'no_defects',
     corrections: [],
     signedUnder: {
-      date,
-      homeTz: zoneOn(profile, date),
+      // After a change of zone, the log day can run ahead of the date on the wall.
+      date: dateAt(plainCalendar(homeTz), now),
+      homeTz,
       driverName: profile.driverName,
       carrier,
       unit,
@@ -148,12 +153,11 @@ export function signReport(
 
 /** A correction is dated neither before its report nor in the future. */
 export function correctionDates(
-  report: Report,
+  reportedOn: LogDate,
   today: LogDate,
 ): { earliest: LogDate; latest: LogDate } {
-  const earliest = report.signedUnder.date;
-  // A move to a zone farther west can put today before the report's date.
-  return { earliest, latest: laterOf(earliest, today) };
+  // A wrong clock, or a move west, can put today before the report's date.
+  return { earliest: earlierOf(reportedOn, today), latest: today };
 }
 
 /** The report stays open until each of its defects has a correction. */
@@ -163,11 +167,14 @@ export function correctDefect(
   input: CorrectionInput,
   now: Minute,
 ): Report {
-  const open = openDefectsOf(report);
+  const open = openItemsOf(report);
   if (!open.some(({ code }) => code === input.itemCode)) {
     throw new Refusal('alreadyCorrected');
   }
-  const { earliest, latest } = correctionDates(report, dateAt(profile, now));
+  const { earliest, latest } = correctionDates(
+    report.signedUnder.date,
+    dateAt(profile, now),
+  );
   if (input.correctedOn < earliest || input.correctedOn > latest) {
     throw new Refusal('correctionDate');
   }
@@ -176,14 +183,38 @@ export function correctDefect(
     status: open.length === 1 ? 'corrected' : 'defects_open',
     corrections: [
       ...report.corrections,
-      { reportId: report.id, ...input, correctedAt: isoOf(now) },
+      {
+        reportId: report.id,
+        ...input,
+        correctedAt: isoOf(now),
+        awaitsReview: true,
+      },
     ],
   };
 }
 
-/** A signature is absent only where storage lost it. */
-export interface SignedReport {
-  report: Report;
-  driverSignature?: string;
-  correctionSignatures: Partial<Record<ItemCode, string>>;
+export function openItemsOf({ items, corrections }: Report): Report['items'] {
+  return items.filter(
+    ({ code, defect }) =>
+      defect && !corrections.some(({ itemCode }) => itemCode === code),
+  );
+}
+
+/** Sets whether those of a report's corrections that a pre-trip showed still await review. */
+export function withReview(
+  report: Report,
+  shown: DefectRef[],
+  awaitsReview: boolean,
+): Report {
+  const wasShown = ({ itemCode }: Correction): boolean =>
+    shown.some(
+      ref =>
+        ref.reportId === report.id && ref.code === itemCode && !ref.wasOpen,
+    );
+  return {
+    ...report,
+    corrections: report.corrections.map(each =>
+      wasShown(each) ? { ...each, awaitsReview } : each,
+    ),
+  };
 }

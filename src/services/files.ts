@@ -16,12 +16,16 @@ export interface PickedFile {
   size: number;
   /** Reads up to `length` bytes, so that a large file is never held whole. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
+  /** The same, decoded natively as UTF-8. */
+  readText(offset: number, length: number): Promise<string>;
 }
 
 export interface FileService {
   create(name: string, mimeType: string): Promise<FileWriter>;
   /** Resolves to null when the driver cancels. */
   pick(): Promise<PickedFile | null>;
+  /** Copies a file to a place that the driver chooses. False if they cancel. */
+  saveAs(file: CachedFile): Promise<boolean>;
   /** Removes every export, backup and picked copy from the cache. */
   clearCache(): Promise<void>;
 }

@@ -42,6 +42,10 @@ interface AppActions {
   listen(): () => void;
   returnToForeground(): void;
   deleteEverything(): Promise<void>;
+  /** Whether the latest failed read was only of some rows. */
+  hasUnreadableRows(): boolean;
+  /** Opens the logbook again, with those rows counted as damaged. */
+  skipUnreadableRows(): Promise<void>;
 }
 
 export type Actions = AppActions &
@@ -157,6 +161,11 @@ export function createStores(services: StoreServices): Stores {
       checkOutside();
       reminders.getState().recheck();
     },
+
+    hasUnreadableRows: () => databases.unreadableRows.length > 0,
+
+    skipUnreadableRows: () =>
+      keeper.inTurn(() => databases.skipUnreadableRows().then(open)),
 
     deleteEverything: () =>
       keeper.inTurn(async () => {

@@ -4,20 +4,19 @@ import {
   isClockWrong,
   withSettingsBroughtBack,
 } from '../domain/edits/wrongClock';
+import { sum } from '../domain/lists';
 import type { Log } from '../domain/log';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import type { Driver } from '../domain/records';
 import { Refusal } from '../domain/refusal';
-import type { Report } from '../domain/report';
 import type { LogDate, Minute } from '../domain/time';
 import { createQueue, type Queue } from '../services/queue';
 import type { OnProgress } from './outcomes';
 import { latestBelievable, readLog, type OpenLogbook } from './queries/readLog';
-import { openReports } from './queries/reportQueries';
 import { Databases } from './storage/databases';
 import { openRecordStore } from './storage/openRecordStore';
 import type { StoredRecord } from './storage/records';
-import { RecordStore } from './storage/recordStore';
+import { RecordOverlooked, RecordStore } from './storage/recordStore';
 
 export type Phase =
   | 'opening'
@@ -35,7 +34,7 @@ export interface LogbookState {
   /** What Today needs: the log from `recentFrom` on. Null until ready. */
   recent: Log | null;
   recentFrom: LogDate;
-  openReports: Report[];
+  openDefects: number;
   damaged: string[];
   /** Screens read again when either rises: with a save, or with damage newly found. */
   revision: number;
@@ -49,6 +48,8 @@ export interface LogbookKeeper {
   inTurn: Queue;
   /** Runs a task in its turn, on the open logbook. */
   withLogbook<T>(task: (logbook: OpenLogbook) => Promise<T>): Promise<T>;
+  /** Inside a turn: the stored records under a driver who isn't saved yet. */
+  logbookOf(driver: Driver): OpenLogbook;
   /** Inside a turn: saves one atomic batch, and only then publishes it. */
   save(batch: StoredRecord[]): Promise<void>;
   /** Inside a turn: reads the logbook from scratch. */
@@ -60,7 +61,7 @@ const CLOSED = {
   preferences: DEFAULT_PREFERENCES,
   recent: null,
   recentFrom: '',
-  openReports: [],
+  openDefects: 0,
   damaged: [],
   discoveries: 0,
 };
@@ -75,6 +76,14 @@ function settled(logbook: OpenLogbook): OpenLogbook {
     records.writeLater({ key: 'driver', value: driver });
   }
   return { ...logbook, driver };
+}
+
+function findingsIn({
+  openDefects,
+  damaged,
+  discoveries,
+}: RecordStore): Partial<LogbookState> {
+  return { openDefects: sum(Object.values(openDefects)), damaged, discoveries };
 }
 
 export function createLogbookKeeper(
@@ -94,19 +103,14 @@ export function createLogbookKeeper(
     preferences: Preferences,
   ): Promise<void> {
     const today = dateAt(logbook.driver.profile, logbook.now);
-    const [recent, reports] = await Promise.all([
-      readLog(logbook, today),
-      openReports(logbook.records),
-    ]);
+    const recent = await readLog(logbook, today);
     store.setState(({ revision }) => ({
       phase: 'ready',
       indexing: null,
       preferences,
       recent,
       recentFrom: today,
-      openReports: reports,
-      damaged: logbook.records.damaged,
-      discoveries: logbook.records.discoveries,
+      ...findingsIn(logbook.records),
       revision: revision + 1,
     }));
   }
@@ -166,14 +170,17 @@ export function createLogbookKeeper(
   ): Promise<T> {
     return inTurn(async () => {
       const logbook = logbookOf(store.getState().recent?.driver);
-      const result = await task(logbook);
-      const { damaged, discoveries } = logbook.records;
-      if (discoveries !== store.getState().discoveries) {
-        store.setState({ damaged, discoveries });
+      const result = await task(logbook).catch(error =>
+        error instanceof RecordOverlooked
+          ? task(logbook)
+          : Promise.reject(error),
+      );
+      if (logbook.records.discoveries !== store.getState().discoveries) {
+        store.setState(findingsIn(logbook.records));
       }
       return result;
     });
   }
 
-  return { store, inTurn, withLogbook, save, open };
+  return { store, inTurn, withLogbook, logbookOf, save, open };
 }

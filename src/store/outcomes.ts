@@ -8,3 +8,6 @@ export class SaveFailed extends Error {
     this.name = 'SaveFailed';
   }
 }
+
+/** The database works, but fails on some rows. The driver may choose to go on without them. */
+export class UnreadableRows extends Error {}

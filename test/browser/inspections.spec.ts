@@ -31,7 +31,7 @@ test('two defects stay open until both are corrected, and the next pre-trip revi
   exporting,
 }) => {
   await phone.switchOn('08 20:00', '/?scenario=week');
-  await inspections.start('post-trip');
+  await inspections.start('post-trip', {});
   await expect(phone.control('textbox', 'Trailer')).toHaveValue('20544');
   await expect(phone.control('textbox', 'Location')).toHaveValue('Tyler, TX');
   await inspections.reportDefect('Tires', 'Left steer worn');
@@ -59,7 +59,7 @@ test('two defects stay open until both are corrected, and the next pre-trip revi
   await expect(inspections.badge).toBeHidden();
 
   await inspections.start();
-  await expect(phone.text('Last: 123,456')).toBeVisible();
+  await expect(phone.text('Last: 414,800')).toBeVisible();
   await expect(phone.control('group', 'Horn')).toContainText(
     'Repair not needed · Sample Mechanic',
   );

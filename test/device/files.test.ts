@@ -12,6 +12,7 @@ function setUp(picked = {}) {
     pick: jest.fn(async () => [
       { uri: 'content://drive/1', name: 'backup.json', size: 17, ...picked },
     ]),
+    writeDocuments: jest.fn(async () => [{ uri: 'file:///drive/backup.json' }]),
     keepLocalCopy: jest.fn(async ({ files: [{ fileName }] }) => {
       const path = join(disk.cacheDir, fileName);
       fs.writeFileSync(path, CONTENT);
@@ -65,6 +66,7 @@ test('a picked file is copied once, on first use, and read by range', async () =
   const parts = await Promise.all([0, 7, 14].map(at => file.readBytes(at, 7)));
   expect(parts.map(part => part.length)).toEqual([7, 7, 3]);
   expect(Buffer.concat(parts).toString()).toBe(CONTENT);
+  expect(await file.readText(0, 8)).toBe('Peñasco');
   expect(cachedNames()).toEqual(['picked']);
 });
 
@@ -98,4 +100,18 @@ test('clearing removes exports and picked copies, and nothing else', async () =>
   await (await files.pick()).readBytes(0, 1);
   await files.clearCache();
   expect(cachedNames()).toEqual(['web-view-cache']);
+});
+
+test('a file counts as saved only if the picker wrote it', async () => {
+  const { files, picker } = setUp();
+  const file = await write(files, 'backup.json', '{}');
+  expect(await files.saveAs(file)).toBe(true);
+  expect(picker.writeDocuments.mock.lastCall[0]).toMatchObject({
+    sourceUris: [file.uri],
+    copy: true,
+  });
+  picker.writeDocuments.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+  expect(await files.saveAs(file)).toBe(false);
+  picker.writeDocuments.mockResolvedValueOnce([{ error: 'Drive is full' }]);
+  await expect(files.saveAs(file)).rejects.toThrow('Drive is full');
 });

@@ -10,8 +10,8 @@ import { summaryPage } from '../../src/documents/summaryPage';
 import { exemptionClaim } from '../../src/documents/wording';
 import { dayPage } from '../../src/domain/day/dayPage';
 import { gridOf } from '../../src/domain/day/grid';
+import { defectsOf } from '../../src/domain/defects';
 import { EXEMPTIONS } from '../../src/domain/records';
-import { defectsOf } from '../../src/domain/report';
 import {
   reportsOn,
   withSignatures,
@@ -43,7 +43,11 @@ test('every value on every kind of page is escaped', () => {
     MARKUP,
     reports.find(({ report }) => report.status === 'corrected'),
   );
-  corrected.report.reviewed = defectsOf(corrected.report);
+  corrected.earlier = [
+    ...defectsOf(corrected.report),
+    ...defectsOf({ ...corrected.report, corrections: [] }),
+  ];
+  corrected.report.voided = { at: corrected.report.at, reason: MARKUP };
   const text = documentOf(MARKUP, [
     logPage(page),
     summaryPage([page.page]),

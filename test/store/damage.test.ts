@@ -4,14 +4,16 @@ import {
   countUnsignedDays,
   signedDates,
 } from '../../src/store/queries/signingQueries';
+import { dateIndexText, withListing } from '../../src/store/storage/dateIndex';
 import {
   details,
-  reportInput,
   launch,
+  launchWith,
   launchWithSample,
   LOGBOOK_DATABASE,
   onboarding,
   phoneAt,
+  reportInput,
   settle,
   SIGNATURE,
 } from '../support/app';
@@ -223,4 +225,70 @@ test('a signature doesn’t stand for a day whose entries were lost without a tr
     false,
     true,
   ]);
+});
+
+test('lost time gives no driving hours back', async () => {
+  const { phone } = await launchWith('04 17:30', [
+    ['03 12:00', 'OFF'],
+    ['04 06:00', 'D'],
+    ['04 12:00', 'OFF'],
+    ['04 13:00', 'D'],
+  ]);
+  phone.storage.rowsOf(LOGBOOK_DATABASE).set('entries/2027-01-04', '?');
+  expect((await launch(phone)).clocks().readings.drive11.remaining).toBe(0);
+});
+
+test.each([
+  ['a wrong bit', text => text],
+  [
+    'a wrong bit under a right checksum',
+    text => dateIndexText(JSON.parse(text.split('\n')[0])),
+  ],
+])(
+  'with %s in the date index, a new entry overwrites nothing',
+  async (_, resum) => {
+    const sound = await launchDamaged({});
+    const [text, checksum] = sound.phone.storage
+      .rowsOf(LOGBOOK_DATABASE)
+      .get('date-index')
+      .split('\n');
+    const hidden = withListing(JSON.parse(text), 'entries', jan(6), false);
+    const app = await launchDamaged({
+      'date-index': resum(`${JSON.stringify(hidden)}\n${checksum}`),
+    });
+    await app.addEntry(input('06 01:00', 'OFF'), true);
+    expect((await app.page(jan(6))).changes).toHaveLength(13);
+  },
+);
+
+test.each(['entries/2027-01-06', 'driver', 'signature/2027-01-02'])(
+  'the driver can go on without “%s” when it always fails to read',
+  async key => {
+    const { phone } = await launchDamaged({});
+    phone.storage.unreadableKeys = [key];
+    const app = await launch(phone);
+    await expect(app.backupText()).rejects.toThrow();
+    expect(app.hasUnreadableRows()).toBe(true);
+    await app.skipUnreadableRows();
+    await app.restore(await (await launch(phone)).backupText());
+    expect(await app.isSigned(jan(8))).toBe(true);
+  },
+);
+
+test('a profile entered again finds its truck, with its open defects', async () => {
+  const { phone, signReport: sign } = await launchDamaged({});
+  await sign(reportInput('horn'), SIGNATURE);
+  ['driver', 'driver-copy'].forEach(key =>
+    phone.storage.rowsOf(LOGBOOK_DATABASE).delete(key),
+  );
+  const app = await launch(phone);
+  await app.finishOnboarding({
+    ...onboarding(),
+    vehicle: { unit: '123', plate: '' },
+  });
+  const { earlier } = await app.signReport(
+    { ...reportInput(), vehicleId: app.state().recent.driver.currentVehicleId },
+    SIGNATURE,
+  );
+  expect(earlier).toMatchObject([{ code: 'horn', wasOpen: true }]);
 });

@@ -5,6 +5,7 @@ import {
   reportsOn,
   withSignatures,
 } from '../../src/store/queries/reportQueries';
+import { openDefects } from '../../src/store/queries/vehicleQueries';
 import {
   correction,
   details,
@@ -68,9 +69,9 @@ function mixedRun(seed) {
       ],
       [
         `${day} 18:00`,
-        app =>
+        async app =>
           app.correctDefect(
-            app.state().openReports[0],
+            (await app.query(openDefects))[0].report,
             correction('tires', jan(day)),
             signature,
           ),
@@ -96,6 +97,17 @@ function mixedRun(seed) {
         app => app.deleteEntry(app.state().recent.entries.at(-2), true),
       ],
       [`${day} 21:00`, (app, kept) => app.restore(kept.backup)],
+      [
+        `${day} 21:05`,
+        random.pick([
+          app => app.switchLogbooks(),
+          async app =>
+            app.voidReport(
+              (await app.query(openDefects))[0].report,
+              'Wrong truck',
+            ),
+        ]),
+      ],
     );
   }
   return steps;
@@ -113,7 +125,7 @@ async function afterRestart(contents) {
   const shown = [
     await app.pages(jan(4), jan(7)),
     reports,
-    app.state().openReports,
+    app.state().openDefects,
     app.state().damaged,
   ];
   return JSON.stringify(shown, (key, value) =>

@@ -66,16 +66,19 @@ describe('format 1', () => {
       },
       {
         report: {
-          status: 'no_defects',
-          reviewed: [{ code: 'tires' }, { code: 'horn' }],
+          kind: 'pre',
         },
+        earlier: [
+          { code: 'tires', correction: { outcome: 'repaired' } },
+          { code: 'horn', correction: undefined },
+        ],
       },
     ]);
     expect(app.clocks().readings.cycle.remaining).toBe(3600 - 630 - 570 - 150);
     expect(app.state()).toMatchObject({
       damaged: [],
       preferences: { theme: 'light', language: 'es' },
-      openReports: [{ kind: 'post' }],
+      openDefects: 1,
     });
   });
 

@@ -1,8 +1,6 @@
-import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
 import { planReminders } from '../../src/domain/hours/reminders';
 import { restOutlook } from '../../src/domain/hours/restOutlook';
 import { hoursOf } from '../../src/domain/log';
-import { vehicleHistory } from '../../src/store/queries/reportQueries';
 import {
   countUnsignedDays,
   signedDates,
@@ -26,10 +24,8 @@ test('an older open defect is in the pre-trip review', async () => {
   app.setTime('06 06:00');
   const later = await app.signReport(reportInput('tires'), SIGNATURE);
   await app.correctDefect(later, correction('tires', jan(6)), SIGNATURE);
-  const { toReview } = await app.query(logbook =>
-    vehicleHistory(logbook, SAMPLE_TRUCK, jan(6)),
-  );
-  expect(toReview.map(({ code }) => code)).toEqual(['horn', 'tires']);
+  const { earlier } = await app.signReport(reportInput(), SIGNATURE);
+  expect(earlier.map(({ code }) => code)).toEqual(['horn', 'tires']);
 });
 
 test('the 10-hour rest counts no on-duty time', async () => {

@@ -97,7 +97,6 @@ export const reportInput = (...defects) => ({
     defect: defects.includes(code),
     note: defects.includes(code) ? 'Needs a look' : '',
   })),
-  reviewed: [],
 });
 
 export const correction = (itemCode, correctedOn) => ({

@@ -27,6 +27,17 @@ export interface OdometerReading {
   miles: number;
 }
 
+/** Whether a truck could have come from one reading to `miles` by `at`, even with a team in it. */
+export function followsFrom(
+  last: OdometerReading,
+  miles: number,
+  at: Minute,
+): boolean {
+  return (
+    miles >= last.miles && isLikelyDistance(miles - last.miles, at - last.at)
+  );
+}
+
 /** From entries and inspections alike, in order. */
 export function odometerReadings(
   log: Log,

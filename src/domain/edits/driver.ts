@@ -11,6 +11,8 @@ import type {
   Profile,
   Vehicle,
 } from '../records';
+import { Refusal } from '../refusal';
+import type { Report } from '../report';
 import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext } from './entries';
 import { withPlacesCarried, type ChangeRow } from './fillIn';
@@ -140,6 +142,9 @@ export function addVehicle(
   id: string,
   input: VehicleInput,
 ): Driver {
+  if (isUnitTaken(driver.vehicles, input.unit)) {
+    throw new Refusal('unitTaken');
+  }
   return {
     ...driver,
     vehicles: [...driver.vehicles, { id, ...input, archived: false }],
@@ -203,9 +208,17 @@ function withVehicle(
 ): Driver {
   return {
     ...driver,
-    vehicles: driver.vehicles.map(old =>
-      old.id === id ? { ...old, ...change(old) } : old,
-    ),
+    vehicles: driver.vehicles.map(old => {
+      const vehicle = old.id === id ? { ...old, ...change(old) } : old;
+      if (
+        vehicle !== old &&
+        !vehicle.archived &&
+        isUnitTaken(driver.vehicles, vehicle.unit, id)
+      ) {
+        throw new Refusal('unitTaken');
+      }
+      return vehicle;
+    }),
   };
 }
 
@@ -235,4 +248,38 @@ export function setArchived(
     vehicle => vehicle.id === driver.currentVehicleId || inService.length === 1,
   );
   return { ...changed, currentVehicleId: current?.id };
+}
+
+/** Gives a profile that was entered again the vehicles that the stored reports and entries refer to. */
+export function withVehiclesFound(
+  driver: Driver,
+  reports: Report[],
+  lastDrivenId: string | undefined,
+): Driver {
+  const [typed] = driver.vehicles;
+  const found = new Map(
+    reports.map(
+      ({
+        vehicleId: id,
+        signedUnder: { unit, plate, vinLast6 },
+      }): [string, Vehicle] => [
+        id,
+        { id, unit, plate, vinLast6, archived: true },
+      ],
+    ),
+  );
+  if (!typed) {
+    return { ...driver, vehicles: [...found.values()] };
+  }
+  const inspected = reports.filter(
+    ({ signedUnder }) => foldText(signedUnder.unit) === foldText(typed.unit),
+  );
+  const id =
+    inspected.at(-1)?.vehicleId ??
+    (lastDrivenId && !found.has(lastDrivenId) ? lastDrivenId : typed.id);
+  return {
+    ...driver,
+    vehicles: [...found.set(id, { ...typed, id }).values()],
+    currentVehicleId: id,
+  };
 }

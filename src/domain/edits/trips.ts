@@ -1,7 +1,8 @@
 import { dateAt } from '../calendar';
-import { hauls } from '../duty';
-import { foldText } from '../input/text';
+import { hauls, movesTruck } from '../duty';
+import { distinctTexts, foldText, splitList } from '../input/text';
 import {
+  currentEntry,
   dayRecord,
   entriesAfter,
   entriesThrough,
@@ -10,6 +11,7 @@ import {
   type Log,
 } from '../log';
 import type { Carrier, Trip, TripChange } from '../records';
+import type { Report } from '../report';
 import { DAY, HOUR, isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import {
   knownTripAt,
@@ -69,7 +71,14 @@ export function startTrip(
       ? { ...entry, vehicleId }
       : entry,
   );
-  return withTripChange({ ...log, driver, entries }, now, change);
+  // A page reads only the latest trip before its day, which must then name a truck that is under way.
+  const running = currentEntry(log, now);
+  const underWay = running && (hauls(running) || movesTruck(running));
+  return withTripChange(
+    { ...log, driver, entries },
+    now,
+    underWay ? { ...change, vehicleId } : change,
+  );
 }
 
 export function chooseVehicle(log: Log, vehicleId: string, now: Minute): Log {
@@ -182,4 +191,45 @@ export function withTripFollowingEntries(before: Log, after: Log): Log {
         inDoubt: true,
       });
     }, after);
+}
+
+/** The truck and trailers of a report are the driver's from then on. Inspecting one of a set of doubles drops neither. */
+export function withInspectedUnits(
+  log: Log,
+  { vehicleId, odometer, location, trailer }: Report,
+  now: Minute,
+): Log {
+  const trip = knownTripAt(log, now);
+  const inspected = splitList(trailer);
+  const alreadyOn =
+    inspected.length > 0 &&
+    distinctTexts([...trip.trailers, ...inspected]).length ===
+      trip.trailers.length;
+  return startTrip(
+    log,
+    {
+      ...trip,
+      trailers: alreadyOn ? trip.trailers : inspected,
+      vehicleId,
+      odometer,
+      location,
+    },
+    now,
+  );
+}
+
+/** A void report's odometer and place no longer count in the log. */
+export function withoutReadingOf(log: Log, { at, odometer }: Report): Log {
+  const made = tripsOf(log).find(
+    ({ change }) => change.at === at && change.odometer === odometer,
+  );
+  return made
+    ? withChanges(log, made.date, changes =>
+        changes.map(each =>
+          each === made.change
+            ? { ...each, odometer: undefined, location: undefined }
+            : each,
+        ),
+      )
+    : log;
 }

@@ -3,9 +3,11 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import type { FileService, PickedFile } from '../files';
+import { toByteArray } from 'base64-js';
+import type { CachedFile, FileService, PickedFile } from '../files';
 import {
   clearCache,
   createCachedFile,
@@ -36,28 +38,41 @@ async function open(picked: DocumentPickerResponse): Promise<PickedFile> {
   return {
     size: picked.size || (await sizeOf(await path())),
     readBytes: async (offset, length) =>
-      readRange(await path(), offset, length),
+      toByteArray(await readRange(await path(), offset, length, 'base64')),
+    readText: async (offset, length) =>
+      length > 0 ? readRange(await path(), offset, length, 'utf8') : '',
   };
 }
 
-async function pickFile(): Promise<PickedFile | null> {
-  try {
-    // Any type: mail and drive apps often relabel a JSON file.
-    const [picked] = await pick();
-    return await open(picked);
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return null;
-    }
-    throw error;
+function nullIfCanceled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return null;
   }
+  throw error;
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  // Any type: mail and drive apps often relabel a JSON file.
+  const picked = await pick().catch(nullIfCanceled);
+  return picked && open(picked[0]);
+}
+
+async function saveAs({ uri, name, mimeType }: CachedFile): Promise<boolean> {
+  const saved = await saveDocuments({
+    sourceUris: [uri],
+    fileName: name,
+    mimeType,
+    copy: true,
+  }).catch(nullIfCanceled);
+  if (saved?.[0].error) {
+    throw new Error(`Could not save the file: ${saved[0].error}`);
+  }
+  return saved !== null;
 }
 
 export const deviceFiles: FileService = {
   create: createCachedFile,
   pick: pickFile,
+  saveAs,
   clearCache,
 };

@@ -1,5 +1,3 @@
-// Reading a backup needs TextDecoder, which Hermes can't be counted on to have.
-import '@bacons/text-decoder/install';
 import type { Services } from '../services';
 import { createSignInClient } from '../signInClient';
 import { asyncStorage } from './asyncStorage';

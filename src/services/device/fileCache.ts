@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import type { FileWriter } from '../files';
 
@@ -53,12 +52,13 @@ export async function readRange(
   path: string,
   offset: number,
   length: number,
-): Promise<Uint8Array> {
+  encoding: 'base64' | 'utf8',
+): Promise<string> {
   const range = `${path}.${pathsMade++}`;
   await fs.slice(path, range, offset, offset + length);
-  const base64: string = await fs.readFile(range, 'base64');
+  const text: string = await fs.readFile(range, encoding);
   await fs.unlink(range);
-  return toByteArray(base64);
+  return text;
 }
 
 export async function clearCache(): Promise<void> {

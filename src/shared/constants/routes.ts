@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Defect } from '../../domain/defects';
 import type { ProFeature } from '../../domain/entitlement';
 import type { DutyEntry } from '../../domain/records';
-import type { ItemCode, Report, ReportRef } from '../../domain/report';
+import type { Report, ReportRef } from '../../domain/report';
 import type { DateRange, LogDate, Minute } from '../../domain/time';
 
 export type TabParams = {
@@ -33,7 +34,7 @@ export type StackParams = {
   Export: { unsent: boolean } | undefined;
   NewReport: Pick<Report, 'kind'>;
   Report: ReportRef;
-  Correction: { report: Report; itemCode: ItemCode };
+  Correction: { defect: Defect };
   Profile: undefined;
   Carrier: { isNew: boolean } | undefined;
   Rules: undefined;

@@ -6,7 +6,8 @@ import { ProRequired } from '../../domain/entitlement';
 import { Refusal } from '../../domain/refusal';
 import { BadBackup, LARGEST_BACKUP_MB } from '../../store/backup/format';
 import { useFeedback, useStores } from '../../store/hooks';
-import { SaveFailed } from '../../store/outcomes';
+import { SaveFailed, UnreadableRows } from '../../store/outcomes';
+import { useSkipUnreadable } from './useSkipUnreadable';
 
 function explainFailure(
   error: unknown,
@@ -23,7 +24,11 @@ function explainFailure(
   }
   if (error instanceof BadBackup) {
     return {
-      title: t('restore.refused'),
+      title: t(
+        error.fault === 'wouldBeTooLarge'
+          ? 'failure.didNotWork'
+          : 'restore.refused',
+      ),
       message: t(`restore.faults.${error.fault}`, { limit: LARGEST_BACKUP_MB }),
     };
   }
@@ -42,12 +47,15 @@ export function useAttempt(): Attempt {
   const navigation = useNavigation();
   const ask = useFeedback(state => state.ask);
   const { roadside } = useStores();
+  const skipUnreadable = useSkipUnreadable();
   return async task => {
     try {
       await task();
       return true;
     } catch (error) {
-      if (!(error instanceof ProRequired)) {
+      if (error instanceof UnreadableRows) {
+        void skipUnreadable();
+      } else if (!(error instanceof ProRequired)) {
         void ask({ ...explainFailure(error, t), confirmLabel: t('common.ok') });
       } else if (!roadside.getState().isOpen) {
         navigation.navigate('GoPro', { feature: error.feature });

@@ -1,6 +1,8 @@
 import { dateAt } from '../../domain/calendar';
+import { Refusal } from '../../domain/refusal';
 import { isoOf } from '../../domain/time';
 import type { CachedFile, FileService, PickedFile } from '../../services/files';
+import { compareWith } from '../backup/onlyOnPhone';
 import {
   fillFromBackup,
   summarizeBackup,
@@ -18,6 +20,10 @@ export interface BackupActions {
   checkBackup(file: PickedFile, onProgress: OnProgress): Promise<BackupSummary>;
   /** Replaces the whole logbook, or changes nothing. */
   restoreBackup(file: PickedFile, onProgress: OnProgress): Promise<void>;
+  /** When the other logbook was set aside by a restore or a switch. Null if none is kept. */
+  setAsideAt(): Promise<string | null>;
+  /** Makes that logbook the current one, and sets this one aside. */
+  switchLogbooks(): Promise<void>;
 }
 
 export function createBackupActions(
@@ -25,6 +31,12 @@ export function createBackupActions(
   databases: Databases,
   files: FileService,
 ): BackupActions {
+  // A picked file is the app's own copy, which can't change between its check and its restore.
+  const checked = new WeakSet<PickedFile>();
+
+  // Opens again also after a failure: only the stored pointer knows which logbook stands.
+  const reopeningAfter = (change: () => Promise<void>): Promise<void> =>
+    keeper.inTurn(() => change().finally(() => keeper.open()));
   return {
     makeBackup: onProgress =>
       keeper.withLogbook(async logbook => {
@@ -39,18 +51,32 @@ export function createBackupActions(
         return { file: await writer.finish(), createdAt };
       }),
 
-    checkBackup: summarizeBackup,
+    async checkBackup(file, onProgress) {
+      const summary = await (keeper.store.getState().phase === 'ready'
+        ? keeper.withLogbook(logbook =>
+            summarizeBackup(file, compareWith(logbook), onProgress),
+          )
+        : summarizeBackup(file, null, onProgress));
+      checked.add(file);
+      return summary;
+    },
 
     restoreBackup: (file, onProgress) =>
-      keeper.inTurn(async () => {
-        try {
-          await databases.replaceCurrent(spare =>
-            fillFromBackup(file, spare, onProgress),
-          );
-        } finally {
-          // Also after a failure: only the stored pointer knows which logbook stands.
-          await keeper.open();
+      reopeningAfter(() =>
+        databases.replaceCurrent(
+          spare => fillFromBackup(file, spare, onProgress, checked.has(file)),
+          keeper.store.getState().phase === 'new' ? null : isoOf(now()),
+        ),
+      ),
+
+    setAsideAt: () => databases.setAsideAt().catch(() => null),
+
+    switchLogbooks: () =>
+      reopeningAfter(async () => {
+        if (!(await databases.setAsideAt())) {
+          throw new Refusal('gone');
         }
+        await databases.switchToSpare(isoOf(now()));
       }),
   };
 }

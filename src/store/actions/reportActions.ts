@@ -1,18 +1,26 @@
-import { startTrip } from '../../domain/edits/trips';
-import { distinctTexts, splitList } from '../../domain/input/text';
+import { dateAt } from '../../domain/calendar';
+import { defectsToShow, refTo, withoutRepeats } from '../../domain/defects';
+import { withInspectedUnits, withoutReadingOf } from '../../domain/edits/trips';
+import { groupBy } from '../../domain/lists';
+import type { Log } from '../../domain/log';
 import {
   correctDefect,
   signReport,
+  withReview,
   type CorrectionInput,
   type Report,
   type ReportInput,
   type ReportRef,
 } from '../../domain/report';
 import { signatureSchema } from '../../domain/signature';
-import { minuteOf } from '../../domain/time';
-import { knownTripAt } from '../../domain/trip';
+import { isoOf, minuteOf } from '../../domain/time';
 import { readLog, type OpenLogbook } from '../queries/readLog';
-import { findReport, reportsFiledWith } from '../queries/reportQueries';
+import {
+  findReport,
+  reportsFiledWith,
+  sourcesOf,
+} from '../queries/reportQueries';
+import { unsettledDefects } from '../queries/vehicleQueries';
 import {
   filingDate,
   reportSignatureKey,
@@ -24,60 +32,88 @@ import { editContext, type ActionDeps } from './context';
 import { driverSignatureRecords } from './driverSignature';
 
 export interface ReportActions {
-  signReport(input: ReportInput, signature: string): Promise<Report>;
+  signReport(
+    input: Omit<ReportInput, 'earlier'>,
+    signature: string,
+  ): Promise<Report>;
   correctDefect(
     report: ReportRef,
     input: CorrectionInput,
     signature: string,
   ): Promise<Report>;
+  /** The report is kept, and so are its defects. */
+  voidReport(report: ReportRef, reason: string): Promise<void>;
 }
 
-async function recordWith(
+/** The records that hold some new or changed reports, with the others filed beside them. */
+async function recordsWith(
   { records }: OpenLogbook,
-  report: Report,
-): Promise<StoredRecord> {
-  const filed = await reportsFiledWith(records, report.at);
-  const byId = new Map([...filed, report].map(each => [each.id, each]));
-  return {
-    key: reportsKey(filingDate(report.at)),
-    value: [...byId.values()].sort((a, b) => minuteOf(a.at) - minuteOf(b.at)),
-  };
+  reports: Report[],
+): Promise<StoredRecord[]> {
+  return Promise.all(
+    [...groupBy(reports, ({ at }) => filingDate(at))].map(
+      async ([date, changed]) => {
+        const byId = new Map(
+          [...(await reportsFiledWith(records, date)), ...changed].map(each => [
+            each.id,
+            each,
+          ]),
+        );
+        return {
+          key: reportsKey(date),
+          value: [...byId.values()].sort(
+            (a, b) => minuteOf(a.at) - minuteOf(b.at),
+          ),
+        };
+      },
+    ),
+  );
+}
+
+async function reviewedBy(
+  { records }: OpenLogbook,
+  { earlier }: Report,
+  awaitsReview: boolean,
+): Promise<Report[]> {
+  const sources = await sourcesOf(
+    records,
+    earlier.filter(({ wasOpen }) => !wasOpen),
+  );
+  return sources.map(source => withReview(source, earlier, awaitsReview));
+}
+
+function logAt(logbook: OpenLogbook, { at }: Report): Promise<Log> {
+  const date = dateAt(logbook.driver.profile, minuteOf(at));
+  return readLog(logbook, date, date);
 }
 
 export function createReportActions({ keeper }: ActionDeps): ReportActions {
   return {
     signReport: (input, signature) =>
       keeper.withLogbook(async logbook => {
-        const report = signReport(
-          logbook.driver,
-          input,
-          editContext(logbook.now),
+        const { driver, now } = logbook;
+        const shown = defectsToShow(await unsettledDefects(logbook), input);
+        const report = withoutRepeats(
+          signReport(
+            driver,
+            { ...input, earlier: shown.map(refTo) },
+            editContext(now),
+          ),
+          shown,
         );
-        const { date } = report.signedUnder;
-        const records = [
-          await recordWith(logbook, report),
+        const log = await logAt(logbook, report);
+        await keeper.save([
+          ...(await recordsWith(logbook, [
+            ...(await reviewedBy(logbook, report, false)),
+            report,
+          ])),
           ...driverSignatureRecords(
             keeper,
             [reportSignatureKey(report)],
             signature,
           ),
-        ];
-        const { vehicleId, odometer, location, trailer } = report;
-        const log = await readLog(logbook, date, date);
-        const trip = knownTripAt(log, logbook.now);
-        // Inspecting one of a set of doubles drops neither.
-        const inspected = splitList(trailer);
-        const alreadyOn =
-          inspected.length > 0 &&
-          distinctTexts([...trip.trailers, ...inspected]).length ===
-            trip.trailers.length;
-        const trailers = alreadyOn ? trip.trailers : inspected;
-        const withTruck = startTrip(
-          log,
-          { ...trip, trailers, vehicleId, odometer, location },
-          logbook.now,
-        );
-        await keeper.save([...records, ...changedRecords(log, withTruck)]);
+          ...changedRecords(log, withInspectedUnits(log, report, now)),
+        ]);
         return report;
       }),
 
@@ -90,13 +126,27 @@ export function createReportActions({ keeper }: ActionDeps): ReportActions {
           logbook.now,
         );
         await keeper.save([
-          await recordWith(logbook, report),
+          ...(await recordsWith(logbook, [report])),
           {
             key: reportSignatureKey(report, input.itemCode),
             value: signatureSchema.parse(signature),
           },
         ]);
         return report;
+      }),
+
+    voidReport: (ref, reason) =>
+      keeper.withLogbook(async logbook => {
+        const report = await findReport(logbook, ref);
+        const voided = report.voided ?? { at: isoOf(logbook.now), reason };
+        const log = await logAt(logbook, report);
+        await keeper.save([
+          ...(await recordsWith(logbook, [
+            ...(await reviewedBy(logbook, report, true)),
+            { ...report, voided },
+          ])),
+          ...changedRecords(log, withoutReadingOf(log, report)),
+        ]);
       }),
   };
 }

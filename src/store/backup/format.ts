@@ -1,4 +1,4 @@
-import CRC32 from 'crc-32';
+import { checksumOf } from '../storage/recordText';
 
 /**
  * A backup is one JSON object:
@@ -14,13 +14,15 @@ export const BACKUP_FIELDS = [
 ];
 
 export const LARGEST_BACKUP_MB = 250;
+export const MEGABYTE = 1024 * 1024;
 
 export type BackupFault =
   | 'foreign'
   | 'cutOff'
   | 'changed'
   | 'tooNew'
-  | 'tooLarge';
+  | 'tooLarge'
+  | 'wouldBeTooLarge';
 
 export class BadBackup extends Error {
   constructor(readonly fault: BackupFault) {
@@ -45,6 +47,6 @@ export function addToChecksum(
   checksum: number,
   { key, value }: { key: string; value: unknown },
 ): number {
-  const digest = CRC32.str(key + JSON.stringify(value, withSortedKeys));
+  const digest = checksumOf(key + JSON.stringify(value, withSortedKeys));
   return (checksum + digest + 2 ** 32) % 2 ** 32;
 }

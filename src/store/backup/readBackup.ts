@@ -1,122 +1,122 @@
-import { JSONParser, TokenType } from '@streamparser/json';
 import { instantSchema } from '../../domain/records';
 import type { PickedFile } from '../../services/files';
 import { FORMAT, type VersionedValue } from '../migrations/migrations';
 import type { OnProgress } from '../outcomes';
 import { isRecordKey, type StoredRecord } from '../storage/records';
-import { recordFrom } from '../storage/recordText';
+import { fromJson, recordFrom } from '../storage/recordText';
 import {
   addToChecksum,
   BACKUP_APP,
   BACKUP_FIELDS,
   BadBackup,
   LARGEST_BACKUP_MB,
+  MEGABYTE,
 } from './format';
+import { RecordSplitter } from './recordSplitter';
 
-const CHUNK_BYTES = 256 * 1024;
-/** Android can write a row of 2 MB but not read it back. */
-const LARGEST_RECORD_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 512 * 1024;
 
-type Head = Record<string, unknown>;
+/** Any other file is turned away at its first name, however long it is. */
+const OPENING = new RegExp(`^\\s*\\{\\s*"(${BACKUP_FIELDS.join('|')})"`);
 
-/** A record, beside its value as the file has it, which is what the checksum covers. */
-interface FileRecord {
-  record: StoredRecord;
-  key: string;
-  value: unknown;
-}
+type Head = Partial<Record<string, unknown>>;
 
-function fileRecordFrom(item: unknown): FileRecord {
-  const {
-    key,
-    format = 1,
-    value,
-  } = (item ?? {}) as { key?: unknown } & Partial<VersionedValue>;
-  const record = isRecordKey(key) ? recordFrom(key, { format, value }) : null;
-  if (!record) {
-    throw new Error('Not a record');
+/** The file's text, a piece at a time. No piece ends inside a character. */
+async function readPiece(
+  file: PickedFile,
+  offset: number,
+): Promise<{ text: string; end: number }> {
+  let end = Math.min(file.size, offset + CHUNK_BYTES);
+  if (end < file.size) {
+    const next = await file.readBytes(end, 3);
+    // In UTF-8, only these bytes continue a character.
+    end += [...next, 0].findIndex(byte => byte < 0x80 || byte >= 0xc0);
   }
-  return { record, key: record.key, value };
-}
-
-/** Fills `head` and `records` as bytes arrive, and throws at the first fault. */
-function createParser(head: Head, records: FileRecord[]): JSONParser {
-  const parser = new JSONParser({
-    paths: BACKUP_FIELDS.map(name =>
-      name === 'records' ? '$.records.*' : `$.${name}`,
-    ),
-    keepStack: false,
-  });
-  // Any other JSON is turned away at its first name, however long it is.
-  let tokensSeen = 0;
-  parser.onToken = ({ token, value }) => {
-    tokensSeen++;
-    if (
-      (tokensSeen === 1 && token !== TokenType.LEFT_BRACE) ||
-      (tokensSeen === 2 && !BACKUP_FIELDS.includes(String(value)))
-    ) {
-      throw new BadBackup('foreign');
-    }
-  };
-  parser.onValue = ({ key, value, stack }) => {
-    if (stack.length > 1) {
-      records.push(fileRecordFrom(value));
-      return;
-    }
-    head[String(key)] = value;
-    if (key === 'app' && value !== BACKUP_APP) {
-      throw new BadBackup('foreign');
-    }
-    if (head.app && Number(head.format) > FORMAT) {
-      throw new BadBackup('tooNew');
-    }
-  };
-  return parser;
+  return { text: await file.readText(offset, end - offset), end };
 }
 
 /**
- * Hands over a file's records a chunk at a time. Only when it resolves, to the
- * time the backup was made, is the file known to be whole.
+ * Hands over a file's records a chunk at a time. Only when it resolves, to the time the backup
+ * was made, is the file known to be whole. One that `wasChecked` isn't summed up again.
  */
 export async function readBackup(
   file: PickedFile,
-  onRecords: (records: StoredRecord[]) => Promise<void> | void,
+  onRecords: (records: StoredRecord[]) => Promise<void>,
   onProgress: OnProgress,
+  wasChecked: boolean = false,
 ): Promise<string> {
-  if (file.size > LARGEST_BACKUP_MB * 1024 * 1024) {
+  if (file.size > LARGEST_BACKUP_MB * MEGABYTE) {
     throw new BadBackup('tooLarge');
   }
-  const head: Head = {};
-  const parsed: FileRecord[] = [];
-  const parser = createParser(head, parsed);
-  const unsound = (): BadBackup =>
-    new BadBackup(head.app ? 'changed' : 'foreign');
+  const splitter = new RecordSplitter();
   let checksum = 0;
-  let lastRecordAt = 0;
 
-  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
-    const bytes = await file.readBytes(offset, CHUNK_BYTES);
-    try {
-      parser.write(bytes);
-    } catch (error) {
-      throw error instanceof BadBackup ? error : unsound();
+  function checkedHead(): Head {
+    const head = (fromJson(splitter.head) ??
+      fromJson(splitter.head.replace(/\]?$/, ']}')) ??
+      {}) as Head;
+    if (
+      head.app !== BACKUP_APP &&
+      (head.app !== undefined || splitter.isClosed)
+    ) {
+      throw new BadBackup(
+        splitter.head.includes(BACKUP_APP) ? 'changed' : 'foreign',
+      );
     }
-    const records = parsed.splice(0);
-    lastRecordAt = records.length > 0 ? offset : lastRecordAt;
-    if (offset - lastRecordAt > LARGEST_RECORD_BYTES) {
-      throw unsound();
+    if (Number(head.format) > FORMAT) {
+      throw new BadBackup('tooNew');
     }
-    checksum = records.reduce(addToChecksum, checksum);
-    await onRecords(records.map(({ record }) => record));
-    onProgress(Math.min(1, (offset + CHUNK_BYTES) / file.size));
+    return head;
   }
 
-  if (head.app && !parser.isEnded) {
+  function recordIn(text: string): StoredRecord {
+    const {
+      key,
+      format = 1,
+      value,
+    } = JSON.parse(text) as { key?: unknown } & Partial<VersionedValue>;
+    const record = isRecordKey(key) && recordFrom(key, { format, value });
+    if (!record) {
+      throw new Error('Not a record');
+    }
+    // The checksum covers the value as the file has it, before any migration.
+    checksum = wasChecked
+      ? 0
+      : addToChecksum(checksum, { key: record.key, value });
+    return record;
+  }
+
+  function recordsIn(text: string): StoredRecord[] {
+    try {
+      return splitter.take(text).map(recordIn);
+    } catch {
+      throw new BadBackup('changed');
+    } finally {
+      checkedHead();
+    }
+  }
+
+  let offset = 0;
+  do {
+    const { text, end } = await readPiece(file, offset);
+    if (offset === 0 && !OPENING.test(text)) {
+      throw new BadBackup('foreign');
+    }
+    await onRecords(recordsIn(text));
+    onProgress((offset = end) / file.size);
+  } while (offset < file.size);
+
+  if (!splitter.isClosed) {
     throw new BadBackup('cutOff');
   }
+  const head = checkedHead();
   const createdAt = instantSchema.safeParse(head.createdAt).data;
-  if (!head.app || !createdAt || !head.format || head.checksum !== checksum) {
-    throw unsound();
+  if (
+    !createdAt ||
+    !head.format ||
+    (!wasChecked && head.checksum !== checksum)
+  ) {
+    throw new BadBackup('changed');
   }
   return createdAt;
 }

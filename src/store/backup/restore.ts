@@ -4,13 +4,18 @@ import { minuteOf, type LogDate } from '../../domain/time';
 import type { PickedFile } from '../../services/files';
 import type { Database } from '../../services/storage';
 import type { OnProgress } from '../outcomes';
-import type { LogbookDateRange } from '../queries/dateRangeQueries';
 import { isOfKind, type StoredRecord } from '../storage/records';
 import { RecordStore } from '../storage/recordStore';
 import { BadBackup } from './format';
+import type { Comparison, OnlyOnPhone } from './onlyOnPhone';
 import { readBackup } from './readBackup';
 
-export interface BackupSummary extends LogbookDateRange {
+export interface BackupSummary {
+  /** The dates of the first and last entry. Null with none. */
+  span: [LogDate, LogDate] | null;
+  signedDays: number;
+  /** Null if the phone has no logbook open. */
+  onlyOnPhone: OnlyOnPhone | null;
   madeOn: LogDate;
   driverName: string;
   carrierName: string;
@@ -21,6 +26,7 @@ export interface BackupSummary extends LogbookDateRange {
 /** Checks the whole file and writes nothing. */
 export async function summarizeBackup(
   file: PickedFile,
+  comparison: Comparison | null,
   onProgress: OnProgress,
 ): Promise<BackupSummary> {
   const counts = { entries: 0, signedDays: 0, reports: 0 };
@@ -43,7 +49,10 @@ export async function summarizeBackup(
 
   const createdAt = await readBackup(
     file,
-    records => records.forEach(count),
+    async records => {
+      records.forEach(count);
+      await comparison?.add(records);
+    },
     onProgress,
   );
   if (!drivers[0]) {
@@ -59,6 +68,7 @@ export async function summarizeBackup(
         ? [dateAt(profile, first), dateAt(profile, last)]
         : null,
     ...counts,
+    onlyOnPhone: comparison && (await comparison.finish()),
   };
 }
 
@@ -66,7 +76,13 @@ export async function fillFromBackup(
   file: PickedFile,
   spare: Database,
   onProgress: OnProgress,
+  wasChecked: boolean,
 ): Promise<void> {
   const store = new RecordStore(spare);
-  await readBackup(file, records => store.writeUncached(records), onProgress);
+  await readBackup(
+    file,
+    records => store.writeUncached(records),
+    onProgress,
+    wasChecked,
+  );
 }

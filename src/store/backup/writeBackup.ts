@@ -4,9 +4,20 @@ import type { FileWriter } from '../../services/files';
 import { FORMAT } from '../migrations/migrations';
 import type { OnProgress } from '../outcomes';
 import type { OpenLogbook } from '../queries/readLog';
-import type { RecordKey, StoredRecord } from '../storage/records';
-import { KEYS_PER_BATCH } from '../storage/recordStore';
-import { addToChecksum, BACKUP_APP } from './format';
+import {
+  isOfKind,
+  type RecordKey,
+  type StoredRecord,
+} from '../storage/records';
+import { KEYS_PER_BATCH, LONGEST_ROW } from '../storage/recordStore';
+import {
+  addToChecksum,
+  BACKUP_APP,
+  BadBackup,
+  LARGEST_BACKUP_MB,
+  MEGABYTE,
+} from './format';
+import { MOST } from './recordSplitter';
 
 /** Pure ASCII comes through any mail program or editor unharmed. */
 function asciiJson(value: unknown): string {
@@ -14,6 +25,13 @@ function asciiJson(value: unknown): string {
     /[\u0080-\uffff]/g,
     char => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
+}
+
+/** Damaged text can be of any length. The phone keeps all of it. */
+function cutIfDamaged(record: StoredRecord): StoredRecord {
+  return isOfKind(record, 'damaged')
+    ? { ...record, value: record.value?.slice(0, LONGEST_ROW) ?? null }
+    : record;
 }
 
 /** Writes a batch of records at a time, so the logbook is never in memory whole. */
@@ -25,12 +43,17 @@ export async function writeBackup(
   onProgress: OnProgress,
 ): Promise<void> {
   let checksum = 0;
-  const lines = (batch: StoredRecord[]): string[] => {
-    checksum = batch.reduce(addToChecksum, checksum);
-    return batch.map(({ key, value }) =>
-      asciiJson({ key, format: FORMAT, value }),
-    );
-  };
+  let size = MOST.head;
+  const lines = (batch: StoredRecord[]): string[] =>
+    batch.map(cutIfDamaged).map(({ key, value }) => {
+      const line = asciiJson({ key, format: FORMAT, value });
+      checksum = addToChecksum(checksum, { key, value });
+      size += line.length + ',\r\n'.length;
+      if (size > LARGEST_BACKUP_MB * MEGABYTE || line.length > MOST.record) {
+        throw new BadBackup('wouldBeTooLarge');
+      }
+      return line;
+    });
   const continued = (batch: StoredRecord[]): string =>
     ['', ...lines(batch)].join(',\n');
 

@@ -120,20 +120,27 @@ const correction = z
     reportId: inspectionId,
   }));
 
-const report = z.looseObject({
-  corrections: z.array(correction),
-  reviewed: z.array(
-    z
-      .looseObject({
-        inspectionId: z.string(),
-        correction: correction.optional(),
-      })
-      .transform(({ inspectionId, ...rest }) => ({
-        ...rest,
-        reportId: inspectionId,
-      })),
-  ),
-});
+// A pre-trip held a copy of each defect that it reviewed.
+const reviewedDefect = z
+  .object({
+    inspectionId: z.string(),
+    reportedOn: z.string(),
+    code: z.string(),
+    correction: z.unknown().optional(),
+  })
+  .transform(({ inspectionId, reportedOn, code, correction: made }) => ({
+    reportId: inspectionId,
+    reportedOn,
+    code,
+    wasOpen: !made,
+  }));
+
+const report = z
+  .looseObject({
+    corrections: z.array(correction),
+    reviewed: z.array(reviewedDefect),
+  })
+  .transform(({ reviewed, ...rest }) => ({ ...rest, earlier: reviewed }));
 
 const CHANGED_KINDS: Record<string, z.ZodType> = {
   driver,

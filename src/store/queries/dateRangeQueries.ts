@@ -1,7 +1,7 @@
 import { dateAt } from '../../domain/calendar';
 import { marksOf } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
-import { minuteOf, type LogDate } from '../../domain/time';
+import type { LogDate } from '../../domain/time';
 import { readEntries, type OpenLogbook } from './readLog';
 
 function logOpening(logbook: OpenLogbook): ReturnType<typeof readEntries> {
@@ -20,32 +20,4 @@ export async function firstLoggedDate(
 ): Promise<LogDate | null> {
   const [first] = marksOf(await logOpening(logbook));
   return first ? dateAt(logbook.driver.profile, first.at) : null;
-}
-
-export interface LogbookDateRange {
-  /** The dates of the first and last entry. Null with none. */
-  span: [LogDate, LogDate] | null;
-  signedDays: number;
-}
-
-export async function logbookDateRange(
-  logbook: OpenLogbook,
-): Promise<LogbookDateRange> {
-  const { records } = logbook;
-  const first = await firstLoggedDate(logbook);
-  const last = (
-    await readEntries(logbook, records.datesWith('entries', { most: 1 }))
-  ).entries.at(-1);
-  return {
-    span: first
-      ? [
-          first,
-          dateAt(
-            logbook.driver.profile,
-            last ? minuteOf(last.startAt) : logbook.now,
-          ),
-        ]
-      : null,
-    signedDays: records.countDatesWith('signed'),
-  };
 }

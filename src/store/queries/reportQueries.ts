@@ -1,28 +1,23 @@
-import { odometerReadings } from '../../domain/day/miles';
-import { unique } from '../../domain/lists';
-import { entriesThrough } from '../../domain/log';
-import { Refusal } from '../../domain/refusal';
 import {
   defectsOf,
-  openDefectsOf,
   type Defect,
-  type Report,
-  type ReportRef,
   type SignedReport,
-} from '../../domain/report';
-import { addDays, minuteOf, type LogDate } from '../../domain/time';
-import { knownTripAt } from '../../domain/trip';
+} from '../../domain/defects';
+import { unique, without } from '../../domain/lists';
+import { Refusal } from '../../domain/refusal';
+import type { DefectRef, Report, ReportRef } from '../../domain/report';
+import { addDays, minuteOf, utcDateOf, type LogDate } from '../../domain/time';
 import {
   filingDate,
   reportSignatureKey,
   reportsKey,
   signatureKeysOf,
 } from '../storage/records';
-import type { RecordStore } from '../storage/recordStore';
-import { readLog, type OpenLogbook } from './readLog';
+import { RecordStore } from '../storage/recordStore';
+import type { OpenLogbook } from './readLog';
 
 /** Oldest first. */
-async function readReports(
+export async function readReports(
   records: RecordStore,
   utcDates: LogDate[],
 ): Promise<Report[]> {
@@ -30,25 +25,84 @@ async function readReports(
   return filed.flatMap(reports => reports ?? []);
 }
 
-export async function openReports(records: RecordStore): Promise<Report[]> {
-  const reports = await readReports(records, records.datesWith('openDefects'));
-  return reports.filter(({ status }) => status === 'defects_open');
+/** Where the reports of some local dates can be filed. */
+function filingDates(
+  records: RecordStore,
+  first: LogDate,
+  last: LogDate = first,
+): LogDate[] {
+  return records.datesWith('reports', {
+    first: addDays(first, -1),
+    last: addDays(last, 1),
+  });
+}
+
+/** The reports that first found some defects. */
+export async function sourcesOf(
+  records: RecordStore,
+  refs: DefectRef[],
+): Promise<Report[]> {
+  const ids = new Set(refs.map(({ reportId }) => reportId));
+  const dates = unique(refs.map(({ reportedOn }) => reportedOn)).flatMap(date =>
+    filingDates(records, date),
+  );
+  return (await readReports(records, unique(dates))).filter(({ id }) =>
+    ids.has(id),
+  );
+}
+
+function defectIn(
+  sources: Report[],
+  { reportId, code }: DefectRef,
+): Defect | undefined {
+  return sources
+    .filter(({ id }) => id === reportId)
+    .flatMap(defectsOf)
+    .find(defect => defect.code === code);
+}
+
+/** A stored status covers a report's own defects. As shown, it also covers those that it found still open. */
+async function withWholeStatus(
+  records: RecordStore,
+  report: Report,
+): Promise<Report> {
+  let { status } = report;
+  for (const ref of report.earlier.filter(({ wasOpen }) => wasOpen)) {
+    if (status !== 'defects_open') {
+      status = defectIn(await sourcesOf(records, [ref]), ref)?.correction
+        ? 'corrected'
+        : 'defects_open';
+    }
+  }
+  return status === report.status ? report : { ...report, status };
 }
 
 export interface ReportList {
   /** Newest first. */
   reports: Report[];
   hasEarlier: boolean;
+  /** Dated later than now, by a clock that was wrong. */
+  ahead: Report[];
 }
 
 /** The reports of the latest `days` days that have any. */
 export async function latestReports(
-  { records }: OpenLogbook,
+  { records, now }: OpenLogbook,
   days: number,
 ): Promise<ReportList> {
-  const dates = records.datesWith('reports', { most: days + 1 });
-  const reports = await readReports(records, dates.slice(-days));
-  return { reports: reports.reverse(), hasEarlier: dates.length > days };
+  const today = utcDateOf(now);
+  const dates = records.datesWith('reports', { last: today, most: days + 1 });
+  const later = records.datesWith('reports', { first: addDays(today, 1) });
+  const stored = await readReports(records, [...dates.slice(-days), ...later]);
+  const all = await Promise.all(
+    stored.map(report => withWholeStatus(records, report)),
+  );
+  const ahead = all.filter(({ at }) => minuteOf(at) > now);
+  return {
+    reports: without(all, ahead).reverse(),
+    hasEarlier: dates.length > days,
+    ahead,
+  };
 }
 
 export async function reportsOn(
@@ -56,11 +110,7 @@ export async function reportsOn(
   first: LogDate,
   last: LogDate,
 ): Promise<Report[]> {
-  const around = records.datesWith('reports', {
-    first: addDays(first, -1),
-    last: addDays(last, 1),
-  });
-  return (await readReports(records, around)).filter(
+  return (await readReports(records, filingDates(records, first, last))).filter(
     ({ signedUnder: { date } }) => date >= first && date <= last,
   );
 }
@@ -89,6 +139,9 @@ export async function findReport(
   return report;
 }
 
+/** Printed for officers, so always in English. */
+const LOST_NOTE = 'Its first report is unreadable';
+
 export async function withSignatures(
   { records }: OpenLogbook,
   reports: Report[],
@@ -96,16 +149,40 @@ export async function withSignatures(
   const keys = reports.flatMap(signatureKeysOf);
   const images = await records.read(keys);
   const byKey = new Map(keys.map((key, index) => [key, images[index]]));
-  return reports.map(report => ({
-    report,
-    driverSignature: byKey.get(reportSignatureKey(report)),
-    correctionSignatures: Object.fromEntries(
-      report.corrections.map(({ itemCode }) => [
-        itemCode,
-        byKey.get(reportSignatureKey(report, itemCode)),
-      ]),
-    ),
-  }));
+  const sources = await sourcesOf(
+    records,
+    reports.flatMap(({ earlier }) => earlier),
+  );
+
+  function asItStood(ref: DefectRef): Defect {
+    const lost = {
+      ...ref,
+      report: { id: ref.reportId, at: '' },
+      note: LOST_NOTE,
+      truck: null,
+      trailers: [],
+    };
+    return {
+      ...(defectIn(sources, ref) ?? lost),
+      ...(ref.wasOpen && { correction: undefined }),
+    };
+  }
+
+  return Promise.all(
+    reports.map(async report => ({
+      report: await withWholeStatus(records, report),
+      earlier: report.earlier
+        .filter(ref => ref.wasOpen || defectIn(sources, ref))
+        .map(asItStood),
+      driverSignature: byKey.get(reportSignatureKey(report)),
+      correctionSignatures: Object.fromEntries(
+        report.corrections.map(({ itemCode }) => [
+          itemCode,
+          byKey.get(reportSignatureKey(report, itemCode)),
+        ]),
+      ),
+    })),
+  );
 }
 
 export async function signedReport(
@@ -116,67 +193,6 @@ export async function signedReport(
   return (
     await withSignatures(logbook, [await findReport(logbook, { id, at })])
   )[0]!;
-}
-
-export interface VehicleHistory {
-  lastOdometer?: number;
-  /** The last reported defects, and any earlier ones that are still open. */
-  toReview: Defect[];
-}
-
-export async function vehicleHistory(
-  logbook: OpenLogbook,
-  vehicleId: string,
-  today: LogDate,
-): Promise<VehicleHistory> {
-  const { records } = logbook;
-  const dates = unique([
-    ...records.lastReportDates(vehicleId),
-    ...records.datesWith('openDefects'),
-  ]);
-  const reports = (await readReports(records, dates.sort())).filter(
-    report => report.vehicleId === vehicleId,
-  );
-  const faulty = reports.filter(({ status }) => status !== 'no_defects');
-
-  const report = reports.at(-1);
-  const reading = odometerReadings(await readLog(logbook, today, today))
-    .filter(each => each.vehicleId === vehicleId)
-    .at(-1);
-  return {
-    lastOdometer:
-      reading && (!report || reading.at >= minuteOf(report.at))
-        ? reading.miles
-        : report?.odometer,
-    toReview: faulty.flatMap(each =>
-      each === faulty.at(-1) ? defectsOf(each) : openDefectsOf(each),
-    ),
-  };
-}
-
-export type ReportPrefill = Pick<Report, 'vehicleId' | 'trailer' | 'location'>;
-
-/** The latest that the log or the last report says about each. */
-export async function reportPrefill(
-  logbook: OpenLogbook,
-  today: LogDate,
-): Promise<ReportPrefill> {
-  const { driver, now } = logbook;
-  const [report] = (await latestReports(logbook, 1)).reports;
-  const log = await readLog(logbook, today, today);
-  const entry = entriesThrough(log.entries, now)
-    .filter(({ location }) => location)
-    .at(-1);
-  const inService = driver.vehicles.filter(({ archived }) => !archived);
-  const reportIsLatest =
-    report?.location && report.at >= (entry?.startAt ?? '');
-  return {
-    vehicleId:
-      driver.currentVehicleId ??
-      (inService.length === 1 ? inService[0]!.id : ''),
-    trailer: knownTripAt(log, now).trailers.join(', '),
-    location: (reportIsLatest ? report : entry)?.location ?? '',
-  };
 }
 
 export async function signedReportsOn(

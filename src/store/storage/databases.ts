@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { entitlementSchema } from '../../domain/entitlement';
 import { RULES } from '../../domain/hours/ruleBooks';
+import { unique, without } from '../../domain/lists';
 import { instantSchema } from '../../domain/records';
 import type { Database, StorageService } from '../../services/storage';
 import { FORMAT_KEY, saveBatch } from './recordStore';
 import { fromJson } from './recordText';
+import { skippingUnreadable } from './unreadableRows';
 
 const slotSchema = z.enum(['a', 'b']);
 type Slot = z.infer<typeof slotSchema>;
@@ -24,6 +26,9 @@ const PHONE_RECORDS = {
   'draft/setup': draftSchema,
   'draft/fillIn': draftSchema,
   'draft/plan': draftSchema,
+  /** When the logbook in the spare database was set aside. Null if it holds none. */
+  setAsideAt: instantSchema.nullable(),
+  skippedRows: z.array(z.string()),
   roadside: z.boolean(),
   entitlement: entitlementSchema,
   reminders: z.array(reminderSchema),
@@ -31,21 +36,35 @@ const PHONE_RECORDS = {
 type PhoneKey = keyof typeof PHONE_RECORDS;
 type PhoneValue<K extends PhoneKey> = z.infer<(typeof PHONE_RECORDS)[K]>;
 
+/** Rises with each switch, so that the current database can be told if the pointer is lost. */
+const TURN_KEY = 'turn';
+
 /**
- * The logbook lives in one of two databases. A restore fills the spare one and
- * then switches the pointer, so it happens completely or not at all.
+ * The logbook lives in one of two databases. A restore fills the spare one and then
+ * switches the pointer, so it happens completely or not at all, and can be taken back.
  */
 export class Databases {
+  /** The rows that the latest failed read couldn't get. */
+  unreadableRows: string[] = [];
+  private skippedRows: string[] = [];
   private readonly phone: Database;
   private readonly slots: Record<Slot, Database>;
   private slot: Slot = 'a';
 
   constructor(storage: StorageService) {
-    this.phone = storage.open('fourline');
-    this.slots = {
-      a: storage.open('fourline-log-a'),
-      b: storage.open('fourline-log-b'),
+    const maySkip = (keys: string[]): boolean => {
+      this.unreadableRows = without(keys, this.skippedRows);
+      return this.unreadableRows.length === 0;
     };
+    this.phone = skippingUnreadable(storage.open('fourline'), () => true);
+    this.slots = {
+      a: skippingUnreadable(storage.open('fourline-log-a'), maySkip),
+      b: skippingUnreadable(storage.open('fourline-log-b'), maySkip),
+    };
+  }
+
+  private get spare(): Slot {
+    return this.slot === 'a' ? 'b' : 'a';
   }
 
   async read<K extends PhoneKey>(key: K): Promise<PhoneValue<K> | undefined> {
@@ -60,48 +79,79 @@ export class Databases {
   }
 
   async current(): Promise<Database> {
-    this.slot = (await this.read('slot')) ?? (await this.slotInUse());
+    const [slot, skipped = []] = await Promise.all([
+      this.read('slot'),
+      this.read('skippedRows'),
+    ]);
+    this.skippedRows = unique([...this.skippedRows, ...skipped]);
+    this.slot = slot ?? (await this.latestSlot());
     return this.slots[this.slot];
   }
 
-  /** Makes the logbook that `fill` writes the current one. */
+  /** From now on those rows read as missing. It holds until a restart even if it can't be saved. */
+  skipUnreadableRows(): Promise<void> {
+    this.skippedRows.push(...this.unreadableRows.splice(0));
+    return this.write('skippedRows', this.skippedRows).catch(() => {});
+  }
+
+  /** Makes the logbook that `fill` writes the current one. Given a time, the old one is set aside then. */
   async replaceCurrent(
     fill: (spare: Database) => Promise<void>,
+    setAsideAt: string | null,
   ): Promise<void> {
     const current = await this.current();
-    const spare = this.slot === 'a' ? 'b' : 'a';
-    // With no pointer, a half-filled spare could be taken for the logbook.
-    await this.write('slot', this.slot);
-    await this.slots[spare].clear();
+    const spare = this.slots[this.spare];
+    // A half-filled spare must pass neither for the logbook nor for one set aside.
+    await this.pointAt(this.slot, null);
+    await spare.clear();
     try {
-      await fill(this.slots[spare]);
+      await fill(spare);
     } catch (error) {
-      await discard(this.slots[spare]);
+      await discard(spare);
       throw error;
     }
-    const wasReadable = await carryOverDamage(current, this.slots[spare]).then(
-      () => true,
-      () => false,
-    );
-    await this.write('slot', spare);
-    // A logbook that can't be read may yet be recovered, so it is left as it is.
-    if (wasReadable) {
-      await discard(current);
-    }
+    await carryOverDamage(current, spare).catch(() => {});
+    await this.switchToSpare(setAsideAt);
+  }
+
+  async switchToSpare(setAsideAt: string | null): Promise<void> {
+    const turn = await this.turnOf(this.slot).catch(() => 0);
+    await this.pointAt(this.spare, setAsideAt);
+    await this.slots[this.spare]
+      .setMany({ [TURN_KEY]: String(turn + 2) })
+      .catch(() => {});
   }
 
   /** The logbook goes after the spare, so that no older copy can resurface. */
   async clearAll(): Promise<void> {
     const current = await this.current();
-    await this.slots[this.slot === 'a' ? 'b' : 'a'].clear();
+    await this.slots[this.spare].clear();
     await current.clear();
     await this.phone.clear();
   }
 
-  private async slotInUse(): Promise<Slot> {
-    const holdsLogbook = async (slot: Slot): Promise<boolean> =>
-      Boolean((await this.slots[slot].getMany([FORMAT_KEY]))[FORMAT_KEY]);
-    return (await holdsLogbook('b')) && !(await holdsLogbook('a')) ? 'b' : 'a';
+  /** When the logbook in the spare database was set aside. Null if there is none. */
+  async setAsideAt(): Promise<string | null> {
+    const at = await this.read('setAsideAt');
+    return at && (await this.turnOf(this.spare)) >= 0 ? at : null;
+  }
+
+  private pointAt(slot: Slot, setAsideAt: string | null): Promise<void> {
+    return saveBatch(this.phone, {
+      slot: JSON.stringify(slot),
+      setAsideAt: JSON.stringify(setAsideAt),
+    });
+  }
+
+  private async latestSlot(): Promise<Slot> {
+    const turn = await this.turnOf('b');
+    return turn >= 0 && turn > (await this.turnOf('a')) ? 'b' : 'a';
+  }
+
+  /** -1 for a database with no logbook. */
+  private async turnOf(slot: Slot): Promise<number> {
+    const texts = await this.slots[slot].getMany([FORMAT_KEY, TURN_KEY]);
+    return texts[FORMAT_KEY] ? Number(texts[TURN_KEY]) || 0 : -1;
   }
 }
 

@@ -1,39 +1,48 @@
-import { z } from 'zod';
-import type { Report } from '../../domain/report';
+import { openItemsOf } from '../../domain/report';
 import type { LogDate } from '../../domain/time';
-import { dateSetSchema, datesIn, withDate } from './dateSet';
+import { datesIn, withDate, type DateSet } from './dateSet';
 import { describeKind, RECORD_KINDS, type Listing } from './recordKinds';
 import {
   dateIn,
   isOfKind,
-  isRecordKey,
   kindOf,
   originalKeyOf,
   type RecordKey,
   type StoredRecord,
 } from './records';
-
-const dateByVehicleSchema = z.record(z.string(), z.iso.date());
+import { checksumOf, fromJson } from './recordText';
 
 /**
  * Says which dates hold what, so that nothing has to list or scan the keys.
  * It follows from the records, and is rebuilt from them if it is lost.
  */
-export const dateIndexSchema = z.object({
-  listings: z.record(z.string(), dateSetSchema),
-  lastReport: dateByVehicleSchema,
-  lastDefects: dateByVehicleSchema,
-  damaged: z.array(z.custom<RecordKey>(isRecordKey)),
-});
-
-export type DateIndex = z.infer<typeof dateIndexSchema>;
+export interface DateIndex {
+  listings: Partial<Record<string, DateSet>>;
+  /** How many are open among each date's reports. */
+  openDefects: Record<LogDate, number>;
+  damaged: RecordKey[];
+}
 
 export const EMPTY_DATE_INDEX: DateIndex = {
   listings: {},
-  lastReport: {},
-  lastDefects: {},
+  openDefects: {},
   damaged: [],
 };
+
+/** One wrong bit would hide a day, and no schema could tell, so a checksum follows on a second line. */
+export function dateIndexText(index: DateIndex): string {
+  const text = JSON.stringify(index);
+  return `${text}\n${checksumOf(text)}`;
+}
+
+export function dateIndexFrom(
+  stored: string | null | undefined,
+): DateIndex | undefined {
+  const [text = '', checksum] = stored?.split('\n') ?? [];
+  return String(checksumOf(text)) === checksum
+    ? (fromJson(text) as DateIndex)
+    : undefined;
+}
 
 /** Returns `index` itself when nothing changes. */
 export function withListing(
@@ -49,18 +58,18 @@ export function withListing(
     : { ...index, listings: { ...index.listings, [listing]: after } };
 }
 
-function withLatest(
-  known: Record<string, LogDate>,
-  reports: Report[],
+function withOpenDefects(
+  index: DateIndex,
   date: LogDate,
-): Record<string, LogDate> {
-  const later = reports.filter(
-    ({ vehicleId }) => date > (known[vehicleId] ?? ''),
-  );
-  return {
-    ...known,
-    ...Object.fromEntries(later.map(r => [r.vehicleId, date])),
-  };
+  count: number,
+): DateIndex {
+  const { [date]: known = 0, ...others } = index.openDefects;
+  return known === count
+    ? index
+    : {
+        ...index,
+        openDefects: count > 0 ? { ...others, [date]: count } : others,
+      };
 }
 
 /** Lost entries stay listed, so that their time shows as unreadable. */
@@ -77,7 +86,13 @@ function withDamage(index: DateIndex, key: RecordKey): DateIndex {
 function withRecord(index: DateIndex, record: StoredRecord): DateIndex {
   const { key, value } = record;
   if (isOfKind(record, 'damaged')) {
-    return withDamage(index, originalKeyOf(key));
+    const lost = originalKeyOf(key);
+    return withDamage(
+      kindOf(lost) === 'reports'
+        ? withOpenDefects(index, dateIn(lost), 0)
+        : index,
+      lost,
+    );
   }
   const date = dateIn(key);
   const listed = Object.entries(
@@ -88,12 +103,11 @@ function withRecord(index: DateIndex, record: StoredRecord): DateIndex {
     index,
   );
   if (isOfKind(record, 'reports')) {
-    const faulty = record.value.filter(({ status }) => status !== 'no_defects');
-    return {
-      ...listed,
-      lastReport: withLatest(index.lastReport, record.value, date),
-      lastDefects: withLatest(index.lastDefects, faulty, date),
-    };
+    return withOpenDefects(
+      listed,
+      date,
+      record.value.flatMap(openItemsOf).length,
+    );
   }
   return index.damaged.includes(key) ? withDamage(listed, key) : listed;
 }

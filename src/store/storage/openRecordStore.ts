@@ -7,14 +7,13 @@ import type { Database } from '../../services/storage';
 import { keysListedByFormat1 } from '../migrations/fromFormat1';
 import { FORMAT } from '../migrations/migrations';
 import type { OnProgress } from '../outcomes';
-import { dateIndexSchema } from './dateIndex';
+import { dateIndexFrom } from './dateIndex';
 import {
   DATE_INDEX_KEY,
   DRIVER_COPY_KEY,
   FORMAT_KEY,
   RecordStore,
 } from './recordStore';
-import { fromJson } from './recordText';
 
 export type Opened =
   | { outcome: 'tooNew' }
@@ -54,9 +53,7 @@ export async function openRecordStore(
 
   // An index is never migrated: an older format's is made anew from the records.
   const index =
-    format === FORMAT
-      ? dateIndexSchema.safeParse(fromJson(texts[DATE_INDEX_KEY])).data
-      : undefined;
+    format === FORMAT ? dateIndexFrom(texts[DATE_INDEX_KEY]) : undefined;
   const records = new RecordStore(database, index);
   if (!index) {
     await records.rebuildIndex(await keysListedByFormat1(database), onProgress);

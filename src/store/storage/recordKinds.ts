@@ -64,8 +64,10 @@ export const RECORD_KINDS = {
       reports.every(({ at }) => at.startsWith(date)),
     listings: {
       reports: () => true,
-      openDefects: reports =>
-        reports.some(({ status }) => status === 'defects_open'),
+      toReview: reports =>
+        reports.some(({ corrections }) =>
+          corrections.some(each => each.awaitsReview),
+        ),
     },
   }),
   signature: kind({

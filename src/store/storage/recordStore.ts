@@ -1,9 +1,11 @@
 import { chunk, unique } from '../../domain/lists';
+import { Refusal } from '../../domain/refusal';
 import type { DateRange, LogDate } from '../../domain/time';
 import type { Database } from '../../services/storage';
 import { FORMAT } from '../migrations/migrations';
 import { SaveFailed, type OnProgress } from '../outcomes';
 import {
+  dateIndexText,
   EMPTY_DATE_INDEX,
   listedKeys,
   withListing,
@@ -11,7 +13,7 @@ import {
   type DateIndex,
 } from './dateIndex';
 import { countDatesIn, datesIn, earliestDate } from './dateSet';
-import type { Listing } from './recordKinds';
+import { describeKind, type Listing } from './recordKinds';
 import {
   damagedCopy,
   isOfKind,
@@ -31,6 +33,12 @@ export const DRIVER_COPY_KEY = 'driver-copy';
 
 /** Few enough keys that a batch of signatures stays small in memory. */
 export const KEYS_PER_BATCH = 100;
+
+/** In characters. Android can write a row of 2 MB, but not read it back. */
+export const LONGEST_ROW = 600_000;
+
+/** A change was planned without a record that the date index had missed. The index is mended, and nothing was saved. */
+export class RecordOverlooked extends Error {}
 
 export async function saveBatch(
   database: Database,
@@ -86,10 +94,8 @@ export class RecordStore {
     return countDatesIn(this.index.listings[listing] ?? {}, first, last);
   }
 
-  /** The dates of a vehicle's last report, and of its last with defects. */
-  lastReportDates(vehicleId: string): LogDate[] {
-    const { lastReport, lastDefects } = this.index;
-    return [lastReport, lastDefects].flatMap(dates => dates[vehicleId] ?? []);
+  get openDefects(): DateIndex['openDefects'] {
+    return this.index.openDefects;
   }
 
   /** Every stored key, and every listed one, so that a record gone missing is noticed. */
@@ -141,6 +147,19 @@ export class RecordStore {
     return keys.flatMap(key => this.accept(key, texts[key] ?? null) ?? []);
   }
 
+  /** The stored records that differ from these, each beside its counterpart. Equal ones aren't even parsed. */
+  async differingFrom(
+    others: StoredRecord[],
+  ): Promise<[own: StoredRecord, other: StoredRecord][]> {
+    const texts = await this.database.getMany(others.map(({ key }) => key));
+    return others.flatMap(other => {
+      const text = texts[other.key];
+      const own =
+        text && text !== textOf(other) && this.accept(other.key, text);
+      return own ? [[own, other]] : [];
+    });
+  }
+
   /** Checks stored text, and sets it aside if it isn't a sound record. */
   accept(key: RecordKey, text: string | null): StoredRecord | null {
     const record = recordFromText(key, text);
@@ -172,27 +191,49 @@ export class RecordStore {
 
   /** One atomic batch. Memory changes only once storage has. */
   async write(records: StoredRecord[]): Promise<void> {
-    await this.writeUncached(records);
+    await this.refuseToReplaceUnread(records);
+    await this.writeUncached(records, LONGEST_ROW);
     records.forEach(({ key, value }) => this.remember(key, value));
   }
 
   /** For filling a database that nothing reads yet. */
-  async writeUncached(records: StoredRecord[]): Promise<void> {
+  async writeUncached(
+    records: StoredRecord[],
+    longest: number = Infinity,
+  ): Promise<void> {
     const index = withRecords(this.index, records);
     // An older version of the app sees this, and leaves the logbook alone.
     const batch: Record<string, string> = { [FORMAT_KEY]: String(FORMAT) };
     for (const record of [...this.unwritten.values(), ...records]) {
       batch[record.key] = textOf(record);
     }
+    if (records.some(({ key }) => batch[key]!.length > longest)) {
+      throw new Refusal('tooMuchInOneDay');
+    }
     if (batch.driver) {
       batch[DRIVER_COPY_KEY] = batch.driver;
     }
     if (index !== this.savedIndex) {
-      batch[DATE_INDEX_KEY] = JSON.stringify(index);
+      batch[DATE_INDEX_KEY] = dateIndexText(index);
     }
     await saveBatch(this.database, batch);
     this.index = this.savedIndex = index;
     this.unwritten.clear();
+  }
+
+  private async refuseToReplaceUnread(records: StoredRecord[]): Promise<void> {
+    const unread = records
+      .map(({ key }) => key)
+      .filter(
+        key => describeKind(kindOf(key)).listings && !this.cache.has(key),
+      );
+    const texts = unread.length > 0 ? await this.database.getMany(unread) : {};
+    const stored = await this.read(unread.filter(key => texts[key] !== null));
+    // Only an emptied list is rightly missing from the index.
+    if (stored.some(value => !Array.isArray(value) || value.length > 0)) {
+      await this.rebuildIndex([], () => {});
+      throw new RecordOverlooked();
+    }
   }
 
   private remember(key: RecordKey, value: unknown): void {

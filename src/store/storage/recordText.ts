@@ -7,6 +7,8 @@ import {
 import { describeKind } from './recordKinds';
 import { dateIn, kindOf, type RecordKey, type StoredRecord } from './records';
 
+import CRC32 from 'crc-32';
+
 /** Undefined if there is no text, or it isn't JSON. */
 export function fromJson(text: string | null | undefined): unknown {
   try {
@@ -41,4 +43,9 @@ export function recordFromText(
 /** Each row names its own format, so old and new rows can lie side by side. */
 export function textOf({ value }: StoredRecord): string {
   return JSON.stringify({ format: FORMAT, value });
+}
+
+/** CRC-32 of a text's UTF-8. */
+export function checksumOf(text: string): number {
+  return CRC32.buf(new TextEncoder().encode(text));
 }

@@ -7,10 +7,10 @@ export class Inspections {
     this.reports = phone.control('button', /^(Pre|Post)-trip/);
   }
 
-  async start(kind = 'pre-trip') {
+  async start(kind = 'pre-trip', fields = { Location: 'Tyler, TX' }) {
     await this.phone.openTab('Inspection');
     await this.phone.tap(`New ${kind}`);
-    await this.phone.fill({ Odometer: '123,456' });
+    await this.phone.fill({ Odometer: '414,800', ...fields });
   }
 
   async reportDefect(item, note) {

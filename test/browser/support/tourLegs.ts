@@ -128,21 +128,30 @@ async function documents(tour, phone, exporting) {
   await tour.openTab('inspection');
   await tour.stop('no reports');
   await tour.tap('inspection.new.post');
-  await tour.fill('entry.odometer', '415000');
+  await tour.fill('entry.odometer', '10');
   await phone.screen.getByRole('switch').first().click();
   await tour.fill('inspection.whatIsWrong', 'Air leak at the rear axle');
   await tour.stop('new inspection');
   await tour.tap('signature.useLast');
   await tour.stop('last signature');
   await tour.tap('signature.signAndSave');
+  await tour.stop('doubtful odometer');
+  await tour.tap('inspection.doubts.sign');
   await tour.stop('on duty for it');
   await tour.tap('common.notNow');
   await tour.stop('open defect');
+  await tour.visit('inspection.new.pre', 'still open');
   await tour.tap('correction.title');
   await tour.fill('correction.by', 'Sample Mechanic');
   await tour.stop('correction');
   await tour.sign();
-  await tour.visit('inspection.kinds.post', 'report');
+  await tour.tap('inspection.kinds.post');
+  await tour.stop('report');
+  await tour.tap('voiding.title');
+  await tour.fill('voiding.reason', 'Wrong odometer');
+  await tour.stop('voiding');
+  await tour.tap('voiding.confirm');
+  await tour.stop('void report');
 }
 
 async function shortHaul(tour, phone) {

@@ -15,7 +15,10 @@ import { EXEMPTIONS } from '../../../src/domain/records';
 import { ITEM_CODES } from '../../../src/domain/report';
 import { addDays, DAY } from '../../../src/domain/time';
 import { VOICE_ACTION_KEYS } from '../../../src/domain/voiceActions';
+import { latestReports } from '../../../src/store/queries/reportQueries';
+import { openDefects } from '../../../src/store/queries/vehicleQueries';
 import {
+  correction,
   details,
   onboarding,
   reportInput,
@@ -50,6 +53,12 @@ const onEntry = step => (app, random) => {
   return entry && step(app, entry, random);
 };
 
+/** Signing again replaces a day's signature, and takes in any correction made since. */
+async function sign(app, date) {
+  await app.sign(date);
+  return { unsigned: [date] };
+}
+
 export const STEPS = {
   log: (app, random) => app.changeStatus(entryInput(random, nowOf(app)), true),
   speak: (app, random) =>
@@ -81,12 +90,29 @@ export const STEPS = {
         shortHaul: random.pick([true, false]),
       }),
     ),
-  sign: (app, random) => app.sign(recentDate(app, random)),
+  sign: (app, random) => sign(app, recentDate(app, random)),
   send: async (app, random) =>
     app.markSent([await app.page(recentDate(app, random))]),
-  signYesterday: app => app.sign(addDays(todayOf(app), -1)),
+  signYesterday: app => sign(app, addDays(todayOf(app), -1)),
   inspect: (app, random) =>
     app.signReport(reportInput(random.pick([...ITEM_CODES, null])), SIGNATURE),
+  async correct(app, random) {
+    const defect = random.pick(await app.query(openDefects));
+    return (
+      defect &&
+      app.correctDefect(
+        defect.report,
+        correction(defect.code, todayOf(app)),
+        SIGNATURE,
+      )
+    );
+  },
+  async void(app, random) {
+    const report = random.pick(
+      (await app.query(logbook => latestReports(logbook, 3))).reports,
+    );
+    return report && app.voidReport(report, 'Wrong truck');
+  },
   zone: (app, random) =>
     app.saveIdentity(
       {

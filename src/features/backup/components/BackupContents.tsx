@@ -1,47 +1,57 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../../domain/formatNumber';
 import { unique } from '../../../domain/lists';
-import { Note } from '../../../shared/components/AppText';
+import { formatDuration } from '../../../domain/time';
+import { AppText, Note } from '../../../shared/components/AppText';
+import { Banner } from '../../../shared/components/Banner';
 import { Card, Fact, Section } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Layout';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { formatNumber } from '../../../domain/formatNumber';
+import type { OnlyOnPhone } from '../../../store/backup/onlyOnPhone';
 import type { BackupSummary } from '../../../store/backup/restore';
-import { useDriver, useLogbook } from '../../../store/hooks';
-import {
-  logbookDateRange,
-  type LogbookDateRange,
-} from '../../../store/queries/dateRangeQueries';
-import { useQuery } from '../../../store/useQuery';
 
-function DateRangeFacts({ span, signedDays }: LogbookDateRange): ReactElement {
+const DEFECTS_NAMED = 4;
+
+/** One line for each kind of thing that a restore would take away. */
+export function useDescribeLoss(): (loss: OnlyOnPhone) => string[] {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <>
-      <Fact
-        label={t('restore.logs')}
-        value={
-          span
-            ? unique(span).map(format.fullDate).join(' – ')
-            : t('restore.noLogs')
-        }
-      />
-      <Fact label={t('restore.signedDays')} value={formatNumber(signedDays)} />
-    </>
-  );
+  return ({ dates, minutesDriven, reports, openDefects }) =>
+    [
+      dates.length > 0 &&
+        t('restore.loss.days', { dates: format.dates(dates) }),
+      minutesDriven > 0 &&
+        t('restore.loss.driving', { time: formatDuration(minutesDriven) }),
+      reports > 0 && t('restore.loss.reports', { count: reports }),
+      openDefects.length > 0 &&
+        `${t('inspection.openCount', {
+          count: openDefects.length,
+        })}: ${openDefects
+          .slice(0, DEFECTS_NAMED)
+          .map(({ note }) => note)
+          .join('; ')}`,
+    ].flatMap(line => (line ? `• ${line}` : []));
 }
 
-function WhatItReplaces(): ReactElement {
+function WhatWouldGo({ loss }: { loss: OnlyOnPhone }): ReactElement {
   const { t } = useTranslation();
-  const { driverName } = useDriver().profile;
-  const { data: dateRange } = useQuery(logbookDateRange);
-  return (
-    <Section title={t('restore.replaces')}>
+  const lines = useDescribeLoss()(loss);
+  return lines.length === 0 ? (
+    <Banner
+      icon="check-circle-outline"
+      tone="good"
+      message={t('restore.loss.nothing')}
+    />
+  ) : (
+    <Section title={t('restore.loss.title')}>
       <Card tone="over">
-        <Fact label={t('profile.driver')} value={driverName} />
-        {dateRange && <DateRangeFacts {...dateRange} />}
-        <Note color="overText">{t('restore.replacesAll')}</Note>
+        {lines.map(line => (
+          <AppText key={line} variant="strong">
+            {line}
+          </AppText>
+        ))}
+        <Note>{t('restore.keepsOld')}</Note>
       </Card>
     </Section>
   );
@@ -54,9 +64,10 @@ export function BackupContents({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasLogbook = useLogbook(state => state.phase === 'ready');
+  const { span, onlyOnPhone } = summary;
   return (
     <>
+      {onlyOnPhone && <WhatWouldGo loss={onlyOnPhone} />}
       <Section
         title={t('restore.holds', { date: format.fullDate(summary.madeOn) })}
       >
@@ -65,7 +76,18 @@ export function BackupContents({
             label={t('profile.driver')}
             value={`${summary.driverName} · ${summary.carrierName}`}
           />
-          <DateRangeFacts {...summary} />
+          <Fact
+            label={t('restore.logs')}
+            value={
+              span
+                ? unique(span).map(format.fullDate).join(' – ')
+                : t('restore.noLogs')
+            }
+          />
+          <Fact
+            label={t('restore.signedDays')}
+            value={formatNumber(summary.signedDays)}
+          />
           <Row align="flex-start">
             <Fact
               fill
@@ -80,7 +102,6 @@ export function BackupContents({
           </Row>
         </Card>
       </Section>
-      {hasLogbook && <WhatItReplaces />}
     </>
   );
 }

@@ -17,20 +17,40 @@ export function BackupScreen({
   navigation,
 }: RouteProps<'Backup'>): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { sharing, files } = useServices();
   const { makeBackup, savePreferences } = useActions();
   const showToast = useFeedback(state => state.showToast);
+  const ask = useFeedback(state => state.ask);
   const last = useLastBackup();
   const { progress, run } = useJob();
 
-  async function backUp(onProgress: OnProgress): Promise<void> {
+  // The backup stands even if a full phone can't note its date.
+  async function count(lastBackupAt: string): Promise<void> {
+    await savePreferences(() => ({ lastBackupAt })).catch(() => {});
+    showToast({ message: t('backup.saved') });
+  }
+
+  async function save(onProgress: OnProgress): Promise<void> {
     const { file, createdAt } = await makeBackup(onProgress);
-    // A file that never left the phone protects nothing, so it doesn't count.
-    const outcome = await sharing.share([file], t('backup.shareTitle'));
-    if (outcome === 'shared') {
-      await savePreferences(() => ({ lastBackupAt: createdAt }));
-    }
-    showToast({ message: t(`backup.${outcome}`) });
+    return (await files.saveAs(file))
+      ? count(createdAt)
+      : showToast({ message: t('backup.dismissed') });
+  }
+
+  // A share sheet can't tell a sent message from a discarded draft. Only the driver can.
+  async function share(onProgress: OnProgress): Promise<void> {
+    const { file, createdAt } = await makeBackup(onProgress);
+    const arrived =
+      (await sharing.share([file], t('backup.shareTitle'))) === 'shared' &&
+      (await ask({
+        title: t('backup.arrived.title'),
+        message: t('backup.arrived.message'),
+        confirmLabel: t('backup.arrived.yes'),
+        cancelLabel: t('backup.arrived.unsure'),
+      }));
+    return arrived
+      ? count(createdAt)
+      : showToast({ message: t('backup.dismissed') });
   }
 
   return (
@@ -38,7 +58,14 @@ export function BackupScreen({
       title={t('backup.title')}
       footer={
         progress === null ? (
-          <Button label={t('backup.make')} onPress={() => run(backUp)} />
+          <>
+            <Button label={t('backup.make')} onPress={() => run(save)} />
+            <Button
+              kind="secondary"
+              label={t('backup.share')}
+              onPress={() => run(share)}
+            />
+          </>
         ) : (
           <JobProgress label={t('backup.working')} fraction={progress} />
         )

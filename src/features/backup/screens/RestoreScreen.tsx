@@ -12,7 +12,7 @@ import { useJob } from '../../../shared/hooks/useJob';
 import type { BackupSummary } from '../../../store/backup/restore';
 import { useActions, useLogbook, useStores } from '../../../store/hooks';
 import type { OnProgress } from '../../../store/outcomes';
-import { BackupContents } from '../components/BackupContents';
+import { BackupContents, useDescribeLoss } from '../components/BackupContents';
 
 export function RestoreScreen({
   navigation,
@@ -24,6 +24,7 @@ export function RestoreScreen({
   const { showToast } = useStores().feedback.getState();
   const phoneIsEmpty = useLogbook(state => state.phase === 'new');
   const { progress, run } = useJob();
+  const describeLoss = useDescribeLoss();
   const [checked, setChecked] = useState<{
     file: PickedFile;
     summary: BackupSummary;
@@ -38,11 +39,15 @@ export function RestoreScreen({
   }
 
   async function restore(file: PickedFile): Promise<void> {
+    const loss = checked?.summary.onlyOnPhone;
     const confirmed =
       phoneIsEmpty ||
       (await confirmLoss({
         title: t('restore.confirmTitle'),
-        message: t('restore.replacesAll'),
+        message: [
+          t('restore.keepsOld'),
+          ...(loss ? describeLoss(loss) : []),
+        ].join('\n'),
         confirmLabel: t('entry.replace'),
       }));
     if (

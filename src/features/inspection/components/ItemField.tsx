@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ItemCode } from '../../../domain/report';
+import { splitList } from '../../../domain/input/text';
+import { TRAILER_ITEMS, type ItemCode } from '../../../domain/report';
 import { Pill } from '../../../shared/components/Chip';
 import { ListRow } from '../../../shared/components/ListRow';
 import { SPACE } from '../../../shared/constants/tokens';
+import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { TextField } from '../../../shared/forms/TextField';
 
 export function ItemField({
   code,
   index,
+  stillOpen,
 }: {
   code: ItemCode;
   index: number;
+  /** Whether an earlier defect of this item is open. A tap then reports another. */
+  stillOpen: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ name: `items.${index}.defect` });
   const name = t(`inspection.items.${code}`);
-  const condition = t(
-    field.value ? 'inspection.defect' : 'inspection.noDefect',
-  );
+  const trailers = splitList(useWatch({ name: 'trailer' }));
+  const otherwise = stillOpen ? 'inspection.stillOpen' : 'inspection.noDefect';
+  const condition = t(field.value ? 'inspection.defect' : otherwise);
   return (
     <>
       <ListRow
@@ -30,7 +35,7 @@ export function ItemField({
         title={name}
         onPress={() => field.onChange(!field.value)}
         trailing={
-          field.value ? (
+          field.value || stillOpen ? (
             <Pill icon="alert-octagon" color="overText" label={condition} />
           ) : (
             <Pill icon="check" color="fine" label={condition} />
@@ -42,8 +47,22 @@ export function ItemField({
           <TextField
             name={`items.${index}.note`}
             label={t('inspection.whatIsWrong')}
+            hint={stillOpen ? t('inspection.onlyNew') : undefined}
             autoFocus
           />
+          {trailers.length > 0 && TRAILER_ITEMS.includes(code) && (
+            <ChipsField
+              name={`items.${index}.onTrailer`}
+              label={t('inspection.where')}
+              choices={[
+                { value: '', label: t('details.trucks') },
+                ...trailers.map(trailer => ({
+                  value: trailer,
+                  label: t('inspection.trailerNamed', { trailer }),
+                })),
+              ]}
+            />
+          )}
         </View>
       )}
     </>
@@ -51,5 +70,5 @@ export function ItemField({
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  note: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

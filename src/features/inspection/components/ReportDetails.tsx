@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../../domain/formatNumber';
 import {
   defectsOf,
-  type Report,
+  soundItems,
   type SignedReport,
-} from '../../../domain/report';
+} from '../../../domain/defects';
+import { formatNumber } from '../../../domain/formatNumber';
+import type { Report } from '../../../domain/report';
 import { AppText } from '../../../shared/components/AppText';
 import { Card, Fact, Section } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { SignatureImage } from '../../../shared/components/SignatureImage';
-import { CorrectButton, DefectCard } from './DefectCard';
+import { CorrectButton, DefectCard, DefectCards } from './DefectCard';
 import { ReportStatus } from './ReportRow';
 
 function ReportFacts({ report }: { report: Report }): ReactElement {
@@ -20,8 +21,11 @@ function ReportFacts({ report }: { report: Report }): ReactElement {
   return (
     <Card>
       <Row>
-        <ReportStatus status={report.status} />
+        <ReportStatus report={report} />
       </Row>
+      {report.voided && (
+        <Fact label={t('voiding.reason')} value={report.voided.reason} />
+      )}
       <Row align="flex-start">
         <Fact fill label={t('details.trucks')} value={unit} />
         <Fact fill label={t('details.trailers')} value={report.trailer} />
@@ -43,14 +47,15 @@ function ReportFacts({ report }: { report: Report }): ReactElement {
 }
 
 export function ReportDetails({
-  signed: { report, driverSignature, correctionSignatures },
+  signed,
   readOnly,
 }: {
   signed: SignedReport;
   readOnly?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const sound = report.items.filter(item => !item.defect);
+  const { report, earlier, driverSignature, correctionSignatures } = signed;
+  const sound = soundItems(signed);
   return (
     <>
       <ReportFacts report={report} />
@@ -62,16 +67,19 @@ export function ReportDetails({
               signer={defect.correction.correctedBy}
             />
           ) : (
-            !readOnly && (
-              <CorrectButton report={report} itemCode={defect.code} />
-            )
+            !readOnly && <CorrectButton defect={defect} />
           )}
         </DefectCard>
       ))}
+      {earlier.length > 0 && (
+        <Section title={t('inspection.asItStood')}>
+          <DefectCards defects={earlier} />
+        </Section>
+      )}
       {sound.length > 0 && (
         <Section title={t('inspection.noDefect')}>
           <Card>
-            {sound.map(({ code }) => (
+            {sound.map(code => (
               <Row key={code}>
                 <Icon name="check" size={18} color="fine" />
                 <AppText variant="small" fill>
@@ -80,13 +88,6 @@ export function ReportDetails({
               </Row>
             ))}
           </Card>
-        </Section>
-      )}
-      {report.reviewed.length > 0 && (
-        <Section title={t('inspection.reviewed')}>
-          {report.reviewed.map(defect => (
-            <DefectCard key={defect.reportId + defect.code} defect={defect} />
-          ))}
         </Section>
       )}
       <Section title={t('signature.driver')}>

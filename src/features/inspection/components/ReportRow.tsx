@@ -19,9 +19,15 @@ const STATUS_LOOK = {
   corrected: { icon: 'wrench-check-outline', color: 'accentText' },
 } as const;
 
-export function ReportStatus({ status }: Pick<Report, 'status'>): ReactElement {
+export function ReportStatus({
+  report: { status, voided },
+}: {
+  report: Report;
+}): ReactElement {
   const { t } = useTranslation();
-  return (
+  return voided ? (
+    <Pill icon="cancel" color="secondary" label={t('voiding.mark')} />
+  ) : (
     <Pill {...STATUS_LOOK[status]} label={t(`inspection.statuses.${status}`)} />
   );
 }
@@ -34,7 +40,6 @@ function PlainReportRow({ report }: { report: Report }): ReactElement {
     id,
     at,
     kind,
-    status,
     signedUnder: { date, homeTz, unit },
   } = report;
   return (
@@ -44,7 +49,7 @@ function PlainReportRow({ report }: { report: Report }): ReactElement {
     >
       <Row wrap style={styles.heading}>
         <AppText variant="strong">{t(`inspection.kinds.${kind}`)}</AppText>
-        <ReportStatus status={status} />
+        <ReportStatus report={report} />
       </Row>
       <Note>
         {[

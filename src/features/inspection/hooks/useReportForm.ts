@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { followsFrom } from '../../../domain/day/miles';
+import { defectsToShow, type Defect } from '../../../domain/defects';
+import { formatNumber } from '../../../domain/formatNumber';
+import { splitList } from '../../../domain/input/text';
 import {
   ITEM_CODES,
   SHORTEST_DEFECT_NOTE,
@@ -14,13 +18,8 @@ import {
   problem,
 } from '../../../shared/forms/schemas';
 import { useZodForm, type FormProps } from '../../../shared/forms/useZodForm';
-import { useActions, useFeedback, useToday } from '../../../store/hooks';
-import {
-  vehicleHistory,
-  type ReportPrefill,
-  type VehicleHistory,
-} from '../../../store/queries/reportQueries';
-import { useQuery } from '../../../store/useQuery';
+import { useActions, useFeedback, useReadNow } from '../../../store/hooks';
+import type { ReportPrefill } from '../../../store/queries/vehicleQueries';
 import { useOfferOnDuty } from './useOfferOnDuty';
 
 const itemSchema = z.discriminatedUnion('defect', [
@@ -32,6 +31,8 @@ const itemSchema = z.discriminatedUnion('defect', [
   z.object({
     code: z.enum(ITEM_CODES),
     defect: z.literal(true),
+    /** Empty for the truck. */
+    onTrailer: z.string().optional(),
     note: optionalText(LONGEST.note).refine(
       note => [...note.replace(/ /g, '')].length >= SHORTEST_DEFECT_NOTE,
       problem('noteTooShort', SHORTEST_DEFECT_NOTE),
@@ -51,12 +52,11 @@ const reportFormSchema = z.object({
 type ReportFormProps = FormProps<
   z.input<typeof reportFormSchema>,
   z.output<typeof reportFormSchema>
-> &
-  VehicleHistory;
+> & { earlier: Defect[]; lastOdometer?: number };
 
 export function useReportForm(
   kind: Report['kind'],
-  prefill: ReportPrefill,
+  { lastReadings, unsettled, ...prefill }: ReportPrefill,
 ): ReportFormProps {
   const { t } = useTranslation();
   const { signReport } = useActions();
@@ -68,25 +68,55 @@ export function useReportForm(
     items: ITEM_CODES.map(code => ({ code, defect: false, note: '' })),
     signature: null,
   });
-  const query = useQuery(vehicleHistory, form.watch('vehicleId'), useToday());
-  const history = query.matchesArgs ? query.data : undefined;
-  // Only what is on screen is recorded as reviewed.
-  const toReview = (kind === 'pre' && history?.toReview) || [];
+  const ask = useFeedback(state => state.ask);
+  const now = useReadNow();
+  const [vehicleId, trailer] = form.watch(['vehicleId', 'trailer']);
+  const last = lastReadings.get(vehicleId);
+
+  async function isMeant(odometer: number, location: string): Promise<boolean> {
+    const doubts = [
+      last &&
+        !followsFrom(last, odometer, now()) &&
+        t('inspection.doubts.odometer', {
+          miles: formatNumber(odometer),
+          last: formatNumber(last.miles),
+        }),
+      !location && t('inspection.doubts.noPlace'),
+    ].filter(Boolean);
+    return (
+      doubts.length === 0 ||
+      ask({
+        title: t('inspection.doubts.title'),
+        message: doubts.join('\n\n'),
+        confirmLabel: t('inspection.doubts.sign'),
+        cancelLabel: t('discard.cancel'),
+      })
+    );
+  }
 
   return {
     form,
-    toReview,
-    lastOdometer: history?.lastOdometer,
+    earlier: defectsToShow(unsettled, { kind, vehicleId, trailer }),
+    lastOdometer: last?.miles,
     async onSave({ signature, ...typed }) {
-      const report = await signReport(
-        { kind, ...typed, reviewed: toReview },
-        signature,
+      if (!(await isMeant(typed.odometer, typed.location))) {
+        return 'stay';
+      }
+      // A trailer that was chosen and then retyped no longer says where the defect is.
+      const placed = (chosen?: string): string | null | undefined =>
+        chosen === ''
+          ? null
+          : splitList(typed.trailer).find(each => each === chosen);
+      const items = typed.items.map(item =>
+        item.defect ? { ...item, onTrailer: placed(item.onTrailer) } : item,
       );
+      const report = await signReport({ kind, ...typed, items }, signature);
+      const isClean =
+        report.status === 'no_defects' &&
+        !report.earlier.some(({ wasOpen }) => wasOpen);
       showToast({
         message: t(
-          report.status === 'no_defects'
-            ? 'inspection.savedClean'
-            : 'inspection.savedWithDefects',
+          isClean ? 'inspection.savedClean' : 'inspection.savedWithDefects',
         ),
       });
       void offerOnDuty(report);

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import {
   CORRECTION_OUTCOMES,
   correctionDates,
-  defectsOf,
-  openDefectsOf,
+  openItemsOf,
 } from '../../../domain/report';
 import { Section } from '../../../shared/components/Card';
+import type { RouteProps } from '../../../shared/constants/routes';
 import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { DateField } from '../../../shared/forms/PickerFields';
@@ -19,7 +19,6 @@ import {
 import { SignatureField } from '../../../shared/forms/SignatureField';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import type { RouteProps } from '../../../shared/constants/routes';
 import { useActions, useFeedback, useToday } from '../../../store/hooks';
 import { DefectCard } from '../components/DefectCard';
 
@@ -33,11 +32,11 @@ const correctionSchema = z.object({
 export function CorrectionScreen({
   route,
 }: RouteProps<'Correction'>): ReactElement {
-  const { report, itemCode } = route.params;
+  const { defect } = route.params;
   const { t } = useTranslation();
   const { correctDefect } = useActions();
   const showToast = useFeedback(state => state.showToast);
-  const dates = correctionDates(report, useToday());
+  const dates = correctionDates(defect.reportedOn, useToday());
   const form = useZodForm(correctionSchema, {
     outcome: 'repaired',
     correctedBy: '',
@@ -49,8 +48,12 @@ export function CorrectionScreen({
     signature,
     ...typed
   }: z.output<typeof correctionSchema>): Promise<void> {
-    const count = openDefectsOf(
-      await correctDefect(report, { itemCode, ...typed }, signature),
+    const count = openItemsOf(
+      await correctDefect(
+        defect.report,
+        { itemCode: defect.code, ...typed },
+        signature,
+      ),
     ).length;
     showToast({
       message:
@@ -67,10 +70,7 @@ export function CorrectionScreen({
       onSave={save}
       saveLabel={t('signature.signAndSave')}
     >
-      <DefectCard
-        defect={defectsOf(report).find(({ code }) => code === itemCode)!}
-        unit={report.signedUnder.unit}
-      />
+      <DefectCard defect={defect} />
       <Section title={t('correction.section')}>
         <ChipsField
           name="outcome"

@@ -15,9 +15,9 @@ import { useToday } from '../../../store/hooks';
 import {
   reportPrefill,
   type ReportPrefill,
-} from '../../../store/queries/reportQueries';
+} from '../../../store/queries/vehicleQueries';
 import { useQuery } from '../../../store/useQuery';
-import { DefectCard } from '../components/DefectCard';
+import { DefectCards } from '../components/DefectCard';
 import { ItemField } from '../components/ItemField';
 import { VehicleField } from '../components/VehicleField';
 import { useReportForm } from '../hooks/useReportForm';
@@ -30,7 +30,7 @@ function ReportForm({
   prefill: ReportPrefill;
 }): ReactElement {
   const { t } = useTranslation();
-  const { toReview, lastOdometer, ...form } = useReportForm(kind, prefill);
+  const { earlier, lastOdometer, ...form } = useReportForm(kind, prefill);
   const odometerHint =
     lastOdometer === undefined
       ? undefined
@@ -61,21 +61,26 @@ function ReportForm({
         </Row>
         <LocationField />
       </Section>
-      {toReview.length > 0 && (
+      {earlier.length > 0 && (
         <Section title={t('inspection.lastReported')}>
-          {toReview.map(defect => (
-            <DefectCard key={defect.reportId + defect.code} defect={defect} />
-          ))}
+          <DefectCards defects={earlier} />
         </Section>
       )}
       <Section title={t('inspection.checklist')}>
         <ListCard>
           {ITEM_CODES.map((code, index) => (
-            <ItemField key={code} code={code} index={index} />
+            <ItemField
+              key={code}
+              code={code}
+              index={index}
+              stillOpen={earlier.some(
+                defect => defect.code === code && !defect.correction,
+              )}
+            />
           ))}
         </ListCard>
       </Section>
-      {toReview.length > 0 && <Note>{t('inspection.signingReviews')}</Note>}
+      {earlier.length > 0 && <Note>{t('inspection.signingReviews')}</Note>}
       <DriverSignatureField />
     </FormScreen>
   );

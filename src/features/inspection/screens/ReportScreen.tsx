@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentOf } from '../../../documents/document';
 import { reportPage } from '../../../documents/reportPage';
@@ -15,6 +15,7 @@ import { useShareExport } from '../../../shared/hooks/useShareExport';
 import { signedReport } from '../../../store/queries/reportQueries';
 import { useQuery } from '../../../store/useQuery';
 import { ReportDetails } from '../components/ReportDetails';
+import { VoidSheet } from '../components/VoidSheet';
 
 export function ReportScreen({ route }: RouteProps<'Report'>): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function ReportScreen({ route }: RouteProps<'Report'>): ReactElement {
   const { pdf } = useServices();
   const { progress, share } = useShareExport(t('inspection.report'));
   const query = useQuery(signedReport, route.params.id, route.params.at);
+  const [voiding, setVoiding] = useState(false);
   const signed = query.data;
   if (!signed) {
     return <PendingScreen title={t('inspection.report')} query={query} />;
@@ -49,6 +51,17 @@ export function ReportScreen({ route }: RouteProps<'Report'>): ReactElement {
       }
     >
       <ReportDetails signed={signed} />
+      {!report.voided && (
+        <Button
+          kind="quietDanger"
+          icon="cancel"
+          label={t('voiding.title')}
+          onPress={() => setVoiding(true)}
+        />
+      )}
+      {voiding && (
+        <VoidSheet report={report} onClose={() => setVoiding(false)} />
+      )}
     </Screen>
   );
 }

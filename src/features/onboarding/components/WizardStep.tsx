@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { Button } from '../../../shared/components/Button';
 import { Screen } from '../../../shared/components/Screen';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { STEPS, type Answers, type Wizard } from '../hooks/useWizard';
+import type { Answers, Wizard } from '../hooks/useWizard';
 import { StepDots } from './StepDots';
 
 interface WizardPageProps {
@@ -37,7 +37,10 @@ export function WizardPage({
       }
       footer={footer}
     >
-      <StepDots current={STEPS.indexOf(wizard.step)} count={STEPS.length} />
+      <StepDots
+        current={wizard.steps.indexOf(wizard.step)}
+        count={wizard.steps.length}
+      />
       {children}
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { OnboardingInput } from '../../../domain/edits/driver';
+import { without } from '../../../domain/lists';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
-import { useActions } from '../../../store/hooks';
+import { useActions, useLogbook } from '../../../store/hooks';
 
-export const STEPS = [
+const STEPS = [
   'notice',
   'identity',
   'carrier',
@@ -24,6 +25,7 @@ export interface SetupProgress {
 }
 
 export interface Wizard {
+  steps: Step[];
   step: Step;
   answers: Answers;
   /** What was typed on each step, so that going back and forth loses nothing. */
@@ -36,6 +38,13 @@ export interface Wizard {
 /** Keeps its progress in storage, so that closing the app loses no answer. */
 export function useWizard(kept: SetupProgress | null): Wizard {
   const { keepDraft } = useActions();
+  // A stored log already knows the past week.
+  const [steps] = useState(
+    without<Step>(
+      STEPS,
+      useLogbook(state => state.phase) === 'new' ? [] : ['firstDay'],
+    ),
+  );
   const [index, setIndex] = useState(kept?.step ?? 0);
   const [answers, setAnswers] = useState<Answers>(kept?.answers ?? {});
   const [drafts] = useState(kept?.drafts ?? {});
@@ -47,11 +56,12 @@ export function useWizard(kept: SetupProgress | null): Wizard {
   const back = index > 0 ? (): void => setIndex(index - 1) : null;
   useHardwareBack(back);
   return {
-    step: STEPS[index]!,
+    steps,
+    step: steps[index]!,
     answers,
     drafts,
     keepDraft(values) {
-      drafts[STEPS[index]!] = values;
+      drafts[steps[index]!] = values;
       void keepDraft('setup', { step: index, answers, drafts });
     },
     back,

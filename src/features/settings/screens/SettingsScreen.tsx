@@ -8,7 +8,7 @@ import { ListCard, Section } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { useAccount, useDriver } from '../../../store/hooks';
-import { useBackupNotice, useLastBackup } from '../../backup';
+import { SwitchBack, useBackupNotice, useLastBackup } from '../../backup';
 import { OfficeSwitch } from '../../export';
 import { usePlanName } from '../../subscription';
 import { PreferenceChips } from '../components/PreferenceChips';
@@ -101,6 +101,7 @@ export function SettingsScreen(): ReactElement {
       <PreferenceChips name="theme" />
       <PreferenceChips name="language" />
       <Section title={t('settings.data')}>
+        <SwitchBack />
         <ListCard>
           <ListRow
             icon="content-save-outline"

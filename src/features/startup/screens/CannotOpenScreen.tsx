@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
+import { SkipUnreadableButton } from '../../../shared/components/Pending';
 import { Screen } from '../../../shared/components/Screen';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
 import { useActions } from '../../../store/hooks';
 import type { Phase } from '../../../store/logbookStore';
+import { SwitchBack } from '../../backup';
 import { OnboardingScreen } from '../../onboarding';
 
 /** Nothing here writes to storage unless the driver chooses a way on. */
@@ -36,6 +38,7 @@ export function CannotOpenScreen({
           busy={busy}
           onPress={() => attempt(start)}
         />
+        <SkipUnreadableButton />
         {cause === 'driverLost' && (
           <Button
             kind="secondary"
@@ -51,6 +54,7 @@ export function CannotOpenScreen({
           />
         )}
       </CenteredMessage>
+      <SwitchBack />
     </Screen>
   );
 }
