@@ -1,35 +1,38 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/features/startup';
-import { LanguageProvider } from './src/shared/components/LanguageProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import type { Services } from './src/services/services';
+import { ServicesContext } from './src/services/ServicesContext';
 import { FeedbackHost } from './src/shared/components/FeedbackHost';
+import { LanguageProvider } from './src/shared/components/LanguageProvider';
 import { ThemeProvider } from './src/shared/components/ThemeProvider';
 import { PALETTES } from './src/shared/constants/tokens';
 import { useOnForeground } from './src/shared/hooks/useOnForeground';
-import type { Services } from './src/services/services';
-import { ServicesContext } from './src/services/ServicesContext';
-import { createStores } from './src/store/createStores';
+import type { AppStores } from './src/store/background/startApp';
 import { StoresContext } from './src/store/hooks';
 
 export default function App({
   services,
+  stores,
 }: {
   services: Services;
+  /** From `startApp`, which an entry point calls before there is a window. */
+  stores: AppStores;
 }): ReactElement {
-  const [stores] = useState(() => createStores(services));
-  const { listen, start, returnToForeground } = stores.actions;
-  useEffect(() => {
-    void start();
-    return listen();
-  }, [listen, start]);
-  useOnForeground(returnToForeground);
+  useOnForeground(() => {
+    stores.actions.returnToForeground();
+    stores.voice.drain();
+  });
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoresContext value={stores}>
             <LanguageProvider>

@@ -1,7 +1,5 @@
-import Fastify from 'fastify';
-import type { FastifyInstance } from 'fastify';
-import { loggerOptions } from './logging';
-import type { LogOptions } from './logging';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { loggerOptions, type LogOptions } from './logging';
 import { authRoutes } from './routes/auth';
 import { handleErrors } from './routes/errors';
 import { healthRoutes } from './routes/health';
@@ -23,15 +21,24 @@ export interface ServerOptions {
   senders: Senders;
   /** Addresses of the proxies whose X-Forwarded-For is believed. */
   trustProxy?: string;
+  /** How long a client may take to send its request, in milliseconds. */
+  requestTimeout?: number;
   log?: LogOptions;
 }
 
 export async function buildServer(
   options: ServerOptions,
 ): Promise<FastifyInstance> {
+  const { requestTimeout = REQUEST_TIMEOUT_MS } = options;
   const server = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout,
+    // Node goes by the longer of its two timeouts, and by default looks only every 30 seconds.
+    http: {
+      requestTimeout,
+      headersTimeout: requestTimeout,
+      connectionsCheckingInterval: 1000,
+    },
     trustProxy: options.trustProxy,
     logger: loggerOptions(options.log),
   });
@@ -39,7 +46,7 @@ export async function buildServer(
   const hashes = createHashes(options.secret);
   const sessions = createSessions(database, hashes);
   const codes = createCodes(database, hashes, sessions);
-  const delivery = createDelivery(options.senders, server.log);
+  const delivery = createDelivery(options.senders);
   const stopSweeper = await startSweeper(database, server.log);
   server.addHook('onClose', async () => {
     stopSweeper();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isLoopback } from './loopback';
 
 const MIN_SECRET_LENGTH = 32;
 const required = z.string('is missing');
@@ -43,5 +44,16 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
         .join('; '),
     );
   }
-  return settings.data;
+  const { HOST, TRUST_PROXY = isLoopback(HOST) ? 'loopback' : undefined } =
+    settings.data;
+  // Guessing would put all drivers under one rate limit, or let any of them dodge it.
+  if (!TRUST_PROXY) {
+    throw new Error(
+      'TRUST_PROXY must name your proxies, or be "none", when HOST is not loopback',
+    );
+  }
+  return {
+    ...settings.data,
+    TRUST_PROXY: TRUST_PROXY === 'none' ? undefined : TRUST_PROXY,
+  };
 }

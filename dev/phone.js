@@ -3,6 +3,7 @@ import { Alert, AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
 import { createDeviceServices } from '../src/services/device/deviceServices';
+import { startApp } from '../src/store/background/startApp';
 import { createLocalSignIn } from './standIns/localSignIn';
 import {
   createLocalSubscriptions,
@@ -20,8 +21,10 @@ const services = {
   }),
 };
 
+const stores = startApp(services);
+
 function Fourline() {
-  return <App services={services} />;
+  return <App services={services} stores={stores} />;
 }
 
 AppRegistry.registerComponent(name, () => Fourline);

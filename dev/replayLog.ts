@@ -174,10 +174,9 @@ export function replayLog(input: ReplayInput): object {
     canDrive: formatDuration(clocks.canDrive.minutes),
     restart: clocks.restart === null ? null : formatDuration(clocks.restart),
     reminders: Object.fromEntries(
-      planReminders(clocks, now).ahead.map(({ rule, firesAt }) => [
-        rule,
-        shortIso(firesAt),
-      ]),
+      planReminders(clocks, now)
+        .filter(({ firesAt }) => firesAt > now)
+        .map(({ rule, firesAt }) => [rule, shortIso(firesAt)]),
     ),
     violations: violationsOf(log, now).map(({ rule, from, to }) => ({
       rule,

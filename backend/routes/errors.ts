@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import type { ErrorCode, ErrorReply } from '../../src/services/signInContract';
-import { Refusal } from '../services/refusal';
+import { Refusal, TooManyRequests } from '../services/refusal';
 
 const STATUS: Record<ErrorCode, number> = {
   badRequest: 400,
@@ -28,7 +28,10 @@ function codeOf(error: FastifyError | Refusal): ErrorCode {
 export function handleErrors(server: FastifyInstance): void {
   server.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
     const code = codeOf(error);
-    if (STATUS[code] >= 500) {
+    if (error instanceof TooManyRequests) {
+      reply.header('Retry-After', error.waitSeconds);
+    }
+    if (STATUS[code] >= 500 || (error instanceof Refusal && error.cause)) {
       request.log.error({ err: error.cause ?? error }, 'request failed');
     }
     return reply.code(STATUS[code]).send({ error: code } satisfies ErrorReply);

@@ -6,16 +6,21 @@ import {
   MAX_WRONG_TRIES,
   SEND_LIMITS,
 } from '../../src/services/signInContract';
-import { interval } from './database';
-import type { Database, Query } from './database';
+import { interval, type Database, type Query } from './database';
 import type { Hashes } from './hashes';
-import { Refusal } from './refusal';
+import { Refusal, TooManyRequests } from './refusal';
 import type { Sessions } from './sessions';
 
 export interface Codes {
-  issueForSignUp(contact: string): Promise<string>;
-  /** Gives no code when the contact has no account. */
-  issueForSignIn(contact: string): Promise<string | undefined>;
+  /**
+   * Has `send` deliver a code, or null to someone who signs in with no account. Both take the
+   * same steps, so no reply shows who has one. If sending fails, nothing is counted or replaced.
+   */
+  issue(
+    contact: string,
+    purpose: 'signUp' | 'signIn',
+    send: (code: string | null) => Promise<void>,
+  ): Promise<void>;
   redeem(contact: string, code: string): Promise<Session>;
 }
 
@@ -23,21 +28,23 @@ function randomCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-async function isAtSendLimit(
+/** Zero if the contact may have a code now. */
+async function secondsUntilAllowed(
   query: Query,
   contactHash: Buffer,
-): Promise<boolean> {
-  const reached = await query(
-    `SELECT FROM unnest($2::integer[], $3::interval[]) AS limits (codes, span)
-     WHERE codes <= (SELECT count(*) FROM code_requests
-                     WHERE contact_hash = $1 AND requested_at > now() - span)`,
+): Promise<number> {
+  const [row] = await query<{ seconds: number | null }>(
+    `SELECT ceil(extract(epoch FROM max(requested_at + span) - now()))::integer AS seconds
+     FROM unnest($2::integer[], $3::interval[]) AS limits (codes, span),
+     LATERAL (SELECT requested_at FROM code_requests WHERE contact_hash = $1
+              ORDER BY requested_at DESC OFFSET codes - 1 LIMIT 1) AS oldest_counted`,
     [
       contactHash,
       SEND_LIMITS.map(limit => limit.codes),
       SEND_LIMITS.map(limit => interval(limit.withinMs)),
     ],
   );
-  return reached.length > 0;
+  return Math.max(0, row?.seconds ?? 0);
 }
 
 export function createCodes(
@@ -45,58 +52,55 @@ export function createCodes(
   hashes: Hashes,
   sessions: Sessions,
 ): Codes {
-  /**
-   * Tells whether the code can be redeemed. Signing in without an account stores
-   * a decoy, so that this call and later wrong tries take as long as with one.
-   */
-  async function store(
-    contact: string,
-    code: string,
-    purpose: 'signUp' | 'signIn',
-  ): Promise<boolean> {
-    const contactHash = hashes.contact(contact);
-    const stored = await database.withContactLock(contactHash, async query => {
-      if (await isAtSendLimit(query, contactHash)) {
-        return undefined;
-      }
-      await query('INSERT INTO code_requests (contact_hash) VALUES ($1)', [
-        contactHash,
-      ]);
-      // The last condition keeps a decoy from replacing a pending sign-up code.
-      return query<{ redeemable: boolean }>(
-        `INSERT INTO codes (contact_hash, code_hash, expires_at)
-         VALUES ($1,
-                 CASE WHEN $3 OR EXISTS (SELECT FROM accounts WHERE contact_hash = $1)
-                      THEN $2::bytea END,
-                 now() + $4::interval)
-         ON CONFLICT (contact_hash) DO UPDATE
-         SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, wrong_tries = 0
-         WHERE excluded.code_hash IS NOT NULL OR codes.code_hash IS NULL
-         RETURNING code_hash IS NOT NULL AS redeemable`,
-        [
-          contactHash,
-          hashes.code(contact, code),
-          purpose === 'signUp',
-          interval(CODE_LIFETIME_MS),
-        ],
-      );
-    });
-    if (!stored) {
-      throw new Refusal('tooManyRequests');
+  /** Takes the request's place under the limit before sending, so that requests made together can't pass it. */
+  async function reserve(
+    contactHash: Buffer,
+  ): Promise<{ id: string; has_account: boolean }> {
+    const reserved = await database.withContactLock(
+      contactHash,
+      async query => {
+        const wait = await secondsUntilAllowed(query, contactHash);
+        return wait > 0
+          ? wait
+          : query<{ id: string; has_account: boolean }>(
+              `INSERT INTO code_requests (contact_hash) VALUES ($1)
+             RETURNING id, EXISTS (SELECT FROM accounts WHERE contact_hash = $1) AS has_account`,
+              [contactHash],
+            );
+      },
+    );
+    if (typeof reserved === 'number') {
+      throw new TooManyRequests(reserved);
     }
-    return stored.some(row => row.redeemable);
+    return reserved[0]!;
   }
 
   return {
-    async issueForSignUp(contact) {
-      const code = randomCode();
-      await store(contact, code, 'signUp');
-      return code;
-    },
-
-    async issueForSignIn(contact) {
-      const code = randomCode();
-      return (await store(contact, code, 'signIn')) ? code : undefined;
+    async issue(contact, purpose, send) {
+      const contactHash = hashes.contact(contact);
+      const { id, has_account: hasAccount } = await reserve(contactHash);
+      const code = purpose === 'signUp' || hasAccount ? randomCode() : null;
+      try {
+        await send(code);
+      } catch (error) {
+        await database.query('DELETE FROM code_requests WHERE id = $1', [id]);
+        throw error;
+      }
+      // With no code a decoy is stored, so that wrong tries take as long. It never replaces a real one.
+      await database.withContactLock(contactHash, query =>
+        query(
+          `INSERT INTO codes (contact_hash, code_hash, expires_at)
+           VALUES ($1, $2, now() + $3::interval)
+           ON CONFLICT (contact_hash) DO UPDATE
+           SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, wrong_tries = 0
+           WHERE excluded.code_hash IS NOT NULL OR codes.code_hash IS NULL`,
+          [
+            contactHash,
+            code && hashes.code(contact, code),
+            interval(CODE_LIFETIME_MS),
+          ],
+        ),
+      );
     },
 
     async redeem(contact, code) {

@@ -7,3 +7,9 @@ export class Refusal extends Error {
     this.name = 'Refusal';
   }
 }
+
+export class TooManyRequests extends Refusal {
+  constructor(readonly waitSeconds: number) {
+    super('tooManyRequests');
+  }
+}

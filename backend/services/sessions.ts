@@ -12,11 +12,25 @@ const TOKEN_BYTES = 32;
 export interface Sessions {
   /** Makes the account if there is none. Runs in the caller's transaction. */
   open(query: Query, contactHash: Buffer): Promise<Session>;
+  /** Refuses a token that is dead. */
+  check(token: string): Promise<unknown>;
   end(token: string): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
 
 export function createSessions(database: Database, hashes: Hashes): Sessions {
+  async function contactHashOf(token: string): Promise<Buffer> {
+    const [account] = await database.query<{ contact_hash: Buffer }>(
+      `SELECT contact_hash FROM accounts JOIN sessions ON account_id = id
+       WHERE token_hash = $1 AND expires_at > now()`,
+      [hashes.token(token)],
+    );
+    if (!account) {
+      throw new Refusal('unauthorized');
+    }
+    return account.contact_hash;
+  }
+
   return {
     async open(query, contactHash) {
       const token = randomBytes(TOKEN_BYTES).toString('base64url');
@@ -40,16 +54,10 @@ export function createSessions(database: Database, hashes: Hashes): Sessions {
       ]);
     },
 
+    check: contactHashOf,
+
     async deleteAccount(token) {
-      const [account] = await database.query<{ contact_hash: Buffer }>(
-        `SELECT contact_hash FROM accounts JOIN sessions ON account_id = id
-         WHERE token_hash = $1 AND expires_at > now()`,
-        [hashes.token(token)],
-      );
-      if (!account) {
-        throw new Refusal('unauthorized');
-      }
-      const { contact_hash: hash } = account;
+      const hash = await contactHashOf(token);
       // Its code requests are left to expire, or deleting would reset the send limit.
       await database.withContactLock(hash, async query => {
         await query('DELETE FROM codes WHERE contact_hash = $1', [hash]);

@@ -6,12 +6,8 @@ export interface Outbox {
   messages: { to: string; code: string }[];
 }
 
-export function codeIn(text: string): string {
-  const code = text.match(/\b\d{6}\b/)?.[0];
-  if (!code) {
-    throw new Error('The message holds no code');
-  }
-  return code;
+export function codeIn(text: string): string | undefined {
+  return text.match(/\b\d{6}\b/)?.[0];
 }
 
 /** Mail and SMS senders that keep the codes instead of sending them. */
@@ -24,7 +20,10 @@ export function createOutbox(): Outbox {
     to: string;
     text: string;
   }): Promise<void> {
-    messages.push({ to, code: codeIn(text) });
+    const code = codeIn(text);
+    if (code) {
+      messages.push({ to, code });
+    }
   }
   return { messages, senders: { mail: { send }, sms: { send } } };
 }

@@ -4,14 +4,13 @@ import {
   type PointerEvent,
   type ReactElement,
 } from 'react';
-import { TextInput } from 'react-native';
-import { Column } from '../../src/shared/components/Layout';
 import type {
   DocumentPreviewProps,
   NativeViews,
   SignaturePadProps,
 } from '../../src/services/nativeViews';
 import { strokesToPng, type Point } from '../../src/services/signaturePng';
+import { Column } from '../../src/shared/components/Layout';
 
 const FILL = { width: '100%', height: '100%', border: 0, touchAction: 'none' };
 const PAPER_WIDTH = 752;
@@ -97,5 +96,4 @@ function DocumentPreview({
 export const browserViews: NativeViews = {
   SignaturePad,
   DocumentPreview,
-  SheetTextInput: TextInput,
 };

@@ -103,13 +103,19 @@ export const browserServices: Services = {
         : 'askedToPin',
   },
   // In a browser React Navigation reads links from the address bar instead.
-  links: { getInitialURL: async () => null, subscribe: () => () => {} },
+  links: {
+    held: async () => [],
+    release: async () => {},
+    reply: async () => false,
+    onHold() {},
+  },
   signIn: {
     requestSignUp: contact =>
       chosenSignIn().requestSignUp(contact).then(showServerCode),
     requestSignIn: contact =>
       chosenSignIn().requestSignIn(contact).then(showServerCode),
     redeemCode: (contact, code) => chosenSignIn().redeemCode(contact, code),
+    checkSession: token => chosenSignIn().checkSession(token),
     signOut: token => chosenSignIn().signOut(token),
     deleteAccount: token => chosenSignIn().deleteAccount(token),
   },

@@ -1,6 +1,7 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import type { VoiceShortcutService } from '../../src/services/voice';
+import type { Secrets } from '../standIns/localKeychain';
 import {
   EMPTY_NOTIFICATION_CENTER,
   type NotificationCenter,
@@ -16,13 +17,12 @@ export const SIGN_IN_MODES = [
 export const STORAGE_MODES = ['normal', 'full', 'unreadable'] as const;
 export const HAS_SIGN_IN_SERVER = Boolean(import.meta.env.VITE_SIGN_IN_SERVER);
 
-export interface DevSettings extends NotificationCenter {
+export interface DevSettings extends NotificationCenter, Secrets {
   clockOffset: number;
   appStore: StoreBehavior;
   signIn: (typeof SIGN_IN_MODES)[number];
   storage: (typeof STORAGE_MODES)[number];
   assistant: VoiceShortcutService['assistant'];
-  token: string | null;
   lastSpoken: string;
   lastCode: { to: string; code: string } | null;
 }
@@ -37,7 +37,6 @@ export const devSettings = createStore(
       signIn: 'server',
       storage: 'normal',
       assistant: 'siri',
-      token: null,
       lastSpoken: '',
       lastCode: null,
     }),

@@ -5,6 +5,7 @@ import { Dimensions } from 'react-native';
 import App from '../../App';
 import { toMinute } from '../../src/domain/time';
 import { asyncStorage } from '../../src/services/device/asyncStorage';
+import { startApp } from '../../src/store/background/startApp';
 import { Databases } from '../../src/store/storage/databases';
 import { installLogbook } from '../scenarios/installLogbook';
 import { sampleLogbook, type SampleOptions } from '../scenarios/sampleLogbook';
@@ -48,6 +49,9 @@ if (scenario) {
   await loadScenario(scenario);
 }
 
-mount('app', <App services={browserServices} />);
+mount(
+  'app',
+  <App services={browserServices} stores={startApp(browserServices)} />,
+);
 mount('shade', <NotificationShade />);
 mount('panel', <DevPanel />);

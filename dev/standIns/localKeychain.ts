@@ -1,14 +1,14 @@
-import type { Keychain } from '../../src/services/keychain';
+import type { Keychain, Secret } from '../../src/services/keychain';
 
-interface TokenStore {
-  getState(): { token: string | null };
-  setState(change: { token: string | null }): void;
-}
+export type Secrets = Partial<Record<Secret, string | null>>;
 
-export function createLocalKeychain(store: TokenStore): Keychain {
+export function createLocalKeychain(store: {
+  getState(): Secrets;
+  setState(change: Secrets): void;
+}): Keychain {
   return {
-    readToken: async () => store.getState().token,
-    saveToken: async token => store.setState({ token }),
-    clearToken: async () => store.setState({ token: null }),
+    read: async name => store.getState()[name] ?? null,
+    save: async (name, text) => store.setState({ [name]: text }),
+    clear: async name => store.setState({ [name]: null }),
   };
 }

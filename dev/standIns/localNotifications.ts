@@ -69,6 +69,15 @@ export function createLocalNotifications(
         pending: pending.sort((a, b) => a.firesAt - b.firesAt),
       });
     },
+    async showNow(notification) {
+      center.setState({
+        pending: [
+          ...center.getState().pending,
+          { ...notification, firesAt: clock.now() },
+        ],
+      });
+      deliver();
+    },
     cancel: async id => center.setState({ pending: pendingExcept(id) }),
     pendingIds: async () => center.getState().pending.map(({ id }) => id),
     cancelAll: async () => center.setState({ pending: [], shown: [] }),

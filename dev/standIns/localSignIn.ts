@@ -63,12 +63,14 @@ export function createLocalSignIn({
 
   function requestCode(contact: string, purpose: 'signUp' | 'signIn'): void {
     const times = requestTimes.get(contact) ?? [];
-    const limited = SEND_LIMITS.some(
-      ({ codes, withinMs }) =>
-        times.filter(time => time > now() - withinMs).length >= codes,
+    const waitMs = Math.max(
+      ...SEND_LIMITS.map(
+        ({ codes, withinMs }) =>
+          (times.at(-codes) ?? -Infinity) + withinMs - now(),
+      ),
     );
-    if (limited) {
-      throw new SignInError('tooManyRequests');
+    if (waitMs > 0) {
+      throw new SignInError('tooManyRequests', Math.ceil(waitMs / 1000));
     }
     requestTimes.set(contact, [...times, now()]);
     if (purpose === 'signUp' || accountIds.has(contact)) {
@@ -102,11 +104,16 @@ export function createLocalSignIn({
     return { accountId, token };
   }
 
-  function removeAccount(token: string): void {
+  function liveSession(token: string): { contact: string } {
     const session = sessions.get(token);
     if (!session || session.expiresAt <= now()) {
       throw new SignInError('unauthorized');
     }
+    return session;
+  }
+
+  function removeAccount(token: string): void {
+    const session = liveSession(token);
     accountIds.delete(session.contact);
     pendingCodes.delete(session.contact);
     sessions.forEach(({ contact }, other) => {
@@ -123,6 +130,10 @@ export function createLocalSignIn({
       answer(() => requestCode(readContact(contact), 'signIn')),
     redeemCode: (contact, code) =>
       answer(() => redeem(readContact(contact), code)),
+    checkSession: token =>
+      answer(() => {
+        liveSession(token);
+      }),
     signOut: token =>
       answer(() => {
         sessions.delete(token);

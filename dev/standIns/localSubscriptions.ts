@@ -1,9 +1,17 @@
 import { NO_ENTITLEMENT, type Entitlement } from '../../src/domain/entitlement';
 import type { Clock } from '../../src/services/clock';
 import type { StorageService } from '../../src/services/storage';
-import type { SubscriptionService } from '../../src/services/subscription';
+import {
+  PurchaseCanceled,
+  type SubscriptionService,
+} from '../../src/services/subscription';
 
-export const STORE_BEHAVIORS = ['normal', 'slow', 'failing'] as const;
+export const STORE_BEHAVIORS = [
+  'normal',
+  'slow',
+  'failing',
+  'canceling',
+] as const;
 export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 
 export interface LocalSubscriptions extends SubscriptionService {
@@ -65,7 +73,13 @@ export function createLocalSubscriptions(
   return {
     getEntitlement: () => answer(stored),
     restore: () => answer(stored),
-    startPurchase: () => answer(() => grant('trial')),
+    startPurchase: plan =>
+      answer(async () => {
+        if (behavior === 'canceling') {
+          throw new PurchaseCanceled();
+        }
+        return grant((await stored()).plan === 'none' ? 'trial' : plan);
+      }),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

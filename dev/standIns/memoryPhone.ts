@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../src/services/clock';
 import type { FileService } from '../../src/services/files';
 import type { StoreServices } from '../../src/store/createStores';
-import { createLocalKeychain } from './localKeychain';
+import { createLocalKeychain, type Secrets } from './localKeychain';
 import {
   createLocalNotifications,
   EMPTY_NOTIFICATION_CENTER,
@@ -65,9 +65,7 @@ export function createMemoryPhone(
     storage,
     notifications: createLocalNotifications(notificationCenter, clock),
     files: filesIn(cache),
-    keychain: createLocalKeychain(
-      createStore<{ token: string | null }>(() => ({ token: null })),
-    ),
+    keychain: createLocalKeychain(createStore<Secrets>(() => ({}))),
     signIn: createLocalSignIn({
       now: clock.now,
       deliver: mail => outbox.push(mail),

@@ -101,14 +101,16 @@ export function timeRecordFields({
   shortHaul,
   letterhead: { homeTz },
 }: DayPage): Field[][] {
-  return (shortHaul?.timeRecords ?? []).map(({ start, end, minutesWorked }) => [
-    ['Reported for duty', dateAndTime(homeTz, start)],
-    [
-      'Released from duty',
-      shortHaul?.standing === 'met' ? dateAndTime(homeTz, end) : 'Not yet',
+  return (shortHaul?.timeRecords ?? []).map(
+    ({ start, end, minutesWorked: worked }) => [
+      ['Reported for duty', dateAndTime(homeTz, start)],
+      [
+        'Released from duty',
+        shortHaul?.standing === 'met' ? dateAndTime(homeTz, end) : 'Not yet',
+      ],
+      ['Total hours on duty', formatDuration(worked)],
     ],
-    ['Total hours on duty', formatDuration(minutesWorked)],
-  ]);
+  );
 }
 
 const HATCHED = {

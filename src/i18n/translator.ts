@@ -4,6 +4,7 @@ import {
   figuresOf,
   type HoursRules,
 } from '../domain/hours/ruleBooks';
+import { remembered } from '../domain/lists';
 import en from './locales/en.json';
 import es from './locales/es.json';
 
@@ -15,11 +16,21 @@ declare module 'i18next' {
 
 export type Language = 'en' | 'es';
 
-/** Every text can name the figures of `rules`, such as `{{driveHours}}`, without being handed them. */
+const translators = new Map<string, i18n>();
+
+/** Every text can name the figures of the rules, such as `{{driveHours}}`, without being handed them. */
 export function translatorFor(
   language: Language,
   rules: HoursRules = FEDERAL_RULES,
 ): i18n {
+  return remembered(
+    translators,
+    [language, rules.book, rules.cycle, rules.restartHours].join(),
+    () => newTranslator(language, rules),
+  );
+}
+
+function newTranslator(language: Language, rules: HoursRules): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,

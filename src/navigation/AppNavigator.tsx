@@ -2,7 +2,7 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isClockWrong } from '../domain/edits/wrongClock';
-import { AccountScreen, EnterCodeScreen } from '../features/account';
+import { AccountScreen, ResumeSignIn } from '../features/account';
 import {
   BackupScreen,
   DamagedRecordsScreen,
@@ -19,7 +19,7 @@ import {
 } from '../features/inspection';
 import { OnboardingScreen } from '../features/onboarding';
 import { PlanScreen } from '../features/planner';
-import { RemindersScreen, ReminderSync } from '../features/reminders';
+import { RemindersScreen } from '../features/reminders';
 import { RoadsideScreen } from '../features/roadside';
 import {
   ArticleScreen,
@@ -50,13 +50,17 @@ import {
   TimelineScreen,
 } from '../features/timeline';
 import { RecapScreen } from '../features/today';
-import { VoiceLinkScreen, VoiceShortcutsScreen } from '../features/voice';
-import { useServices } from '../services/ServicesContext';
+import {
+  DuePaywall,
+  VoiceLinkScreen,
+  VoiceShortcutsScreen,
+  VoiceToasts,
+} from '../features/voice';
 import type { StackParams } from '../shared/constants/routes';
 import { FONT, PALETTES, type Colors } from '../shared/constants/tokens';
 import { useColors } from '../shared/hooks/useColors';
 import { useAtRoadside, useFromNow, useLogbook } from '../store/hooks';
-import { linkingFor } from './linking';
+import { LINKING } from './linking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -132,7 +136,6 @@ const LOGBOOK_SCREENS = (
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     <Stack.Screen name="GoPro" component={GoProScreen} />
     <Stack.Screen name="Account" component={AccountScreen} />
-    <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
     <Stack.Screen name="Backup" component={BackupScreen} />
     <Stack.Screen name="DamagedRecords" component={DamagedRecordsScreen} />
     <Stack.Screen name="Article" component={ArticleScreen} />
@@ -143,16 +146,11 @@ const LOGBOOK_SCREENS = (
 
 /** Mounts once storage has answered, so that a link finds the logbook loaded. */
 export function AppNavigator(): ReactElement {
-  const { links } = useServices();
   const colors = useColors();
   const phase = useLogbook(state => state.phase);
   const [navigationReady, setNavigationReady] = useState(false);
-  const linking = useMemo(
-    () => linkingFor(links, navigationReady),
-    [links, navigationReady],
-  );
   const theme = useMemo(() => navigationTheme(colors), [colors]);
-  const atRoadside = useAtRoadside();
+  const isDriversOwn = !useAtRoadside() && phase === 'ready';
   const clockIsWrong = useFromNow(isClockWrong);
   if (clockIsWrong) {
     return <WrongClockScreen />;
@@ -162,7 +160,7 @@ export function AppNavigator(): ReactElement {
   }
   return (
     <NavigationContainer
-      linking={linking}
+      linking={LINKING}
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => setNavigationReady(true)}
@@ -182,9 +180,15 @@ export function AppNavigator(): ReactElement {
             animation: 'none',
           }}
         />
-        {phase === 'ready' && !atRoadside && LOGBOOK_SCREENS}
+        {isDriversOwn && LOGBOOK_SCREENS}
       </Stack.Navigator>
-      {phase === 'ready' && <ReminderSync />}
+      <VoiceToasts />
+      {navigationReady && isDriversOwn && (
+        <>
+          <DuePaywall />
+          <ResumeSignIn />
+        </>
+      )}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
-/** Holds the sign-in token, the app's only secret. */
+export type Secret = 'token' | 'awaitedCode';
+
 export interface Keychain {
-  readToken(): Promise<string | null>;
-  saveToken(token: string): Promise<void>;
-  clearToken(): Promise<void>;
+  read(name: Secret): Promise<string | null>;
+  save(name: Secret, text: string): Promise<void>;
+  clear(name: Secret): Promise<void>;
 }

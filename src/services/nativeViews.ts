@@ -1,5 +1,4 @@
 import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
 
 export interface SignaturePadHandle {
   /** A small base64 PNG with no data-URL prefix, or null for an empty pad. */
@@ -25,5 +24,4 @@ export interface DocumentPreviewProps {
 export interface NativeViews {
   SignaturePad: ComponentType<SignaturePadProps>;
   DocumentPreview: ComponentType<DocumentPreviewProps>;
-  SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

@@ -21,6 +21,7 @@ export interface NotificationService {
   openPermissionSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
   schedule(notification: ScheduledNotification): Promise<void>;
+  showNow(notification: Omit<ScheduledNotification, 'firesAt'>): Promise<void>;
   /** Cancels a pending notification. One already shown stays. */
   cancel(id: string): Promise<void>;
   pendingIds(): Promise<string[]>;

@@ -7,7 +7,7 @@ import type { NotificationService } from './notifications';
 import type { SignInApi } from './signIn';
 import type { StorageService } from './storage';
 import type { SubscriptionService } from './subscription';
-import type { LinkSource, SpeechService, VoiceShortcutService } from './voice';
+import type { LinkQueue, SpeechService, VoiceShortcutService } from './voice';
 
 /** All that the app needs from outside. An entry point hands it to `App`. */
 export interface Services {
@@ -20,7 +20,7 @@ export interface Services {
   keychain: Keychain;
   speech: SpeechService;
   voiceShortcuts: VoiceShortcutService;
-  links: LinkSource;
+  links: LinkQueue;
   /** Null in a build that was given no server address. */
   signIn: SignInApi | null;
   /** Null in a build that has no store adapter. */

@@ -13,7 +13,8 @@ export type SignInFailure =
   | 'serverUnavailable';
 
 export class SignInError extends Error {
-  constructor(readonly failure: SignInFailure) {
+  /** `waitSeconds` comes with too many requests, if the server says. */
+  constructor(readonly failure: SignInFailure, readonly waitSeconds?: number) {
     super(`Sign-in failed: ${failure}`);
     this.name = 'SignInError';
   }
@@ -26,6 +27,8 @@ export interface SignInApi {
   /** Sends a code if the account exists, and answers the same either way. */
   requestSignIn(contact: string): Promise<void>;
   redeemCode(contact: string, code: string): Promise<Session>;
+  /** Rejects as unauthorized if the token is dead. */
+  checkSession(token: string): Promise<void>;
   signOut(token: string): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }

@@ -55,7 +55,9 @@ export function createSignInClient(baseUrl: string): SignInApi {
       });
       return reply.data;
     } catch (error) {
-      throw new SignInError(failureOf(error));
+      const wait =
+        isAxiosError(error) && error.response?.headers['retry-after'];
+      throw new SignInError(failureOf(error), Number(wait) || undefined);
     }
   }
 
@@ -66,6 +68,12 @@ export function createSignInClient(baseUrl: string): SignInApi {
   ): Promise<unknown> {
     return call(expectedStatus, { method: 'POST', url, data });
   }
+
+  const withToken =
+    (method: string, url: string) =>
+    async (token: string): Promise<void> => {
+      await call(204, { method, url, headers: bearer(token) });
+    };
 
   return {
     async requestSignUp(contact) {
@@ -82,19 +90,8 @@ export function createSignInClient(baseUrl: string): SignInApi {
       }
       return session.data;
     },
-    async signOut(token) {
-      await call(204, {
-        method: 'POST',
-        url: signInPaths.signOut,
-        headers: bearer(token),
-      });
-    },
-    async deleteAccount(token) {
-      await call(204, {
-        method: 'DELETE',
-        url: signInPaths.account,
-        headers: bearer(token),
-      });
-    },
+    checkSession: withToken('GET', signInPaths.account),
+    signOut: withToken('POST', signInPaths.signOut),
+    deleteAccount: withToken('DELETE', signInPaths.account),
   };
 }

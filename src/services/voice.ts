@@ -12,8 +12,18 @@ export interface VoiceShortcutService {
   add(action: VoiceActionKey): Promise<ShortcutOutcome>;
 }
 
-/** Feeds React Navigation's linking. Each link is handed over exactly once. */
-export interface LinkSource {
-  getInitialURL(): Promise<string | null>;
-  subscribe(listener: (url: string) => void): () => void;
+export interface HeldLink {
+  id: string;
+  url: string;
+  /** Milliseconds since the epoch. */
+  receivedAt: number;
+}
+
+/** The `app://log` links that have come. The phone keeps each, also through a restart, until it is released. */
+export interface LinkQueue {
+  held(): Promise<HeldLink[]>;
+  release(id: string): Promise<void>;
+  /** Resolves to whether an assistant was waiting for this answer, and speaks it. */
+  reply(id: string, text: string): Promise<boolean>;
+  onHold(listener: () => void): void;
 }

@@ -26,20 +26,20 @@ import {
   type EntitlementState,
 } from './entitlementStore';
 import { createFeedbackStore, type FeedbackState } from './feedbackStore';
+import { createFlagStore, type FlagState } from './flagStore';
 import {
   createLogbookKeeper,
   type LogbookKeeper,
   type LogbookState,
 } from './logbookStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
-import { createRoadsideStore, type RoadsideState } from './roadsideStore';
 import { Databases } from './storage/databases';
 
 interface AppActions {
   /** Opens the logbook. It never waits for the network. */
   start(): Promise<void>;
-  /** Follows the clock and the app store. Returns the way to stop. */
-  listen(): () => void;
+  /** Follows the clock and the app store, for as long as the app runs. */
+  listen(): void;
   returnToForeground(): void;
   deleteEverything(): Promise<void>;
   /** Whether the latest failed read was only of some rows. */
@@ -65,7 +65,10 @@ export interface Stores {
   account: StoreApi<AccountState>;
   reminders: StoreApi<ReminderState>;
   feedback: StoreApi<FeedbackState>;
-  roadside: StoreApi<RoadsideState>;
+  /** Whether an officer has the phone. */
+  roadside: StoreApi<FlagState>;
+  /** Whether a voice command was refused for want of Pro, and the driver has yet to see why. */
+  paywallDue: StoreApi<FlagState>;
   actions: Actions;
   /** Runs one of the functions in `queries/`. */
   query: LogbookKeeper['withLogbook'];
@@ -94,14 +97,13 @@ export function createStores(services: StoreServices): Stores {
   );
   const account = createAccountStore(services, entitlements);
   const reminders = createReminderStore(services.notifications, databases, now);
-  const feedback = createFeedbackStore();
-  const roadside = createRoadsideStore(databases, feedback);
+  const roadside = createFlagStore(databases, 'roadside');
+  const paywallDue = createFlagStore(databases, 'paywallDue');
   const drafts = createDraftActions(databases);
   const deps = {
     keeper,
     now,
-    hasPro: () => hasPro(entitlements.getState().entitlement, now()),
-    requirePro: entitlements.getState().requirePro,
+    hasPro: (at = now()) => hasPro(entitlements.getState().entitlement, at),
   };
   const isReady = (): boolean => keeper.store.getState().phase === 'ready';
 
@@ -114,11 +116,11 @@ export function createStores(services: StoreServices): Stores {
 
   function open(): Promise<void> {
     return keeper.open(() =>
-      Promise.all([
-        entitlements.getState().load(),
-        reminders.getState().load(),
-        roadside.getState().load(),
-      ]),
+      Promise.all(
+        [entitlements, reminders, roadside, paywallDue].map(store =>
+          store.getState().load(),
+        ),
+      ),
     );
   }
 
@@ -136,25 +138,18 @@ export function createStores(services: StoreServices): Stores {
       await keeper.inTurn(open);
       if (keeper.store.getState().phase === 'new') {
         // The iOS keychain outlives an uninstall.
-        await services.keychain.clearToken().catch(() => {});
+        await services.keychain.clear('token').catch(() => {});
       }
     },
 
     listen() {
-      const stops = [
-        services.clock.onTick(tick),
-        keeper.store.subscribe(({ phase }, before) => {
-          if (phase !== before.phase) {
-            checkOutside();
-          }
-        }),
-        services.subscriptions?.onChange(answer => {
-          if (isReady()) {
-            void entitlements.getState().accept(answer);
-          }
-        }),
-      ];
-      return () => stops.forEach(stop => stop?.());
+      services.clock.onTick(tick);
+      keeper.store.subscribe(
+        ({ phase }, before) => phase !== before.phase && checkOutside(),
+      );
+      services.subscriptions?.onChange(
+        answer => isReady() && entitlements.getState().accept(answer),
+      );
     },
 
     returnToForeground() {
@@ -188,8 +183,9 @@ export function createStores(services: StoreServices): Stores {
     entitlements,
     account,
     reminders,
-    feedback,
+    feedback: createFeedbackStore(),
     roadside,
+    paywallDue,
     query: keeper.withLogbook,
     actions: {
       ...appActions,

@@ -3,19 +3,21 @@ import { useStore } from 'zustand';
 import { dateAt } from '../domain/calendar';
 import { firstUnlockedDate, hasPro } from '../domain/entitlement';
 import type { Clocks } from '../domain/hours/clocks';
-import { clocksOf, currentEntry, type Log } from '../domain/log';
+import { currentEntry, type Log } from '../domain/log';
 import type { Driver, DutyEntry } from '../domain/records';
 import type { LogDate, Minute } from '../domain/time';
 import type { AccountState } from './accountStore';
-import type { Actions, Stores } from './createStores';
+import type { AppStores } from './background/startApp';
+import type { Actions } from './createStores';
 import type { EntitlementState } from './entitlementStore';
 import type { FeedbackState } from './feedbackStore';
 import type { LogbookState } from './logbookStore';
 import type { ReminderState } from './reminderStore';
+import { sharedClocksOf } from './sharedClocks';
 
-export const StoresContext = createContext<Stores | null>(null);
+export const StoresContext = createContext<AppStores | null>(null);
 
-export function useStores(): Stores {
+export function useStores(): AppStores {
   const stores = useContext(StoresContext);
   if (!stores) {
     throw new Error('useStores needs a StoresContext above it');
@@ -87,19 +89,12 @@ export function useCurrentEntry(): DutyEntry | undefined {
   return useFromNow(now => currentEntry(log, now));
 }
 
-const latestClocks = new WeakMap<Log, { now: Minute; clocks: Clocks }>();
-
-/** Re-renders only when what is derived from the clocks changes. They are worked out once for all who ask. */
+/** Re-renders only when what is derived from the clocks changes. */
 export function useFromClocks<T>(
   derive: (clocks: Clocks, now: Minute) => T,
 ): T {
   const log = useRecentLog();
-  return useFromNow(now => {
-    if (latestClocks.get(log)?.now !== now) {
-      latestClocks.set(log, { now, clocks: clocksOf(log, now) });
-    }
-    return derive(latestClocks.get(log)!.clocks, now);
-  });
+  return useFromNow(now => derive(sharedClocksOf(log, now), now));
 }
 
 export function useClocks(): Clocks {
@@ -117,5 +112,9 @@ export function useFirstUnlockedDate(): LogDate {
 }
 
 export function useAtRoadside(): boolean {
-  return useStore(useStores().roadside, state => state.isOpen);
+  return useStore(useStores().roadside, state => state.isOn);
+}
+
+export function useHasTrialLeft(): boolean {
+  return useEntitlements(state => state.entitlement.plan === 'none');
 }

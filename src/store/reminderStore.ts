@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PlannedReminder, ReminderPlan } from '../domain/hours/reminders';
-import { isoOf, minuteOf, MS_PER_MINUTE, type Minute } from '../domain/time';
+import type { PlannedReminder } from '../domain/hours/reminders';
+import { WARNING_LEAD } from '../domain/hours/ruleBooks';
+import { without } from '../domain/lists';
+import { HOUR, isoOf, MS_PER_MINUTE, type Minute } from '../domain/time';
 import type {
   NotificationAccess,
   NotificationService,
@@ -9,9 +11,14 @@ import type {
 import { createQueue } from '../services/queue';
 import type { Databases, Reminder } from './storage/databases';
 
-export type ReminderWording = (
-  reminder: PlannedReminder,
-) => Pick<ScheduledNotification, 'title' | 'body' | 'channelName'>;
+/** Without exact alarms, Android may hold a reminder back this long. */
+const MOST_LATENESS = HOUR;
+
+/** The reminders that are wanted if each comes `lead` minutes before its limit, with their words. */
+export type ReminderPlanner = (
+  lead: number,
+) => (PlannedReminder &
+  Pick<ScheduledNotification, 'title' | 'body' | 'channelName'>)[];
 
 export interface ReminderState {
   /** Null until the phone has been asked. */
@@ -22,15 +29,12 @@ export interface ReminderState {
   recheckCount: number;
   load(): Promise<void>;
   /** Brings what is scheduled in line with the plan. The latest call wins. */
-  reconcile(plan: ReminderPlan, wording: ReminderWording): Promise<void>;
+  reconcile(plan: ReminderPlanner): Promise<void>;
   recheck(): void;
   /** Asks for permission, or opens the system page where it can be given. */
   mendAccess(): Promise<void>;
   cancelAll(): Promise<void>;
 }
-
-const idOf = ({ rule, firesAt }: PlannedReminder): string =>
-  `${rule}-${firesAt}`;
 
 export function createReminderStore(
   notifications: NotificationService,
@@ -41,38 +45,39 @@ export function createReminderStore(
   let latestCall = 0;
 
   async function schedule(
-    { ahead, due }: ReminderPlan,
-    wording: ReminderWording,
+    wanted: ReturnType<ReminderPlanner>,
+    known: Reminder[],
   ): Promise<void> {
-    const wanted = [...ahead, ...due].map(idOf);
-    for (const id of await notifications.pendingIds()) {
-      if (!wanted.includes(id)) {
-        await notifications.cancel(id);
-      }
+    for (const id of without(
+      await notifications.pendingIds(),
+      wanted.map(each => each.id),
+    )) {
+      await notifications.cancel(id);
     }
-    for (const reminder of ahead) {
-      if (reminder.firesAt > now()) {
+    for (const { id, firesAt, silent, title, body, channelName } of wanted) {
+      const content = { id, silent, title, body, channelName };
+      if (firesAt > now()) {
         await notifications.schedule({
-          id: idOf(reminder),
-          firesAt: reminder.firesAt * MS_PER_MINUTE,
-          silent: reminder.silent,
-          ...wording(reminder),
+          ...content,
+          firesAt: firesAt * MS_PER_MINUTE,
         });
+      } else if (
+        !silent &&
+        !known.some(({ notificationId }) => notificationId === id)
+      ) {
+        await notifications.showNow(content);
       }
     }
   }
 
   return createStore<ReminderState>()((set, get) => {
-    async function record(ahead: PlannedReminder[]): Promise<void> {
-      const scheduled = ahead.map(reminder => ({
-        key: reminder.rule,
-        firesAt: isoOf(reminder.firesAt),
-        notificationId: idOf(reminder),
+    async function record(wanted: PlannedReminder[]): Promise<void> {
+      const scheduled = wanted.map(({ rule, firesAt, id }) => ({
+        key: rule,
+        firesAt: isoOf(firesAt),
+        notificationId: id,
       }));
-      const stillAhead = get().scheduled.filter(
-        r => minuteOf(r.firesAt) > now(),
-      );
-      if (JSON.stringify(stillAhead) !== JSON.stringify(scheduled)) {
+      if (JSON.stringify(get().scheduled) !== JSON.stringify(scheduled)) {
         set({ scheduled });
         // The phone holds the reminders themselves, so they fire even unrecorded.
         await databases.write('reminders', scheduled).catch(() => {});
@@ -89,16 +94,20 @@ export function createReminderStore(
         set({ scheduled: (await databases.read('reminders')) ?? [] });
       },
 
-      reconcile(plan, wording) {
+      reconcile(plan) {
         const call = ++latestCall;
         return inTurn(async () => {
           if (call !== latestCall) {
             return;
           }
           try {
-            set({ access: await notifications.getAccess() });
-            await schedule(plan, wording);
-            await record(plan.ahead);
+            const access = await notifications.getAccess();
+            set({ access });
+            const wanted = plan(
+              WARNING_LEAD + (access.exactAlarms ? 0 : MOST_LATENESS),
+            );
+            await schedule(wanted, get().scheduled);
+            await record(wanted);
             set({ failed: false });
           } catch {
             set({ failed: true });

@@ -153,7 +153,10 @@ describe.each([
   test('a contact gets five codes an hour and ten a day', async () => {
     await askFor(5);
     await advance(59 * MINUTE);
-    expect(await outcome(askFor(1))).toBe('tooManyRequests');
+    await expect(askFor(1)).rejects.toMatchObject({
+      failure: 'tooManyRequests',
+      waitSeconds: expect.closeTo(60, -2),
+    });
     await advance(MINUTE);
     await askFor(5);
     await advance(22 * HOUR);
@@ -178,6 +181,7 @@ describe.each([
   ])('a token %i days old is %s', async (days, expected) => {
     const { token } = await signUp();
     await advance(days * DAY);
+    expect(await outcome(api.checkSession(token))).toBe(expected);
     expect(await outcome(api.deleteAccount(token))).toBe(expected);
   });
 

@@ -85,6 +85,7 @@ export async function startServer(databaseUrl, options = {}) {
   }
 
   return {
+    url,
     api,
     messages,
     log,

@@ -1,3 +1,5 @@
+import { text } from 'node:stream/consumers';
+import { connect } from 'node:net';
 import {
   EMAIL,
   atOnce,
@@ -100,3 +102,12 @@ describe('one client address', () => {
     expect((await server.request('/health')).status).toBe(200);
   });
 });
+
+test('a request that never finishes is cut off at its timeout', async () => {
+  const { url } = await startServer(database.url(), { requestTimeout: 300 });
+  const socket = connect(new URL(url).port, '127.0.0.1');
+  socket.write(
+    'POST /auth/sign-up HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: 50\r\n\r\n{',
+  );
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 408/);
+}, 20_000);

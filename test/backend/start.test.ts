@@ -110,3 +110,19 @@ test.each([
   expect(read).toThrow(`${name} must`);
   expect(read).not.toThrow(value);
 });
+
+test('a proxy is trusted by default only on loopback', () => {
+  const given = {
+    DATABASE_URL: 'postgresql://db',
+    AUTH_SECRET: SECRET,
+    SMTP_URL: 'smtps://mail',
+    MAIL_FROM: 'a@b',
+    PORT: '0',
+  };
+  const trusted = more => readSettings({ ...given, ...more }).TRUST_PROXY;
+  expect([
+    trusted({}),
+    trusted({ HOST: '0.0.0.0', TRUST_PROXY: 'none' }),
+  ]).toEqual(['loopback', undefined]);
+  expect(() => trusted({ HOST: '0.0.0.0' })).toThrow('TRUST_PROXY must');
+});

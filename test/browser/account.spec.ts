@@ -78,10 +78,13 @@ test('a wrong code is refused, and a new one can be sent after a wait', async ({
   });
   await phone.tap('Send code');
   await expect(phone.control('button', /^Send a new code in/)).toBeDisabled();
+  await phone.restart();
   await phone.fill({ 'Six-digit code': '000000' });
   await phone.tap('Sign in');
-  await expect(phone.text('That code is wrong or has expired.')).toBeVisible();
-  await phone.waitUntil('08 20:05');
+  await expect(phone.text('That code is wrong.')).toBeVisible();
+  await phone.waitUntil('08 20:15');
+  await phone.tap('Sign in');
+  await expect(phone.text('That code no longer works.')).toBeVisible();
   await phone.tap('Send a new code');
   await expect(phone.control('button', /^Send a new code in/)).toBeDisabled();
 });

@@ -87,3 +87,26 @@ test('Today says when notifications or exact alarms are off, and mends it', asyn
     await expect(phone.text(trouble)).toBeHidden();
   }
 });
+
+test('after a trial the paywall promises none, takes a cancel quietly, and closes when Pro arrives', async ({
+  phone,
+}) => {
+  await phone.setStandIn('Plan', 'expired');
+  await phone.setStandIn('App store', 'canceling');
+  await phone.tap('Get Pro');
+  await phone.tap('Subscribe');
+  await expect(phone.text(/week free|unchanged/)).toHaveCount(0);
+  await phone.setStandIn('Plan', 'monthly');
+  await expect(phone.control('button', 'Subscribe')).toBeHidden();
+});
+
+test('turning a reminder on asks for exact alarms', async ({ phone }) => {
+  await phone.setStandIn('Exact alarms', 'false');
+  await phone.openSetting('Reminders');
+  const toggle = phone.control('switch', /^Weekly cycle/);
+  await toggle.click();
+  await expect(toggle).not.toBeChecked();
+  await toggle.click();
+  await phone.tap('Open that page');
+  await expect(phone.text('exact alarms are off')).toHaveCount(0);
+});

@@ -20,15 +20,17 @@ function setUp() {
 
 test('the token is kept on this phone alone, until it is cleared', async () => {
   const { keychain, save } = setUp();
-  await keychain.saveToken('sample-token');
+  await keychain.save('token', 'sample-token');
   expect(save.mock.lastCall[0].accessible).toMatch(/ThisDeviceOnly$/);
-  expect(await keychain.readToken()).toBe('sample-token');
-  await keychain.clearToken();
-  expect(await keychain.readToken()).toBeNull();
+  expect(await keychain.read('token')).toBe('sample-token');
+  await keychain.clear('token');
+  expect(await keychain.read('token')).toBeNull();
 });
 
 test('a refused save is reported', async () => {
   const { keychain, save } = setUp();
   save.mockResolvedValue(false);
-  await expect(keychain.saveToken('sample-token')).rejects.toThrow('refused');
+  await expect(keychain.save('token', 'sample-token')).rejects.toThrow(
+    'refused',
+  );
 });

@@ -80,6 +80,16 @@ describe('the signature pad', () => {
     expect(await ref.current.read()).toBeNull();
   });
 
+  test('is made anew, empty, if Android kills its process', async () => {
+    const { ref } = signOnPad();
+    const dead = webView();
+    send('renderProcessGone', { didCrash: false });
+    expect([await ref.current.read(), webView() === dead]).toEqual([
+      null,
+      false,
+    ]);
+  });
+
   test('frees its parent when the system takes the touch away', () => {
     const { onStrokeEnd } = signOnPad();
     send('message', { data: 'BEGIN' });

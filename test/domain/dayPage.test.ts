@@ -7,7 +7,6 @@ import { hoursOf } from '../../src/domain/log';
 import { at, jan, logOf } from '../support/logs';
 
 const pageOf = (log, day, time) => dayPage(log, jan(day), at(time));
-const rulesBroken = page => page.violations.map(({ rule }) => rule);
 
 test('time before the first entry and after now is told apart from off duty', () => {
   const { segments } = pageOf(logOf([['04 06:00', 'D']]), 4, '04 09:00');

@@ -176,7 +176,9 @@ describe('with no Sleeper, against a minute-by-minute reading of the rules', () 
             }
           }
         }
-        const { ahead } = planReminders(clocksOf(log, now), now);
+        const ahead = planReminders(clocksOf(log, now), now).filter(
+          ({ firesAt }) => firesAt > now,
+        );
         expect(ahead.map(r => [r.rule, r.firesAt]).sort()).toEqual(
           Object.entries(expected).sort(),
         );

@@ -79,7 +79,9 @@ describe.each(BOOK_NAMES)('under the %s book', book => {
         }
         before = left;
       }
-      const { ahead } = planReminders(clocksOf(log, now), now);
+      const ahead = planReminders(clocksOf(log, now), now).filter(
+        ({ firesAt }) => firesAt > now,
+      );
       const planned = ahead
         .filter(({ rule }) => DAILY_RULES.includes(rule))
         .map(each => [each.rule, each.firesAt]);

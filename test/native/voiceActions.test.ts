@@ -18,10 +18,12 @@ describe('Siri', () => {
   const intents = read(`${IOS}/VoiceIntents.swift`);
   const shortcuts = read(`${IOS}/VoiceShortcuts.swift`);
 
-  test('each action has an intent that opens the app with its link', () => {
-    expect(captures(intents, /VoiceLinks\.hold\("(.*)"\)/g)).toEqual(links);
+  test('each action has an intent that holds its link without opening the app', () => {
+    expect(captures(intents, /HeldLinks\.answer\(to: "(.*)"\)/g)).toEqual(
+      links,
+    );
     expect(captures(intents, /title: \w+ = "(.*)"/g)).toEqual(wordsIn('en'));
-    expect(intents.match(/openAppWhenRun: Bool = true/g)).toHaveLength(7);
+    expect(intents.match(/openAppWhenRun: Bool = false/g)).toHaveLength(7);
   });
 
   test('each intent has its phrase, with the name of the app', () => {
@@ -46,9 +48,12 @@ describe('Siri', () => {
           `"${word.en} in \${applicationName}" = "${word[language]} ${preposition} \${applicationName}";`,
       ),
     );
-    expect(lines('Localizable')).toEqual(
-      words.map(word => `"${word.en}" = "${word[language]}";`),
-    );
+    expect(lines('Localizable')).toEqual([
+      ...words.map(word => `"${word.en}" = "${word[language]}";`),
+      ...captures(read(`${IOS}/HeldLinks.swift`), /localized:\s+(".*")/g).map(
+        text => expect.stringContaining(`${text} = `),
+      ),
+    ]);
   });
 });
 
@@ -102,7 +107,9 @@ test('both native modules answer to the names that JavaScript uses', () => {
   const kotlin = read(`${KOTLIN}/VoiceLinksModule.kt`);
   expect(kotlin).toContain('NAME = "VoiceLinks"');
   expect(captures(kotlin, /@ReactMethod\s+fun (\w+)/g)).toEqual([
-    'takeLinks',
+    'heldLinks',
+    'releaseLink',
+    'reply',
     'pinShortcut',
     'addListener',
     'removeListeners',
@@ -111,9 +118,11 @@ test('both native modules answer to the names that JavaScript uses', () => {
   expect(swift).toContain(`heldEvent = "${LINK_HELD_EVENT}"`);
   expect(captures(swift, /@objc\((.*)\)/g)).toEqual([
     'VoiceLinks',
-    'takeLinks:reject:',
+    'heldLinks:reject:',
+    'releaseLink:resolve:reject:',
+    'reply:text:resolve:reject:',
   ]);
   expect(
     captures(read(`${IOS}/VoiceLinksExports.m`), /RCT_EXTERN_\w+\((\w+)/g),
-  ).toEqual(['VoiceLinks', 'takeLinks']);
+  ).toEqual(['VoiceLinks', 'heldLinks', 'releaseLink', 'reply']);
 });

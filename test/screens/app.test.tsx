@@ -1,55 +1,39 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text, TextInput } from 'react-native';
+import { Text } from 'react-native';
 import App from '../../App';
 import { SAMPLE_PRICES } from '../../dev/standIns/localSubscriptions';
+import { startApp } from '../../src/store/background/startApp';
 import { launchWith, phoneAt, settle } from '../support/app';
 import { at } from '../support/logs';
+import { withVoice } from '../support/voicePhone';
 
 /** The whole app on React Native's own renderer and linking, which the browser doesn't use. */
 async function openApp({
-  initialLink = null,
+  coldAction = null,
   plan = 'annual',
   ...overrides
 } = {}) {
   const stored = (await launchWith('04 07:50', [['04 06:00', 'D']], plan))
     .phone;
-  const phone = {
+  const phone = withVoice({
     ...phoneAt('04 07:50', stored.storage),
     subscriptions: stored.subscriptions,
-  };
-  const listeners = new Set();
-  const speak = jest.fn(async () => {});
+  });
   const services = {
     ...phone,
-    speech: { speak },
-    links: {
-      getInitialURL: async () => initialLink,
-      subscribe(listener) {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
-      },
-    },
     prices: SAMPLE_PRICES,
-    phoneLanguage: () => 'en-US',
-    views: {
-      SignaturePad: () => null,
-      DocumentPreview: () => null,
-      SheetTextInput: TextInput,
-    },
+    views: { SignaturePad: () => null, DocumentPreview: () => null },
     ...overrides,
   };
-  render(<App services={services} />);
+  await (coldAction && phone.say(coldAction));
+  render(<App services={services} stores={startApp(services)} />);
   await screen.findByTestId(
     'headline',
     { includeHiddenElements: true },
     { timeout: 30_000 },
   );
   await act(settle);
-  async function openLink(url) {
-    await act(async () => listeners.forEach(listener => listener(url)));
-    await act(settle);
-  }
-  return { phone, speak, openLink };
+  return { phone };
 }
 
 async function tap(text) {
@@ -58,23 +42,21 @@ async function tap(text) {
 }
 
 test('a cold link is logged once storage has loaded', async () => {
-  const { speak } = await openApp({
-    initialLink: 'app://log?action=fuel&remark=ignored',
-  });
-  expect(speak.mock.calls).toEqual([
-    ['Fuel, on duty. 6 hours 10 left to drive.', 'en'],
-  ]);
+  await openApp({ coldAction: 'fuel&remark=ignored' });
+  expect(
+    screen.getByText('Fuel, on duty. 6 hours 10 left to drive.'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('On duty, current status')).toBeOnTheScreen();
 });
 
 test('a warm link leaves a half-filled form as it was', async () => {
-  const { speak, openLink } = await openApp();
+  const { phone } = await openApp();
   await tap('Timeline');
   await tap('Details');
   fireEvent.changeText(screen.getByLabelText('Trailer'), 'T-77');
-  await openLink('app://log?action=park');
-  await openLink('app://DeleteData');
-  expect(speak.mock.calls.map(([words]) => words)).toEqual([
+  await act(() => phone.say('park'));
+  await act(() => phone.say('wipe'));
+  expect(phone.queue.spoken).toEqual([
     expect.stringMatching(/^Parked/),
     expect.stringMatching(/^Nothing was logged/),
   ]);
@@ -85,12 +67,25 @@ test('a build with no store adapter says so, and offers no purchase', async () =
   await openApp({
     plan: 'none',
     subscriptions: null,
-    initialLink: 'app://log?action=fuel',
+    coldAction: 'fuel',
   });
   expect(
     await screen.findByText('Plans can’t be bought in this build.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Start free trial')).toBeNull();
+  expect(
+    screen.queryByText(/Reminders are off|Get Pro/, {
+      includeHiddenElements: true,
+    }),
+  ).toBeNull();
+});
+
+test('a paywall that opens over a sheet is there for screen readers', async () => {
+  const { phone } = await openApp({ plan: 'none' });
+  await tap('Sleeper');
+  expect(screen.getByText('Save')).toBeOnTheScreen();
+  await act(() => phone.say('fuel'));
+  expect(await screen.findByText('Start free trial')).toBeOnTheScreen();
 });
 
 test('a tick touches no storage, and re-renders only what shows time', async () => {

@@ -221,12 +221,12 @@ test('deleting everything empties storage, the cache, the keychain and the remin
   await app.changeStatus(input('08 20:00', 'D'));
   await app.reminders
     .getState()
-    .reconcile(planReminders(app.clocks(), at('08 20:00')), () => ({}));
+    .reconcile(() => planReminders(app.clocks(), at('08 20:00')));
   const leftovers = async () => [
     Object.keys(phone.storage.contents()).length,
     phone.cache.size,
     phone.notificationCenter.getState().pending.length,
-    await phone.keychain.readToken(),
+    await phone.keychain.read('token'),
   ];
   expect((await leftovers()).every(Boolean)).toBe(true);
 

@@ -1,17 +1,17 @@
 import { NO_ENTITLEMENT } from '../../src/domain/entitlement';
 import { planReminders } from '../../src/domain/hours/reminders';
+import { SignInError } from '../../src/services/signIn';
 import { launch, launchWith, phoneAt, settle } from '../support/app';
 import { at, input } from '../support/logs';
 
 describe('reminders', () => {
-  const wording = ({ rule }) => ({ title: rule, body: '', channelName: '' });
   const reconcile = app =>
-    app.reminders
-      .getState()
-      .reconcile(
-        planReminders(app.clocks(), app.clock.getState().now),
-        wording,
-      );
+    app.reminders.getState().reconcile(() =>
+      planReminders(app.clocks(), app.clock.getState().now).map(each => ({
+        ...each,
+        title: each.rule,
+      })),
+    );
   const pending = app =>
     app.phone.notificationCenter
       .getState()
@@ -106,20 +106,45 @@ describe('the account', () => {
     );
   });
 
+  test('says that it was deleted when only the first reply was lost', async () => {
+    const app = await signedIn();
+    const { deleteAccount } = app.phone.signIn;
+    jest
+      .spyOn(app.phone.signIn, 'deleteAccount')
+      .mockImplementationOnce(token =>
+        deleteAccount(token).then(() =>
+          Promise.reject(new SignInError('timeout')),
+        ),
+      );
+    await expect(app.account.getState().deleteAccount()).rejects.toThrow(
+      'timeout',
+    );
+    expect(await app.account.getState().deleteAccount()).toBe('deleted');
+  });
+
+  test('is signed out once its token has expired, but not for want of a signal', async () => {
+    const app = await signedIn();
+    app.setTime('2027-05-01T12:00Z');
+    app.phone.signIn.setBehavior('timeout');
+    expect((await launch(app.phone)).account.getState().token).not.toBeNull();
+    app.phone.signIn.setBehavior('normal');
+    expect((await launch(app.phone)).account.getState().token).toBeNull();
+  });
+
   test('signs out offline', async () => {
     const app = await signedIn();
     app.phone.signIn.setBehavior('timeout');
     await app.account.getState().signOut();
     expect([
-      await app.phone.keychain.readToken(),
+      await app.phone.keychain.read('token'),
       app.entitlements.getState().entitlement.accountId,
     ]).toEqual([null, undefined]);
   });
 
   test('doesn’t outlive an uninstall through the keychain', async () => {
     const phone = phoneAt('04 06:00');
-    await phone.keychain.saveToken('left-behind');
+    await phone.keychain.save('token', 'left-behind');
     await launch(phone);
-    expect(await phone.keychain.readToken()).toBeNull();
+    expect(await phone.keychain.read('token')).toBeNull();
   });
 });

@@ -73,7 +73,7 @@ test('no reminder is scheduled in the past', async () => {
   const app = await launchWith('04 13:29', [['04 06:00', 'D']]);
   const plan = planReminders(app.clocks(), at('04 13:29'));
   app.setTime('04 13:30');
-  await app.reminders.getState().reconcile(plan, () => ({}));
+  await app.reminders.getState().reconcile(() => plan);
   expect(app.reminders.getState().failed).toBe(false);
   expect(
     app.phone.notificationCenter

@@ -13,7 +13,6 @@ import {
 import type { Claim, DutyEntry } from '../records';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
-import { VOICE_ACTIONS, type VoiceActionKey } from '../voiceActions';
 
 /** What the driver says about one change of status. */
 export interface EntryInput {
@@ -113,35 +112,6 @@ export function changeStatus(
     throw new Refusal('beforeLatestEntry');
   }
   return putEntry(log, newEntry(log, input, 'tap', context));
-}
-
-/** Whether the truck has moved since the driver last gave a location. */
-function locationIsBehind(entries: DutyEntry[]): boolean {
-  for (const entry of [...entries].reverse()) {
-    if (movesTruck(entry)) {
-      return true;
-    }
-    if (entry.locationCopiedBy !== 'prefill') {
-      return entry.locationCopiedBy === 'voice';
-    }
-  }
-  return false;
-}
-
-export function changeStatusByVoice(
-  log: Log,
-  key: VoiceActionKey,
-  context: EditContext,
-): Edited {
-  const earlier = entriesThrough(log.entries, context.now);
-  const location = earlier.at(-1)?.location ?? '';
-  const { remark, ...fields } = VOICE_ACTIONS[key];
-  const input = { at: context.now, duty: dutyOf(fields), location, remark };
-  const needsConfirming = location === '' || locationIsBehind(earlier);
-  return putEntry(log, {
-    ...newEntry(log, input, 'voice', context),
-    locationCopiedBy: needsConfirming ? 'voice' : 'prefill',
-  });
 }
 
 export function addEntry(

@@ -49,6 +49,7 @@ export interface RunOut {
 export interface Clocks {
   rules: HoursRules;
   status: Status | null;
+  statusSince: Minute;
   readings: Record<Exclude<Rule, 'break'>, ClockReading> & {
     break: ClockReading | null;
   };
@@ -209,6 +210,7 @@ export function readClocks(
   return {
     rules,
     status,
+    statusSince,
     readings: {
       drive11: dailyReading('drive11'),
       window14: dailyReading('window14'),

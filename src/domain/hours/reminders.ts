@@ -4,7 +4,10 @@ import type { Clocks } from './clocks';
 import { WARNING_LEAD, type Rule } from './ruleBooks';
 
 export interface PlannedReminder {
+  /** New with each change of status, so that driving on warns again. */
+  id: string;
   rule: Rule;
+  /** If this has passed and the reminder wasn't given, it is given at once. */
   firesAt: Minute;
   limitAt: Minute;
   /** The limit itself, with whatever a claim adds. */
@@ -13,28 +16,25 @@ export interface PlannedReminder {
   silent: boolean;
 }
 
-export interface ReminderPlan {
-  ahead: PlannedReminder[];
-  /** Their time has come but their limit hasn't, so a late one is still true. */
-  due: PlannedReminder[];
-}
-
+/** A reminder `lead` minutes before each limit that is still ahead, and one for driving begun with no time left. */
 export function planReminders(
-  clocks: Clocks,
+  { runOuts, readings, status, statusSince, canDrive }: Clocks,
   now: Minute,
-  isWanted: (rule: Rule) => boolean = () => true,
-): ReminderPlan {
-  const reminders = clocks.runOuts
-    .filter(({ rule }) => isWanted(rule))
-    .map(({ rule, at }) => ({
-      rule,
-      firesAt: at - WARNING_LEAD,
-      limitAt: at,
-      limit: clocks.readings[rule]!.limit,
-      silent: isRest(clocks.status),
-    }));
-  return {
-    ahead: reminders.filter(({ firesAt }) => firesAt > now),
-    due: reminders.filter(({ firesAt }) => firesAt <= now),
-  };
+  lead: number = WARNING_LEAD,
+): PlannedReminder[] {
+  const beganWithNone =
+    status === 'D' &&
+    canDrive.minutes === 0 &&
+    readings[canDrive.rule]!.overBy >= now - statusSince;
+  return [
+    ...runOuts,
+    ...(beganWithNone ? [{ rule: canDrive.rule, at: statusSince }] : []),
+  ].map(({ rule, at }) => ({
+    id: `${rule}-${at - lead}-${status}-${statusSince}`,
+    rule,
+    firesAt: at - lead,
+    limitAt: at,
+    limit: readings[rule]!.limit,
+    silent: isRest(status),
+  }));
 }

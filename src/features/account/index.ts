@@ -1,2 +1,2 @@
+export { ResumeSignIn } from './components/ResumeSignIn';
 export { AccountScreen } from './screens/AccountScreen';
-export { EnterCodeScreen } from './screens/EnterCodeScreen';

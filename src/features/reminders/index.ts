@@ -1,3 +1,2 @@
 export { useReminderNotice } from './hooks/useReminderNotice';
-export { ReminderSync } from './components/ReminderSync';
 export { RemindersScreen } from './screens/RemindersScreen';

@@ -1,2 +1,3 @@
 export { VoiceLinkScreen } from './screens/VoiceLinkScreen';
 export { VoiceShortcutsScreen } from './screens/VoiceShortcutsScreen';
+export { DuePaywall, VoiceToasts } from './components/VoiceOutcomes';

@@ -1,10 +1,15 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import SignatureCanvas, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
-import { strokesToPng, type Point } from '../signaturePng';
 import type { SignaturePadProps } from '../nativeViews';
+import { strokesToPng, type Point } from '../signaturePng';
 
 // A constant, because a change of style reloads the pad and wipes the drawing.
 const BARE_PAD = `
@@ -37,6 +42,14 @@ export function SignaturePad({
     onStrokeEnd();
   }
 
+  // Android can kill the web view's process, which leaves the pad dead until it is made anew.
+  const [life, setLife] = useState(0);
+  function revive(): void {
+    forgetStrokes();
+    setLife(life + 1);
+    onStrokeEnd();
+  }
+
   useImperativeHandle(ref, () => ({
     read: async () => strokesToPng(strokes.current),
     clear() {
@@ -54,7 +67,9 @@ export function SignaturePad({
       style={styles.pad}
     >
       <SignatureCanvas
+        key={life}
         ref={canvas}
+        webviewProps={{ onRenderProcessGone: revive }}
         webStyle={BARE_PAD}
         minWidth={1}
         minDistance={2}

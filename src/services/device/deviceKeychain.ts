@@ -5,26 +5,29 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { Keychain } from '../keychain';
+import type { Keychain, Secret } from '../keychain';
 
-const service = 'com.fourline.logbook.sign-in';
+const SERVICES: Record<Secret, string> = {
+  token: 'com.fourline.logbook.sign-in',
+  awaitedCode: 'com.fourline.logbook.awaited-code',
+};
 
 export const deviceKeychain: Keychain = {
-  async readToken() {
-    const item = await getGenericPassword({ service });
+  async read(name) {
+    const item = await getGenericPassword({ service: SERVICES[name] });
     return item ? item.password : null;
   },
-  async saveToken(token) {
-    const saved = await setGenericPassword('token', token, {
-      service,
+  async save(name, text) {
+    const saved = await setGenericPassword(name, text, {
+      service: SERVICES[name],
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
     if (!saved) {
-      throw new Error('The keychain refused the token');
+      throw new Error(`The keychain refused the ${name}`);
     }
   },
-  async clearToken() {
-    await resetGenericPassword({ service });
+  async clear(name) {
+    await resetGenericPassword({ service: SERVICES[name] });
   },
 };

@@ -6,11 +6,10 @@ import { deviceFiles } from './deviceFiles';
 import { deviceKeychain } from './deviceKeychain';
 import { deviceSpeech } from './deviceSpeech';
 import { DocumentPreview } from './DocumentPreview';
-import { createHeldLinks } from './heldLinks';
+import { heldLinks } from './heldLinks';
 import { createNotifeeNotifications } from './notifeeNotifications';
 import { createPdfPrinter } from './pdfPrinter';
 import { shareSheet } from './shareSheet';
-import { SheetTextInput } from './SheetTextInput';
 import { SignaturePad } from './SignaturePad';
 import { systemClock } from './systemClock';
 import { createVoiceShortcuts } from './voiceShortcuts';
@@ -27,12 +26,12 @@ export function createDeviceServices(): Services {
     keychain: deviceKeychain,
     speech: deviceSpeech,
     voiceShortcuts: createVoiceShortcuts(),
-    links: createHeldLinks(),
+    links: heldLinks,
     signIn: apiUrl ? createSignInClient(apiUrl) : null,
     // A store billing adapter goes here: see docs/releasing.md.
     subscriptions: null,
     prices,
     phoneLanguage: () => Intl.DateTimeFormat().resolvedOptions().locale,
-    views: { SignaturePad, DocumentPreview, SheetTextInput },
+    views: { SignaturePad, DocumentPreview },
   };
 }

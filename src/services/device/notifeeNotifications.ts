@@ -7,6 +7,7 @@ import notifee, {
   AndroidVisibility,
   AuthorizationStatus,
   TriggerType,
+  type Notification,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import type {
@@ -44,8 +45,13 @@ async function getAccess(): Promise<NotificationAccess> {
   return { permission: denied ? 'denied' : 'granted', exactAlarms };
 }
 
-async function schedule(notification: ScheduledNotification): Promise<void> {
-  const { id, title, body, firesAt, silent, channelName } = notification;
+async function inItsChannel({
+  id,
+  title,
+  body,
+  silent,
+  channelName,
+}: Omit<ScheduledNotification, 'firesAt'>): Promise<Notification> {
   const { channelId, android, ios } = silent ? SILENT : AUDIBLE;
   await notifee.createChannel({
     ...android,
@@ -53,34 +59,39 @@ async function schedule(notification: ScheduledNotification): Promise<void> {
     name: channelName,
     vibration: !silent,
   });
+  return {
+    id,
+    title,
+    body,
+    ios,
+    android: {
+      ...android,
+      channelId,
+      smallIcon: 'ic_notification',
+      category: AndroidCategory.REMINDER,
+      visibility: AndroidVisibility.PUBLIC,
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      pressAction: { id: 'default' },
+    },
+  };
+}
+
+async function schedule({
+  firesAt,
+  ...content
+}: ScheduledNotification): Promise<void> {
+  const notification = await inItsChannel(content);
   const { exactAlarms } = await getAccess();
-  await notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body,
-      ios,
-      android: {
-        ...android,
-        channelId,
-        smallIcon: 'ic_notification',
-        category: AndroidCategory.REMINDER,
-        visibility: AndroidVisibility.PUBLIC,
-        style: { type: AndroidStyle.BIGTEXT, text: body },
-        pressAction: { id: 'default' },
-      },
+  await notifee.createTriggerNotification(notification, {
+    type: TriggerType.TIMESTAMP,
+    timestamp: Math.max(firesAt, Date.now() + SHORTEST_DELAY_MS),
+    alarmManager: {
+      // An exact alarm without the permission is dropped with no error.
+      type: exactAlarms
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
     },
-    {
-      type: TriggerType.TIMESTAMP,
-      timestamp: Math.max(firesAt, Date.now() + SHORTEST_DELAY_MS),
-      alarmManager: {
-        // An exact alarm without the permission is dropped with no error.
-        type: exactAlarms
-          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-          : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
-      },
-    },
-  );
+  });
 }
 
 export function createNotifeeNotifications(): NotificationService {
@@ -98,6 +109,9 @@ export function createNotifeeNotifications(): NotificationService {
         : notifee.openNotificationSettings(),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     schedule,
+    async showNow(content) {
+      await notifee.displayNotification(await inItsChannel(content));
+    },
     cancel: id => notifee.cancelTriggerNotification(id),
     pendingIds: () => notifee.getTriggerNotificationIds(),
     cancelAll: () => notifee.cancelAllNotifications(),

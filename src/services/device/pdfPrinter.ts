@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { createQueue } from '../queue';
+import { withDeadline } from '../deadline';
 import type { CachedFile, PdfService } from '../files';
+import { createQueue } from '../queue';
 import { moveIntoCache, toFileUri } from './fileCache';
 
 const LETTER_POINTS = { width: 612, height: 792 };
@@ -22,25 +23,16 @@ function withPrintStyle(html: string): string {
   return html.replace(/<\/head>|$/i, headEnd => style + headEnd);
 }
 
-function withTimeout<T>(work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error('Printing the PDF timed out')),
-      TIMEOUT_MS,
-    );
-    work.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
-}
-
 async function printNow(html: string, name: string): Promise<CachedFile> {
-  const { filePath } = await withTimeout(
+  const { filePath } = await withDeadline(
     generatePDF({
       html: withPrintStyle(html),
       ...LETTER_POINTS,
       padding: MARGIN_POINTS,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     }),
+    TIMEOUT_MS,
+    () => Promise.reject(new Error('Printing the PDF timed out')),
   );
   // Named afterwards, because Android adds random digits to `fileName`.
   const path = await moveIntoCache(filePath, name);

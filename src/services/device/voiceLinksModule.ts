@@ -1,16 +1,12 @@
 import { NativeModules, type NativeModule } from 'react-native';
 import type { VoiceActionKey } from '../../domain/voiceActions';
-
-export interface HeldLink {
-  url: string;
-  /** Milliseconds since the epoch. */
-  receivedAt: number;
-}
+import type { LinkQueue } from '../voice';
 
 /** Implemented by VoiceLinksModule.kt and VoiceLinks.swift. */
 interface VoiceLinksModule extends NativeModule {
-  /** Hands over the links that have arrived, oldest first, and forgets them. */
-  takeLinks(): Promise<HeldLink[]>;
+  heldLinks: LinkQueue['held'];
+  releaseLink: LinkQueue['release'];
+  reply: LinkQueue['reply'];
   /** Android only. False when the launcher can't pin it. */
   pinShortcut(action: VoiceActionKey): Promise<boolean>;
 }

@@ -21,7 +21,9 @@ function ToastHost(): ReactElement | null {
   const hideToast = useFeedback(state => state.hideToast);
   useSpokenOnChange(toast?.message);
   // An Undo would let an officer's thumb change the log.
-  if (useAtRoadside() || !toast) {
+  const isBarred = useAtRoadside() && toast !== null;
+  useEffect(() => (isBarred ? hideToast() : undefined), [hideToast, isBarred]);
+  if (isBarred || !toast) {
     return null;
   }
   const { id, message, action } = toast;

@@ -3,7 +3,6 @@ import {
   useMemo,
   useRef,
   useState,
-  type ElementType,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -26,8 +25,6 @@ export const ScrollContext = createContext<ScrollControls | null>(null);
 
 interface ScrollAreaProps {
   style?: StyleProp<ViewStyle>;
-  /** A sheet's own scroll view, which sizes the sheet to its content. */
-  Scroller?: ElementType;
 }
 
 const GATHERING_MS = 30;
@@ -35,7 +32,6 @@ const GATHERING_MS = 30;
 export function ScrollArea({
   children,
   style,
-  Scroller = ScrollView,
 }: PropsWithChildren<ScrollAreaProps>): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -59,17 +55,17 @@ export function ScrollArea({
   }, []);
 
   return (
-    <Scroller
+    <ScrollView
       ref={scroll}
       tabIndex={0}
       scrollEnabled={!held}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={Scroller === ScrollView && styles.grow}
+      contentContainerStyle={styles.grow}
     >
       <View ref={content} collapsable={false} style={[styles.grow, style]}>
         <ScrollContext value={controls}>{children}</ScrollContext>
       </View>
-    </Scroller>
+    </ScrollView>
   );
 }
 

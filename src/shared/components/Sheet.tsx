@@ -1,40 +1,46 @@
-import BottomSheet, {
-  BottomSheetFooter,
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
-} from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
   useEffect,
+  useLayoutEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '../../store/hooks';
-import { RADIUS, SPACE, TARGET } from '../constants/tokens';
+import { RADIUS, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/useColors';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
 
-/** Text fields in a sheet need its own input, to stay above the keyboard. */
 export const InSheetContext = createContext(false);
 
 export interface SheetProps {
   title: string;
   leading?: ReactNode;
   onClose(): void;
-  /** False while a swipe would throw away what was typed. */
-  swipeToClose?: boolean;
   /** A button that stays in view, however long the content. */
   footer?: ReactElement;
 }
@@ -45,95 +51,67 @@ const SPRING = {
   mass: 1,
   overshootClamping: true,
 };
+const SPRINGS_FROM = 160;
+const SWIPE_TO_CLOSE = 80;
 
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.handle} />
-    </View>
-  );
-}
-
-// The library remounts a footer that changes, so its content comes by context.
-const FooterContext = createContext<ReactNode>(null);
-
-function Footer(props: BottomSheetFooterProps): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.sm;
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[useStyles().footer, { paddingBottom }]}>
-        {useContext(FooterContext)}
-      </View>
-    </BottomSheetFooter>
-  );
-}
-
-/** Open for as long as it is rendered. */
-export function Sheet({
+function OpenSheet({
   title,
   leading,
   onClose,
-  swipeToClose = true,
   footer,
   children,
-}: PropsWithChildren<SheetProps>): ReactElement | null {
+}: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
-  const sheetOpened = useFeedback(state => state.sheetOpened);
-  const paddingBottom =
-    insets.bottom + SPACE.md + (footer ? TARGET.least + SPACE.xs : 0);
-  useHardwareBack(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    return sheetOpened();
-  }, [sheetOpened]);
+  // It is laid out in its place, so it shows even if no animation ever runs.
+  const drop = useSharedValue(0);
+  const moved = useAnimatedStyle(() => ({
+    transform: [{ translateY: drop.get() }],
+  }));
+  useLayoutEffect(
+    () =>
+      drop.set(
+        withSequence(
+          withTiming(SPRINGS_FROM, { duration: 0 }),
+          withSpring(0, SPRING),
+        ),
+      ),
+    [drop],
+  );
 
-  // A sheet floats above every screen, so it steps aside when its own is covered.
-  if (!useIsFocused()) {
-    return null;
-  }
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(SPACE.sm)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => translationY > SWIPE_TO_CLOSE && onClose())
+    .onFinalize(() => drop.set(withSpring(0, SPRING)));
+
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        onAccessibilityEscape={onClose}
-        aria-label={title}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
-        <FooterContext value={footer}>
-          <BottomSheet
-            footerComponent={footer && Footer}
-            overDragResistanceFactor={0}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SPRING}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            enablePanDownToClose={swipeToClose}
-            enableContentPanningGesture={false}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + SPACE.sm}
-            onClose={onClose}
-          >
-            <ScrollArea
-              Scroller={BottomSheetScrollView}
-              style={{ paddingBottom }}
-            >
+    <View
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={onClose}
+      aria-label={title}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            { marginTop: insets.top + SPACE.sm, paddingBottom: insets.bottom },
+            moved,
+          ]}
+        >
+          <GestureDetector gesture={swipe}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
               <Row style={styles.header}>
                 {leading}
                 <AppText role="heading" variant="title" room="tight" fill>
@@ -145,31 +123,58 @@ export function Sheet({
                   onPress={onClose}
                 />
               </Row>
-              <Column gap="sm" style={styles.content}>
-                <NavigationContext value={navigation}>
-                  <InSheetContext value>{children}</InSheetContext>
-                </NavigationContext>
-              </Column>
-            </ScrollArea>
-          </BottomSheet>
-        </FooterContext>
-      </View>
-    </Portal>
+            </View>
+          </GestureDetector>
+          <ScrollArea style={styles.content}>
+            <InSheetContext value>{children}</InSheetContext>
+          </ScrollArea>
+          <View style={styles.footer}>{footer}</View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Open for as long as it is rendered. It floats above every screen, so it steps aside while its own is covered. */
+export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
+  const navigation = useContext(NavigationContext);
+  const sheetOpened = useFeedback(state => state.sheetOpened);
+  const shows = useIsFocused();
+  useHardwareBack(props.onClose);
+  useEffect(() => {
+    if (!shows) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    return sheetOpened();
+  }, [sheetOpened, shows]);
+
+  return (
+    shows && (
+      <Portal>
+        <NavigationContext value={navigation}>
+          <OpenSheet {...props} />
+        </NavigationContext>
+      </Portal>
+    )
   );
 }
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
-    scrim: { flex: 1, backgroundColor: colors.scrim },
-    background: {
+    scrim: { backgroundColor: colors.scrim },
+    room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    sheet: {
+      flexShrink: 1,
       backgroundColor: colors.page,
       borderTopLeftRadius: RADIUS.page,
       borderTopRightRadius: RADIUS.page,
     },
-    grip: { alignItems: 'center', paddingVertical: SPACE.sm },
     handle: {
+      alignSelf: 'center',
       width: 40,
       height: 4,
+      marginVertical: SPACE.sm,
       borderRadius: 2,
       backgroundColor: colors.outline,
     },
@@ -178,11 +183,7 @@ const useStyles = themedStyles(colors =>
       paddingRight: SPACE.xs,
       paddingBottom: SPACE.xs,
     },
-    content: { paddingHorizontal: SPACE.md },
-    footer: {
-      paddingHorizontal: SPACE.md,
-      paddingTop: SPACE.sm,
-      backgroundColor: colors.page,
-    },
+    content: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
+    footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   }),
 );

@@ -46,7 +46,6 @@ export type StackParams = {
   Subscription: undefined;
   GoPro: { feature?: ProFeature };
   Account: undefined;
-  EnterCode: { contact: string; isNewAccount: boolean };
   Backup: undefined;
   Restore: undefined;
   DamagedRecords: undefined;

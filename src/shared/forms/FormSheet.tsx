@@ -29,7 +29,6 @@ export function FormSheet<Typed extends FieldValues, Clean>({
       title={title}
       leading={leading}
       onClose={close}
-      swipeToClose={!isDirty}
       footer={
         <Button
           label={props.saveLabel ?? t('common.save')}

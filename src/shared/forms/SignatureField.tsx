@@ -39,7 +39,7 @@ export function SignatureField({
     // These move the page, so they wait until the finger has lifted.
     Keyboard.dismiss();
     clearErrors(name);
-    setValue(name, async () => pad.current?.read() ?? null, {
+    setValue(name, async () => applied ?? pad.current?.read() ?? null, {
       shouldDirty: true,
     });
   }

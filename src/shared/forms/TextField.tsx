@@ -1,11 +1,11 @@
 import {
-  useImperativeHandle,
-  type RefObject,
   useCallback,
   useContext,
   useEffect,
+  useImperativeHandle,
   useRef,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -16,7 +16,6 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useServices } from '../../services/ServicesContext';
 import { useTextScale } from '../components/AppText';
 import { ScrollContext } from '../components/ScrollArea';
 import { InSheetContext } from '../components/Sheet';
@@ -58,8 +57,8 @@ type TextBoxProps = Pick<FieldProps, 'name' | 'label'> &
     onBlur?(): void;
   };
 
-/** A sheet's button rides on the keyboard, so a field is scrolled clear of both. */
-function useClearOfFooter(): {
+/** The keyboard shrinks a sheet, so the field in use is scrolled back into view. */
+function useStayInView(): {
   ref: RefObject<TextInput | null>;
   reveal(): void;
 } {
@@ -91,9 +90,7 @@ export function TextBox({
   ...rest
 }: TextBoxProps): ReactElement {
   const colors = useColors();
-  const { SheetTextInput } = useServices().views;
-  const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
-  const { ref, reveal } = useClearOfFooter();
+  const { ref, reveal } = useStayInView();
   const { field, fieldState } = useController({ name });
   // Lets the form move the focus here.
   useImperativeHandle(field.ref, () => ref.current);
@@ -102,7 +99,7 @@ export function TextBox({
     fontSize: TYPE.body * useTextScale('row'),
   };
   return (
-    <Input
+    <TextInput
       aria-label={label}
       value={field.value ?? ''}
       onChangeText={field.onChange}

@@ -57,7 +57,7 @@ export function useAttempt(): Attempt {
         void skipUnreadable();
       } else if (!(error instanceof ProRequired)) {
         void ask({ ...explainFailure(error, t), confirmLabel: t('common.ok') });
-      } else if (!roadside.getState().isOpen) {
+      } else if (!roadside.getState().isOn) {
         navigation.navigate('GoPro', { feature: error.feature });
       }
       return false;

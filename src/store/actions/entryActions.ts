@@ -2,7 +2,6 @@ import { dayEnd, dayStart } from '../../domain/calendar';
 import {
   addEntry,
   changeStatus,
-  changeStatusByVoice,
   deleteEntry,
   editEntry,
   insertStretch,
@@ -10,18 +9,24 @@ import {
   type EntryInput,
 } from '../../domain/edits/entries';
 import { fillIn, type ChangeRow } from '../../domain/edits/fillIn';
+import { changeStatusByVoice } from '../../domain/edits/voice';
 import { settleFutureEntries } from '../../domain/edits/wrongClock';
+import { ProRequired } from '../../domain/entitlement';
 import type { ClaimKind } from '../../domain/hours/ruleBooks';
 import type { Claim, DutyEntry } from '../../domain/records';
 import { minuteOf, type DateRange, type Minute } from '../../domain/time';
 import type { VoiceActionKey } from '../../domain/voiceActions';
 import { changeLog, type LogChange, type SavedChange } from './changeLog';
-import type { ActionDeps } from './context';
+import { editContext, type ActionDeps } from './context';
 
 /** Those that take `confirmed` throw NeedsConfirming, until it is set, if they would do more than was asked. */
 export interface EntryActions {
   changeStatus(input: EntryInput, confirmed?: boolean): Promise<SavedChange>;
-  changeStatusByVoice(key: VoiceActionKey): Promise<SavedChange>;
+  /** Given when and under which id it was spoken, it is logged at that time, and only once. */
+  changeStatusByVoice(
+    key: VoiceActionKey,
+    spoken?: { id: string; at: Minute },
+  ): Promise<SavedChange>;
   addEntry(input: EntryInput, confirmed?: boolean): Promise<SavedChange>;
   insertStretch(
     input: EntryInput,
@@ -70,11 +75,18 @@ export function createEntryActions(deps: ActionDeps): EntryActions {
         isFree: ({ replaced }) => replaced.length === 0,
       }),
 
-    async changeStatusByVoice(key) {
-      deps.requirePro('voice');
+    async changeStatusByVoice(
+      key,
+      { id, at } = { id: editContext(deps.now()).newId(), at: deps.now() },
+    ) {
+      if (!deps.hasPro(at)) {
+        throw new ProRequired('voice');
+      }
       return changeLog(deps, {
-        touches: (_, now) => [now],
-        apply: (log, context) => changeStatusByVoice(log, key, context),
+        touches: (_, now) => [at, now],
+        apply: (log, { now }) =>
+          changeStatusByVoice(log, key, at, { now, newId: () => id }),
+        isFree: () => true,
       });
     },
 

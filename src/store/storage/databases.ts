@@ -30,6 +30,7 @@ const PHONE_RECORDS = {
   setAsideAt: instantSchema.nullable(),
   skippedRows: z.array(z.string()),
   roadside: z.boolean(),
+  paywallDue: z.boolean(),
   entitlement: entitlementSchema,
   reminders: z.array(reminderSchema),
 };

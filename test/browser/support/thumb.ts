@@ -18,7 +18,7 @@ export async function costOf(page, name, job) {
 /** Taps a field and types over its text, which a phone selects by itself. */
 export async function typeInto(phone, label, text) {
   const field = phone.control('textbox', label);
-  await phone.press(field);
+  await field.click();
   await field.selectText();
   await phone.page.keyboard.type(text);
 }

@@ -20,9 +20,10 @@ export class Tour {
   }
 
   tap(key) {
-    return this.phone.press(
-      this.phone.control('button', this.label(key, '($|:| [^a-z])')).first(),
-    );
+    return this.phone
+      .control('button', this.label(key, '($|:| [^a-z])'))
+      .first()
+      .click();
   }
 
   choose(key) {

@@ -108,9 +108,9 @@ async function documents(tour, phone, exporting) {
   await tour.choose('export.range');
   await tour.tap('export.first');
   await tour.stop('calendar');
-  await phone.press(
-    phone.control('button', tour.label('common.close'), phone.sheet),
-  );
+  await phone
+    .control('button', tour.label('common.close'), phone.sheet)
+    .click();
   await tour.tap('export.sixMonths');
   await tour.stop('date range');
   await tour.tap('export.useRange');

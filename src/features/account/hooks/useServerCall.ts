@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
-import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
 import { SignInError } from '../../../services/signIn';
+import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
 
 interface ServerCall {
   busy: boolean;
@@ -11,8 +12,9 @@ interface ServerCall {
   call(task: () => Promise<unknown>): void;
 }
 
-export function useServerCall(ifUnauthorized?: string): ServerCall {
+export function useServerCall(ifUnauthorized?: () => string): ServerCall {
   const { t } = useTranslation();
+  const { inWords } = useFormat();
   const { attempt, busy } = useSingleAttempt();
   const [failure, setFailure] = useState<string | null>(null);
   useSpokenOnChange(failure);
@@ -22,7 +24,12 @@ export function useServerCall(ifUnauthorized?: string): ServerCall {
       throw error;
     }
     setFailure(
-      (error.failure === 'unauthorized' && ifUnauthorized) ||
+      (error.failure === 'unauthorized' && ifUnauthorized?.()) ||
+        (error.failure === 'tooManyRequests' &&
+          !!error.waitSeconds &&
+          t('account.wait', {
+            time: inWords(Math.ceil(error.waitSeconds / 60)),
+          })) ||
         t(`account.failures.${error.failure}`),
     );
   }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { contactSchema } from '../../../domain/contact';
+import { useServices } from '../../../services/ServicesContext';
 import { Note } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
@@ -12,10 +12,10 @@ import { ChipsField } from '../../../shared/forms/ChoiceFields';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useConfirmLoss } from '../../../shared/hooks/useConfirmLoss';
-import { useServices } from '../../../services/ServicesContext';
 import { useAccount, useStores } from '../../../store/hooks';
 import { CallButton } from '../components/CallButton';
 import { useServerCall } from '../hooks/useServerCall';
+import { EnterCodeScreen } from './EnterCodeScreen';
 
 const requestSchema = z.object({
   intent: z.enum(['signUp', 'signIn']),
@@ -24,17 +24,12 @@ const requestSchema = z.object({
 
 function SignedOut(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const requestCode = useAccount(state => state.requestCode);
   const { call, ...progress } = useServerCall();
   const form = useZodForm(requestSchema, { intent: 'signUp', contact: '' });
-  const send = form.handleSubmit(async ({ intent, contact }) => {
-    const isNewAccount = intent === 'signUp';
-    await requestCode(contact, isNewAccount);
-    if (navigation.isFocused()) {
-      navigation.navigate('EnterCode', { contact, isNewAccount });
-    }
-  });
+  const send = form.handleSubmit(({ intent, contact }) =>
+    requestCode(contact, intent === 'signUp'),
+  );
 
   return (
     <Screen
@@ -114,8 +109,12 @@ function SignedIn(): ReactElement {
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useServices();
+  const awaited = useAccount(state => state.awaited);
   if (useAccount(state => state.token)) {
     return <SignedIn />;
+  }
+  if (awaited) {
+    return <EnterCodeScreen key={awaited.sentAt} {...awaited} />;
   }
   return signIn ? (
     <SignedOut />

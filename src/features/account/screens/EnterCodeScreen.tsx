@@ -1,15 +1,20 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { codeSchema } from '../../../domain/contact';
+import { useServices } from '../../../services/ServicesContext';
+import {
+  CODE_LIFETIME_MS,
+  MAX_WRONG_TRIES,
+} from '../../../services/signInContract';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Screen } from '../../../shared/components/Screen';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useServices } from '../../../services/ServicesContext';
-import type { RouteProps } from '../../../shared/constants/routes';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
+import type { AwaitedCode } from '../../../store/accountStore';
 import { useStores } from '../../../store/hooks';
 import { CallButton } from '../components/CallButton';
 import { useServerCall } from '../hooks/useServerCall';
@@ -17,13 +22,18 @@ import { useServerCall } from '../hooks/useServerCall';
 const RESEND_WAIT_SECONDS = 30;
 const redeemSchema = z.object({ code: codeSchema });
 
-function ResendButton({ onPress }: { onPress(): void }): ReactElement {
+function ResendButton({
+  sentAt,
+  onPress,
+}: {
+  sentAt: number;
+  onPress(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const [seconds, setSeconds] = useState(RESEND_WAIT_SECONDS);
   useEffect(() => {
     // Read from the clock, since timers stop while the driver is in their inbox.
-    const sentAt = clock.now();
     const timer = setInterval(
       () =>
         setSeconds(
@@ -35,7 +45,7 @@ function ResendButton({ onPress }: { onPress(): void }): ReactElement {
       1000,
     );
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [clock, sentAt]);
   return (
     <Button
       kind="secondary"
@@ -49,30 +59,29 @@ function ResendButton({ onPress }: { onPress(): void }): ReactElement {
 }
 
 export function EnterCodeScreen({
-  route,
-  navigation,
-}: RouteProps<'EnterCode'>): ReactElement {
-  const { contact, isNewAccount } = route.params;
+  contact,
+  isNewAccount,
+  sentAt,
+}: AwaitedCode): ReactElement {
   const { t } = useTranslation();
-  const { requestCode, redeemCode } = useStores().account.getState();
-  const { call, ...progress } = useServerCall(t('account.wrongCode'));
-  const [codesSent, setCodesSent] = useState(1);
-  const form = useZodForm(redeemSchema, { code: '' });
-  const redeem = form.handleSubmit(async ({ code }) => {
-    await redeemCode(contact, code);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+  const { clock } = useServices();
+  const { requestCode, redeemCode, stopAwaiting } =
+    useStores().account.getState();
+  const wrongTries = useRef(0);
+  const { call, ...progress } = useServerCall(() => {
+    const isSpent =
+      ++wrongTries.current >= MAX_WRONG_TRIES ||
+      clock.now() >= sentAt + CODE_LIFETIME_MS;
+    return t(isSpent ? 'account.spentCode' : 'account.wrongCode');
   });
-
-  async function resend(): Promise<void> {
-    await requestCode(contact, isNewAccount);
-    setCodesSent(codesSent + 1);
-  }
+  const form = useZodForm(redeemSchema, { code: '' });
+  const redeem = form.handleSubmit(({ code }) => redeemCode(contact, code));
+  useHardwareBack(stopAwaiting);
 
   return (
     <Screen
       title={t('account.enterCode')}
+      onBack={stopAwaiting}
       footer={
         <CallButton
           {...progress}
@@ -95,7 +104,10 @@ export function EnterCodeScreen({
           onSubmitEditing={() => call(redeem)}
         />
       </FormProvider>
-      <ResendButton key={codesSent} onPress={() => call(resend)} />
+      <ResendButton
+        sentAt={sentAt}
+        onPress={() => call(() => requestCode(contact, isNewAccount))}
+      />
     </Screen>
   );
 }

@@ -24,6 +24,7 @@ import {
   useActions,
   useDriver,
   useHasPro,
+  useHasTrialLeft,
   useReadNow,
 } from '../../../store/hooks';
 
@@ -46,6 +47,7 @@ export function MalfunctionSheet({
   const { savePreferences } = useActions();
   const { attempt, busy } = useSingleAttempt();
   const [driver, now, pro] = [useDriver(), useReadNow(), useHasPro()];
+  const hasTrial = useHasTrialLeft();
   const { letterhead, date: today } = useTodayPage();
 
   async function shareNotice(): Promise<void> {
@@ -88,7 +90,11 @@ export function MalfunctionSheet({
       <Card>
         <AppText variant="strong">{t('malfunction.rebuild')}</AppText>
         <Note>{t('malfunction.rebuildHow')}</Note>
-        {!pro && <Note color="accentText">{t('malfunction.needsPro')}</Note>}
+        {!pro && (
+          <Note color="accentText">
+            {t(hasTrial ? 'malfunction.needsTrial' : 'malfunction.needsPro')}
+          </Note>
+        )}
         <Button
           kind={sharedAt ? 'primary' : 'secondary'}
           label={t('malfunction.fillIn')}

@@ -3,22 +3,19 @@ import { useTranslation } from 'react-i18next';
 import type { OnboardingInput } from '../../../domain/edits/driver';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
+import { useAskForReminders } from '../../../shared/hooks/useAskForReminders';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
-import { useServices } from '../../../services/ServicesContext';
 import { useActions } from '../../../store/hooks';
 import type { Wizard } from '../hooks/useWizard';
 import { WizardPage } from './WizardStep';
 
 export function RemindersStep({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();
-  const { notifications } = useServices();
+  const askForReminders = useAskForReminders();
   const { finishOnboarding } = useActions();
   const { attempt, busy } = useSingleAttempt();
   const finish = (): Promise<void> =>
     finishOnboarding(wizard.answers as OnboardingInput);
-  // Whatever the answer, the logbook opens: Today has a banner for a refusal.
-  const askThenFinish = (): Promise<void> =>
-    notifications.requestPermission().then(finish, finish);
 
   return (
     <WizardPage
@@ -28,7 +25,7 @@ export function RemindersStep({ wizard }: { wizard: Wizard }): ReactElement {
         <Button
           label={t('onboarding.allowNotifications')}
           busy={busy}
-          onPress={() => attempt(askThenFinish)}
+          onPress={() => attempt(() => askForReminders().then(finish))}
         />
       }
     >

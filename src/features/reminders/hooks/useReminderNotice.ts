@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { minuteOf } from '../../../domain/time';
 import type { Notice } from '../../../shared/components/Banner';
 import { useAttempt } from '../../../shared/hooks/useAttempt';
-import { useHasPro, useLogbook, useReminders } from '../../../store/hooks';
+import { useWhen } from '../../../shared/hooks/useFormat';
+import {
+  useEntitlements,
+  useFromClocks,
+  useHasPro,
+  useLogbook,
+  useReminders,
+} from '../../../store/hooks';
 import type { ReminderState } from '../../../store/reminderStore';
 import { useProNotice } from '../../subscription';
 
@@ -30,8 +38,25 @@ export function useReminderNotice(): Notice | null {
     Object.values(state.preferences.reminders).includes(true),
   );
   const proNotice = useProNotice('reminders');
-  if (!wanted || !trouble || (!pro && trouble !== 'denied')) {
-    return proNotice;
+  const when = useWhen();
+  const planEnds = useEntitlements(state =>
+    minuteOf(state.entitlement.validUntil),
+  );
+  const endsMidShift = useFromClocks(
+    ({ count, readings }, now) =>
+      !!count && planEnds < now + readings.window14.remaining,
+  );
+  if (!wanted || !pro) {
+    return wanted && proNotice?.action ? proNotice : null;
+  }
+  if (!trouble) {
+    return endsMidShift
+      ? {
+          icon: 'bell-alert-outline',
+          tone: 'warning',
+          message: t('reminders.planEnds', { time: when(planEnds) }),
+        }
+      : null;
   }
   return {
     icon: 'bell-alert-outline',

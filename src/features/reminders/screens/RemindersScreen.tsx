@@ -7,15 +7,18 @@ import { Banner } from '../../../shared/components/Banner';
 import { ListCard } from '../../../shared/components/Card';
 import { ToggleRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
+import { useAskForReminders } from '../../../shared/hooks/useAskForReminders';
 import { useAttempt } from '../../../shared/hooks/useAttempt';
 import { useWhen } from '../../../shared/hooks/useFormat';
 import {
   useActions,
   useClocks,
+  useEntitlements,
   useLogbook,
   useNow,
   useReminders,
 } from '../../../store/hooks';
+import { ProNotice } from '../../subscription';
 import { useReminderNotice } from '../hooks/useReminderNotice';
 
 export function RemindersScreen(): ReactElement {
@@ -29,9 +32,30 @@ export function RemindersScreen(): ReactElement {
   const switchedOn = useLogbook(state => state.preferences.reminders);
   const scheduled = useReminders(state => state.scheduled);
 
+  const canCome = useReminders(
+    ({ access, failed }) => access?.permission === 'granted' && !failed,
+  );
+  const planEnds = useEntitlements(state =>
+    minuteOf(state.entitlement.validUntil),
+  );
+  const askForReminders = useAskForReminders();
+
+  async function turn(rule: Rule, on: boolean): Promise<void> {
+    await savePreferences(({ reminders }) => ({
+      reminders: { ...reminders, [rule]: on },
+    }));
+    if (on) {
+      await askForReminders();
+    }
+  }
+
   function nextOf(rule: Rule): string {
     const next = scheduled.find(
-      ({ key, firesAt }) => key === rule && minuteOf(firesAt) > now,
+      ({ key, firesAt }) =>
+        canCome &&
+        key === rule &&
+        minuteOf(firesAt) > now &&
+        minuteOf(firesAt) < planEnds,
     );
     return next
       ? t('reminders.next', { time: when(minuteOf(next.firesAt)) })
@@ -41,7 +65,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title={t('reminders.title')}>
       <Note>{t('reminders.intro')}</Note>
-      {notice && <Banner {...notice} />}
+      {notice ? <Banner {...notice} /> : <ProNotice feature="reminders" />}
       <ListCard>
         {RULES.filter(rule => readings[rule]).map(rule => (
           <ToggleRow
@@ -50,13 +74,7 @@ export function RemindersScreen(): ReactElement {
             title={t(`limits.${rule}`)}
             detail={nextOf(rule)}
             checked={switchedOn[rule]}
-            onChange={on =>
-              attempt(() =>
-                savePreferences(({ reminders }) => ({
-                  reminders: { ...reminders, [rule]: on },
-                })),
-              )
-            }
+            onChange={on => attempt(() => turn(rule, on))}
           />
         ))}
       </ListCard>

@@ -52,7 +52,7 @@ export function RoadsideScreen(): ReactElement {
       footer={
         <Row align="stretch">
           <Column fill>
-            <HoldToLeave onHeld={() => roadside.getState().setOpen(false)} />
+            <HoldToLeave onHeld={() => roadside.getState().turn(false)} />
           </Column>
           {pro && (
             <LanguageProvider always="en">

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PaidPlan } from '../../../domain/entitlement';
+import { useServices } from '../../../services/ServicesContext';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { useCardSurface } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
 import { Tappable } from '../../../shared/components/Tappable';
 import { themedStyles } from '../../../shared/hooks/useColors';
-import { useServices } from '../../../services/ServicesContext';
+import { useHasTrialLeft } from '../../../store/hooks';
 
 export function PlanCard({
   plan,
@@ -22,6 +23,7 @@ export function PlanCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { prices } = useServices();
+  const hasTrial = useHasTrialLeft();
   return (
     <Tappable
       role="radio"
@@ -43,9 +45,11 @@ export function PlanCard({
         {prices[plan]}
       </AppText>
       <Note room="tight">{t(`pro.per.${plan}`)}</Note>
-      <AppText variant="smallStrong" color="accentText" room="tight">
-        {t('pro.firstWeekFree')}
-      </AppText>
+      {hasTrial && (
+        <AppText variant="smallStrong" color="accentText" room="tight">
+          {t('pro.firstWeekFree')}
+        </AppText>
+      )}
     </Tappable>
   );
 }

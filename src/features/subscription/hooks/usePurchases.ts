@@ -5,10 +5,17 @@ import {
   type Entitlement,
   type PaidPlan,
 } from '../../../domain/entitlement';
+import { useServices } from '../../../services/ServicesContext';
+import { PurchaseCanceled } from '../../../services/subscription';
+import { useAskForReminders } from '../../../shared/hooks/useAskForReminders';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
 import { useSpokenOnChange } from '../../../shared/hooks/useSpokenOnChange';
-import { useServices } from '../../../services/ServicesContext';
-import { useEntitlements, useFeedback, useReadNow } from '../../../store/hooks';
+import {
+  useEntitlements,
+  useFeedback,
+  useHasPro,
+  useReadNow,
+} from '../../../store/hooks';
 
 interface AppStore {
   /** False in a build that has no store adapter. */
@@ -20,12 +27,16 @@ interface AppStore {
 }
 
 /** Buying and restoring. A refusal leaves the plan as it was. */
-export function usePurchases(onPro?: () => void): AppStore {
+export function usePurchases(): AppStore {
   const { t } = useTranslation();
   const { subscriptions } = useServices();
   const accept = useEntitlements(state => state.accept);
   const showToast = useFeedback(state => state.showToast);
-  const now = useReadNow();
+  const [now, pro, askForReminders] = [
+    useReadNow(),
+    useHasPro(),
+    useAskForReminders(),
+  ];
   const { attempt, busy } = useSingleAttempt();
   const [failure, setFailure] = useState<string | null>(null);
   useSpokenOnChange(failure);
@@ -36,21 +47,24 @@ export function usePurchases(onPro?: () => void): AppStore {
   ): void {
     void attempt(async () => {
       setFailure(null);
-      const answer = await call()?.catch(() => undefined);
+      const answer = await call()?.catch(error =>
+        error instanceof PurchaseCanceled ? null : undefined,
+      );
       if (answer && hasPro(answer, now())) {
         await accept(answer);
         showToast({ message: t('pro.on') });
-        onPro?.();
-      } else {
+        void askForReminders();
+      } else if (answer !== null) {
         setFailure(answer ? ifNoPlan : t('pro.refused'));
       }
     });
   }
 
+  const stillTrue = pro ? null : failure;
   return {
     available: subscriptions !== null,
     busy,
-    failure: subscriptions ? failure : t('pro.unavailable'),
+    failure: subscriptions ? stillTrue : t('pro.unavailable'),
     buy: plan =>
       ask(() => subscriptions?.startPurchase(plan), t('pro.refused')),
     restore: () =>

@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaidPlan } from '../../../domain/entitlement';
+import { useServices } from '../../../services/ServicesContext';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
@@ -8,8 +10,8 @@ import { Card } from '../../../shared/components/Card';
 import { IconDisc } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Layout';
 import { Screen } from '../../../shared/components/Screen';
-import { useServices } from '../../../services/ServicesContext';
 import type { RouteProps } from '../../../shared/constants/routes';
+import { useHasPro, useHasTrialLeft } from '../../../store/hooks';
 import { Benefits } from '../components/Benefits';
 import { PlanCard } from '../components/PlanCard';
 import { usePurchases } from '../hooks/usePurchases';
@@ -24,8 +26,13 @@ export function GoProScreen({
   const { feature } = route.params;
   const { prices } = useServices();
   const [plan, setPlan] = useState<PaidPlan>('monthly');
-  const store = usePurchases(
-    () => navigation.isFocused() && navigation.goBack(),
+  const store = usePurchases();
+  const hasTrial = useHasTrialLeft();
+  // However Pro arrives, there is nothing left to sell.
+  const isDone = [useHasPro(), useIsFocused()].every(Boolean);
+  useEffect(
+    () => (isDone ? navigation.goBack() : undefined),
+    [isDone, navigation],
   );
 
   return (
@@ -43,13 +50,13 @@ export function GoProScreen({
           {store.available && (
             <>
               <Note centered room="tight">
-                {t('pro.terms', {
+                {t(hasTrial ? 'pro.terms' : 'pro.termsAfterTrial', {
                   price: prices[plan],
                   per: t(`pro.per.${plan}`),
                 })}
               </Note>
               <Button
-                label={t('pro.startTrial')}
+                label={t(hasTrial ? 'pro.startTrial' : 'pro.subscribe')}
                 busy={store.busy}
                 onPress={() => store.buy(plan)}
               />

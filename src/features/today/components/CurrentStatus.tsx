@@ -44,7 +44,7 @@ export function CurrentStatus({ entry }: { entry?: DutyEntry }): ReactElement {
       <Chip
         icon="police-badge-outline"
         label={t('roadside.open')}
-        onPress={() => roadside.getState().setOpen(true)}
+        onPress={() => roadside.getState().turn(true)}
       />
     </Row>
   );

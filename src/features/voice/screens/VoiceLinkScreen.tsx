@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { RouteProps } from '../../../shared/constants/routes';
-import { useVoiceCommand } from '../hooks/useVoiceCommand';
+import { useStores } from '../../../store/hooks';
 
 /** Each link arrives with its own params, and history hands back the same ones. */
 const actedOn = new WeakSet<object>();
@@ -10,14 +10,14 @@ export function VoiceLinkScreen({
   route: { params },
   navigation,
 }: RouteProps<'VoiceLink'>): null {
-  const command = useVoiceCommand();
+  const { voice } = useStores();
   useEffect(() => {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
     if (!actedOn.has(params)) {
       actedOn.add(params);
-      void command(params.action);
+      voice.receive(`app://log?action=${params.action}`);
     }
   });
   return null;
