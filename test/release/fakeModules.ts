@@ -85,7 +85,9 @@ export function nativeModulesOf(phone) {
       mv: (_from, _to, done) => done(null, true),
     },
     RNShare: {
-      open: async ({ url }) => ({ success: phone.shared.push(url) > 0 }),
+      open: async ({ url, urls = [url] }) => ({
+        success: phone.shared.push(...urls) > 0,
+      }),
     },
   };
 }
