@@ -109,7 +109,7 @@ function specialLabels({ segments }: DayPage, grid: DayGrid): Html[] {
 }
 
 /** The rows under the four totals, down to the day's 24:00. */
-export function sumRows(page: DayPage): [string, string][] {
+function sumRows(page: DayPage): [string, string][] {
   const rows: [string, string][] = [];
   if (page.unreadable > 0) {
     rows.push(['Unreadable', formatDuration(page.unreadable)]);

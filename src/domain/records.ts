@@ -29,7 +29,7 @@ export const zoneSchema = z
   .string()
   .refine(name => moment.tz.zone(name) !== null, 'Unknown time zone');
 const dateSchema = z.iso.date();
-export const driverRulesSchema = z.object({
+const driverRulesSchema = z.object({
   book: z.enum(BOOK_NAMES),
   cycle: z.enum(CYCLES),
   restartHours: z.literal(RESTART_HOURS),

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { Tour } from './support/tour';
-import { TOUR_LEGS } from './support/tourLegs';
+import { DRIVING_LEGS } from './support/drivingLegs';
+import { SETTINGS_LEGS } from './support/settingsLegs';
 
 const SMALL = { width: 360, height: 640 };
 const LARGE = { width: 430, height: 932 };
@@ -31,13 +32,29 @@ async function seriousAxeFindings(page) {
     );
 }
 
-/** Runs in the page: controls too small for a thumb, and text wider than its box. */
+/** Runs in the page: controls too small for a thumb, text that is cut or broken in a word, and a covered notice. */
 function layoutFaults(app) {
   const shown = selector =>
     [...app.querySelectorAll(selector)].filter(
       each => each.offsetParent && !each.closest('[aria-hidden="true"]'),
     );
+  const breaksWord = ({ firstChild: text }) =>
+    [...(text?.data?.matchAll(/(?<![/@\p{L}])\p{L}{6,}/gu) ?? [])].some(
+      word => {
+        const range = new Range();
+        range.setStart(text, word.index);
+        range.setEnd(text, word.index + word[0].length);
+        return range.getClientRects().length > 1;
+      },
+    );
+  const [cover] = shown('[role=status], [role=tablist]')
+    .map(each => each.getBoundingClientRect().top)
+    .sort((a, b) => a - b);
   return [
+    ...shown('[dir=auto]').filter(breaksWord),
+    ...shown('[data-testid=notices]').filter(
+      each => each.getBoundingClientRect().bottom > cover,
+    ),
     ...shown(
       'button, input, [role=button], [role=radio], [role=switch], [role=checkbox]',
     ).filter(each => Math.min(each.offsetWidth, each.offsetHeight) < 48),
@@ -65,7 +82,10 @@ for (const look of LOOKS) {
   const name = `${look.theme}-${look.language}-${look.viewport.width}`;
   test.describe(name, () => {
     test.use({ viewport: look.viewport, locale: look.language });
-    for (const [leg, walk] of Object.entries(TOUR_LEGS)) {
+    for (const [leg, walk] of Object.entries({
+      ...DRIVING_LEGS,
+      ...SETTINGS_LEGS,
+    })) {
       test(`every screen is accessible and fits: ${leg}`, async ({
         page,
         phone,

@@ -1,7 +1,6 @@
-import { dateAt, plainCalendar, rulesOf, valueOn, type Era } from '../calendar';
+import { dateAt, plainCalendar, rulesOf, type Era } from '../calendar';
 import { identityOf, isSameCarrier } from '../day/letterhead';
 import { ROADSIDE_DAYS } from '../hours/ruleBooks';
-import { foldText } from '../input/text';
 import type { Log } from '../log';
 import type {
   Carrier,
@@ -9,14 +8,13 @@ import type {
   DriverRules,
   Identity,
   Profile,
-  Vehicle,
 } from '../records';
-import { Refusal } from '../refusal';
-import type { Report } from '../report';
-import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import { addDays, isoOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext } from './entries';
+import { closeEras, endedNow } from './eras';
 import { withPlacesCarried, type ChangeRow } from './fillIn';
 import { setPriorHours, type PriorHoursInput } from './priorHours';
+import { addVehicle, type VehicleInput } from './vehicles';
 
 /** Whether an edit is a change that begins now, or mends what was always wrong. */
 export const EDIT_KINDS = ['fromNow', 'correction'] as const;
@@ -24,8 +22,6 @@ export type EditKind = (typeof EDIT_KINDS)[number];
 
 export type IdentityInput = Identity & Pick<Profile, 'homeTz'>;
 export type RulesInput = DriverRules & Pick<Profile, 'farmWork'>;
-export type VehicleInput = Pick<Vehicle, 'unit' | 'plate' | 'vinLast6'>;
-
 export interface OnboardingInput {
   identity: IdentityInput;
   carrier: Carrier;
@@ -59,18 +55,6 @@ export function startLogbook(
     (log, change) => addEntry(log, { ...change, remark: '' }, context).log,
     setPriorHours(empty, firstDay.priorHours, context),
   );
-}
-
-/** Fixes what applied up to `through`, and forgets what came after. */
-function closeEras<T>(
-  earlier: Era<T>[],
-  current: T,
-  through: LogDate,
-): Era<T>[] {
-  return [
-    ...earlier.filter(era => era.through < through),
-    { through, value: valueOn(earlier, current, through) },
-  ];
 }
 
 /** A new zone applies after the last signed day. */
@@ -136,22 +120,6 @@ export function setRules(
   };
 }
 
-/** The new vehicle becomes the current one if there is none. */
-export function addVehicle(
-  driver: Driver,
-  id: string,
-  input: VehicleInput,
-): Driver {
-  if (isUnitTaken(driver.vehicles, input.unit)) {
-    throw new Refusal('unitTaken');
-  }
-  return {
-    ...driver,
-    vehicles: [...driver.vehicles, { id, ...input, archived: false }],
-    currentVehicleId: driver.currentVehicleId ?? id,
-  };
-}
-
 export function setCarrier(
   driver: Driver,
   carrier: Carrier,
@@ -171,115 +139,5 @@ export function setCarrier(
         : earlierCarriers.map(term =>
             isSameCarrier(term.value, old) ? { ...term, value: carrier } : term,
           ),
-  };
-}
-
-/** Ends what applies now, and forgets whatever a clock that ran ahead dated later. */
-function endedNow<T>(
-  earlier: { until: string; value: T }[],
-  current: T,
-  now: Minute,
-): typeof earlier {
-  const ended = earlier.filter(({ until }) => minuteOf(until) < now);
-  return [
-    ...ended,
-    { until: isoOf(now), value: earlier[ended.length]?.value ?? current },
-  ];
-}
-
-/** No two vehicles in service may share a unit number. */
-export function isUnitTaken(
-  vehicles: Vehicle[],
-  unit: string,
-  exceptId?: string,
-): boolean {
-  return vehicles.some(
-    other =>
-      other.id !== exceptId &&
-      !other.archived &&
-      foldText(other.unit) === foldText(unit),
-  );
-}
-
-function withVehicle(
-  driver: Driver,
-  id: string,
-  change: (old: Vehicle) => Partial<Vehicle>,
-): Driver {
-  return {
-    ...driver,
-    vehicles: driver.vehicles.map(old => {
-      const vehicle = old.id === id ? { ...old, ...change(old) } : old;
-      if (
-        vehicle !== old &&
-        !vehicle.archived &&
-        isUnitTaken(driver.vehicles, vehicle.unit, id)
-      ) {
-        throw new Refusal('unitTaken');
-      }
-      return vehicle;
-    }),
-  };
-}
-
-export function setVehicle(
-  driver: Driver,
-  id: string,
-  input: VehicleInput,
-  kind: EditKind,
-  now: Minute,
-): Driver {
-  return withVehicle(driver, id, ({ unit, earlierUnits = [] }) =>
-    kind === 'fromNow' && unit !== input.unit
-      ? { ...input, earlierUnits: endedNow(earlierUnits, unit, now) }
-      : input,
-  );
-}
-
-/** If the current vehicle goes, the one left in service takes its place. Among several, the driver chooses. */
-export function setArchived(
-  driver: Driver,
-  id: string,
-  archived: boolean,
-): Driver {
-  const changed = withVehicle(driver, id, () => ({ archived }));
-  const inService = changed.vehicles.filter(vehicle => !vehicle.archived);
-  const current = inService.find(
-    vehicle => vehicle.id === driver.currentVehicleId || inService.length === 1,
-  );
-  return { ...changed, currentVehicleId: current?.id };
-}
-
-/** Gives a profile that was entered again the vehicles that the stored reports and entries refer to. */
-export function withVehiclesFound(
-  driver: Driver,
-  reports: Report[],
-  lastDrivenId: string | undefined,
-): Driver {
-  const [typed] = driver.vehicles;
-  const found = new Map(
-    reports.map(
-      ({
-        vehicleId: id,
-        signedUnder: { unit, plate, vinLast6 },
-      }): [string, Vehicle] => [
-        id,
-        { id, unit, plate, vinLast6, archived: true },
-      ],
-    ),
-  );
-  if (!typed) {
-    return { ...driver, vehicles: [...found.values()] };
-  }
-  const inspected = reports.filter(
-    ({ signedUnder }) => foldText(signedUnder.unit) === foldText(typed.unit),
-  );
-  const id =
-    inspected.at(-1)?.vehicleId ??
-    (lastDrivenId && !found.has(lastDrivenId) ? lastDrivenId : typed.id);
-  return {
-    ...driver,
-    vehicles: [...found.set(id, { ...typed, id }).values()],
-    currentVehicleId: id,
   };
 }

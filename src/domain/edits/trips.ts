@@ -21,8 +21,9 @@ import {
   tripsOf,
   type DatedTrip,
 } from '../trip';
-import { addVehicle, setArchived, setCarrier } from './driver';
+import { setCarrier } from './driver';
 import type { EditContext } from './entries';
+import { addVehicle, setArchived } from './vehicles';
 
 export interface TripInput extends Trip {
   /** A unit number that isn't in service yet adds a vehicle. Empty leaves the truck as it is. */

@@ -31,7 +31,7 @@ export function needsFullLog(shortHaul: ShortHaul | null): boolean {
   return !isShortHaul(shortHaul) && shortHaul?.standing !== 'unanswered';
 }
 
-export function timeRecordOf(
+function timeRecordOf(
   { stretches }: Ledger,
   { start, lastWorkEnd: end }: Shift,
 ): TimeRecord {

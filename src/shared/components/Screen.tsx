@@ -25,6 +25,8 @@ export interface ScreenProps {
   /** Null hides the back button. Left out, it leaves the screen. */
   onBack?: (() => void) | null;
   isTab?: boolean;
+  /** A toast then lies over the tab bar. */
+  keepsFootClear?: boolean;
   /** False for a screen that lays out and scrolls its own content. */
   scrolls?: boolean;
   /** Stays under the header while the rest scrolls. */
@@ -75,6 +77,7 @@ function Header({
 export function Screen({
   scrolls = true,
   pinned,
+  keepsFootClear,
   footer,
   children,
   ...header
@@ -83,7 +86,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { screenShown, keepToastAbove } = useStores().feedback.getState();
   const [footerHeight, setFooterHeight] = useState(0);
-  const footHeight = header.isTab ? TAB_BAR_HEIGHT : footer ? footerHeight : 0;
+  const footHeight =
+    header.isTab && !keepsFootClear
+      ? TAB_BAR_HEIGHT
+      : footer
+      ? footerHeight
+      : 0;
   useFocusEffect(screenShown);
   useFocusEffect(
     useCallback(() => keepToastAbove(footHeight), [keepToastAbove, footHeight]),

@@ -1,15 +1,17 @@
 import {
-  addVehicle,
-  setArchived,
   setCarrier,
   setIdentity,
   setRules,
-  setVehicle,
   type EditKind,
   type IdentityInput,
   type RulesInput,
-  type VehicleInput,
 } from '../../domain/edits/driver';
+import {
+  addVehicle,
+  setArchived,
+  setVehicle,
+  type VehicleInput,
+} from '../../domain/edits/vehicles';
 import type { Preferences } from '../../domain/preferences';
 import type { Carrier, Driver } from '../../domain/records';
 import type { OpenLogbook } from '../queries/readLog';

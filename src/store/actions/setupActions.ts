@@ -1,8 +1,5 @@
-import {
-  startLogbook,
-  withVehiclesFound,
-  type OnboardingInput,
-} from '../../domain/edits/driver';
+import { startLogbook, type OnboardingInput } from '../../domain/edits/driver';
+import { withVehiclesFound } from '../../domain/edits/vehicles';
 import type { Driver } from '../../domain/records';
 import { readEntries, type OpenLogbook } from '../queries/readLog';
 import { readReports } from '../queries/reportQueries';

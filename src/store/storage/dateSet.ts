@@ -20,7 +20,7 @@ function placeOf(date: LogDate): { year: string; month: number; bit: number } {
   };
 }
 
-export function hasDate(set: DateSet, date: LogDate): boolean {
+function hasDate(set: DateSet, date: LogDate): boolean {
   const { year, month, bit } = placeOf(date);
   return ((set[year]?.[month] ?? 0) & bit) !== 0;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { VehicleInput } from '../../../domain/edits/driver';
+import type { VehicleInput } from '../../../domain/edits/vehicles';
 import { Note } from '../../../shared/components/AppText';
 import type { RouteProps } from '../../../shared/constants/routes';
 import {

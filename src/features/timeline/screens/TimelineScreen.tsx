@@ -75,7 +75,7 @@ export function TimelineScreen({
       }
       footer={
         <>
-          <Row>
+          <Row gap="none" style={styles.totals}>
             <Column fill>
               <DayTotals totals={page.totals} />
             </Column>
@@ -124,6 +124,7 @@ export function TimelineScreen({
 }
 
 const styles = StyleSheet.create({
-  sum: { maxWidth: 84 },
+  totals: { marginLeft: -SPACE.md },
+  sum: { maxWidth: 70 },
   top: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });

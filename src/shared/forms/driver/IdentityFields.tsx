@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { REGIONS } from '../../../domain/input/regions';
+import { foldText } from '../../../domain/input/text';
 import {
   HOME_ZONES,
   homeZoneLike,
   type HomeZoneName,
 } from '../../../domain/input/zones';
 import { toMinute } from '../../../domain/time';
-import { Section } from '../../components/Card';
 import { useServices } from '../../../services/ServicesContext';
+import { Section } from '../../components/Card';
 import { ListField } from '../PickerFields';
 import { LONGEST, requiredChoice, requiredText } from '../schemas';
 import { TextField } from '../TextField';
@@ -21,11 +22,6 @@ export const identitySchema = z.object({
   homeTz: requiredChoice,
 });
 
-const REGION_CHOICES = Object.entries(REGIONS).map(([value, label]) => ({
-  value,
-  label,
-}));
-
 export function useSuggestedZone(): string | undefined {
   const { clock } = useServices();
   return homeZoneLike(clock.phoneZone(), toMinute(clock.now()));
@@ -34,6 +30,13 @@ export function useSuggestedZone(): string | undefined {
 export function IdentityFields(): ReactElement {
   const { t } = useTranslation();
   const suggested = useSuggestedZone();
+  // The locale files list only the names that differ between languages.
+  const regions = Object.entries(REGIONS)
+    .map(([value, defaultValue]) => ({
+      value,
+      label: t(`regions.${value}`, { defaultValue }),
+    }))
+    .sort((a, b) => (foldText(a.label) < foldText(b.label) ? -1 : 1));
   const zones = Object.entries(HOME_ZONES).map(([name, value]) => ({
     value,
     label: t(`zones.${name as HomeZoneName}`),
@@ -51,7 +54,7 @@ export function IdentityFields(): ReactElement {
         <ListField
           name="licenseState"
           label={t('profile.licenseState')}
-          choices={REGION_CHOICES}
+          choices={regions}
         />
       </Section>
       <Section title={t('profile.logDay')}>

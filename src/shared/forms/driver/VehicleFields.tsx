@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { isUnitTaken, type VehicleInput } from '../../../domain/edits/driver';
+import { isUnitTaken, type VehicleInput } from '../../../domain/edits/vehicles';
 import type { Vehicle } from '../../../domain/records';
 import { Column } from '../../components/Layout';
 import { LONGEST, optionalText, problem, requiredText } from '../schemas';
