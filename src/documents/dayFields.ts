@@ -2,7 +2,7 @@
 import { formatTime, timeOfDay, zoneAbbreviation } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
 import { homeTerminalOf } from '../domain/day/letterhead';
-import { minutesWorked } from '../domain/day/pageFacts';
+import { mayHideDriving, minutesWorked } from '../domain/day/pageFacts';
 import { movesTruck } from '../domain/duty';
 import { formatNumber } from '../domain/formatNumber';
 import { SHORT_HAUL } from '../domain/hours/ruleBooks';
@@ -162,9 +162,22 @@ export function changeLines(page: DayPage): ChangeLine[] {
   });
 }
 
+function whyNoTimeRecord({ shortHaul }: DayPage): string {
+  if (!shortHaul) {
+    return 'This work ends a shift begun the day before: see that page.';
+  }
+  return shortHaul.standing === 'unanswered'
+    ? 'Unanswered: the driver has not said whether this was a short-haul day.'
+    : 'This was not a short-haul day, and its full log has not been filled in.';
+}
+
 /** What the grid can't show. */
-export function gridNotices({ priorMinutes, unreadable }: DayPage): string[] {
+export function gridNotices(page: DayPage): string[] {
+  const { priorMinutes, unreadable, shortHaul } = page;
   return [
+    mayHideDriving(page) &&
+      !isShortHaul(shortHaul) &&
+      `${whyNoTimeRecord(page)} On-duty time may include driving.`,
     priorMinutes > 0 &&
       `Driver’s statement, 49 CFR 395.8(j)(2): ${formatDuration(
         priorMinutes,

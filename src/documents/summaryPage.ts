@@ -2,7 +2,7 @@ import type { DayPage } from '../domain/day/dayPage';
 import { minutesWorked } from '../domain/day/pageFacts';
 import { isWork } from '../domain/duty';
 import { formatNumber } from '../domain/formatNumber';
-import type { ShortHaul } from '../domain/hours/shortHaul';
+import { needsFullLog, type ShortHaul } from '../domain/hours/shortHaul';
 import { sum, unique } from '../domain/lists';
 import { STATUSES } from '../domain/records';
 import { formatDuration, type Minute } from '../domain/time';
@@ -26,7 +26,7 @@ const SHORT_HAUL_ANSWERS: Record<ShortHaul['standing'], string> = {
 function startAndRelease(page: DayPage): [string, string] {
   const work = page.segments.filter(({ line }) => isWork(line));
   const spans =
-    page.shortHaul?.timeRecords ??
+    (!needsFullLog(page.shortHaul) && page.shortHaul?.timeRecords) ||
     (work[0] ? [{ start: work[0].from, end: work.at(-1)!.to }] : []);
   const time = (at: Minute): string =>
     at === page.end ? 'Midnight' : timeOn(page, at, inEnglish);
@@ -62,6 +62,15 @@ function summed(
   ];
 }
 
+/** A plus sign marks a total that leaves out days whose miles aren't known. */
+function totalMiles(pages: DayPage[]): string {
+  const known = sum(pages.map(({ details }) => details.miles ?? 0));
+  if (pages.every(milesOf)) {
+    return formatNumber(known);
+  }
+  return known > 0 ? `${formatNumber(known)}+` : '';
+}
+
 function columnsFor(isTimeSheet: boolean): Column[] {
   const timeSheet: Column[] = [
     summed('All work', minutesWorked),
@@ -85,13 +94,7 @@ function columnsFor(isTimeSheet: boolean): Column[] {
       summed(inEnglish(`duty.${line}`), ({ totals }) => totals[line]),
     ),
     ...(isTimeSheet ? timeSheet : []),
-    [
-      'Miles',
-      6.5,
-      milesOf,
-      pages =>
-        formatNumber(sum(pages.map(({ details }) => details.miles ?? 0))),
-    ],
+    ['Miles', 6.5, milesOf, totalMiles],
     ['Signed', 6.5, ({ signedAt }) => (signedAt === null ? 'No' : 'Yes')],
     [
       'Violations',

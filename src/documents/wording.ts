@@ -2,6 +2,7 @@
 import moment from 'moment-timezone';
 import { formatTime } from '../domain/calendar';
 import type { DayPage } from '../domain/day/dayPage';
+import { mayHideDriving } from '../domain/day/pageFacts';
 import type { Duty } from '../domain/duty';
 import { formatNumber } from '../domain/formatNumber';
 import {
@@ -144,16 +145,13 @@ export function licenseOf({ licenseNo, licenseState }: Identity): string {
 }
 
 /** Empty if the day may have had driving and its miles aren't known. */
-export function milesOf({
-  details,
-  totals,
-  priorMinutes,
-  unreadable,
-  shortHaul,
-}: DayPage): string {
+export function milesOf(page: DayPage): string {
+  const { details, totals, priorMinutes, unreadable } = page;
   const miles =
     details.miles ??
-    (totals.D + priorMinutes + unreadable === 0 && !shortHaul ? 0 : undefined);
+    (totals.D + priorMinutes + unreadable === 0 && !mayHideDriving(page)
+      ? 0
+      : undefined);
   return miles === undefined ? '' : formatNumber(miles);
 }
 

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { ROADSIDE_DAYS } from './hours/ruleBooks';
 import { remembered } from './lists';
 import type { DriverRules, Profile } from './records';
 import {
@@ -44,8 +45,16 @@ export function rulesOf({
   return { book, cycle, restartHours, exemption, malfunctionOn };
 }
 
+/** The week before an ELD fails is rebuilt under 395.34(a)(2), so its days cite the malfunction too. */
 export function rulesOn(dated: DatedRules, date: LogDate): DriverRules {
-  return rulesOf(valueOn<DriverRules>(dated.earlierRules, dated, date));
+  const rules = rulesOf(valueOn<DriverRules>(dated.earlierRules, dated, date));
+  const { malfunctionOn } =
+    dated.earlierRules.find(
+      ({ through, value }) => date <= through && value.malfunctionOn,
+    )?.value ?? dated;
+  return malfunctionOn && date > addDays(malfunctionOn, -ROADSIDE_DAYS)
+    ? { ...rules, exemption: 'eld_malfunction', malfunctionOn }
+    : rules;
 }
 
 export function plainCalendar(homeTz: string): Calendar {

@@ -109,7 +109,8 @@ export function withoutRepeats(report: Report, open: Defect[]): Report {
         !other.correction &&
         other.code === code &&
         foldText(other.note) === foldText(note) &&
-        isOn(other, truck?.id, trailers),
+        (!truck || isOn(other, truck.id, trailers)) &&
+        trailers.every(trailer => isOn(other, undefined, [trailer])),
     ),
   );
   const items = report.items.map(item =>

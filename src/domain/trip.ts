@@ -1,10 +1,10 @@
 import { dayStart } from './calendar';
-import { movesTruck } from './duty';
+import { hauls, movesTruck } from './duty';
 import type { Span } from './hours/stretches';
 import { countLeading } from './lists';
-import { currentEntry, type Log } from './log';
+import { currentEntry, entriesAfter, type Log } from './log';
 import type { Driver, DutyEntry, Trip, TripChange, Vehicle } from './records';
-import { HOUR, minuteOf, type LogDate, type Minute } from './time';
+import { addDays, HOUR, minuteOf, type LogDate, type Minute } from './time';
 
 export const NO_TRIP: Trip = { trailers: [], shipments: [], coDriver: '' };
 
@@ -96,4 +96,29 @@ export function whereaboutsAt(
         ? inspection?.odometer
         : undefined,
   };
+}
+
+/** A driveaway driver's vehicle is the load. Once it has been driven, the next one doesn't take on its papers. */
+export function loadEndsWithVehicle({ driver, entries }: Log): boolean {
+  return (
+    driver.profile.exemption === 'driveaway' &&
+    entries.some(
+      entry => entry.vehicleId === driver.currentVehicleId && hauls(entry),
+    )
+  );
+}
+
+/** The vehicles in service, and any that was archived after being used today or yesterday. */
+export function vehiclesToInspect(
+  { driver, entries }: Log,
+  today: LogDate,
+): Vehicle[] {
+  const lately = entriesAfter(
+    entries,
+    dayStart(driver.profile, addDays(today, -1)),
+  );
+  return driver.vehicles.filter(
+    ({ id, archived }) =>
+      !archived || lately.some(({ vehicleId }) => vehicleId === id),
+  );
 }

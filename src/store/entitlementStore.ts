@@ -50,6 +50,8 @@ export function createEntitlementStore(
       if (answer && answers === answersBefore) {
         await get().accept(answer);
       }
+      // The answer that overtook this one may still be on its way to storage.
+      await inTurn(async () => {});
     },
 
     accept(answer) {

@@ -60,7 +60,7 @@ test('a split is claimed in one tap, moves the reminder, and warns while its ber
   await expect(phone.text('Off won’t finish your split')).toBeVisible();
   await today.logAt('04 22:01', 'Sleeper');
   await expect(today.headline).toContainText(
-    'Sleep until 5:01 AM and you can drive 4:00. Until 8:00 AM, 11:00.',
+    'Sleep until 5:01 AM and you can drive 4:00. Wait until 8:00 AM for 11:00.',
   );
 });
 

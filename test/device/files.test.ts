@@ -115,3 +115,26 @@ test('a file counts as saved only if the picker wrote it', async () => {
   picker.writeDocuments.mockResolvedValueOnce([{ error: 'Drive is full' }]);
   await expect(files.saveAs(file)).rejects.toThrow('Drive is full');
 });
+
+test('a file is removed after a day, or at once if the disk fills as it is written', async () => {
+  const { files } = setUp();
+  await files.clearCache();
+  const before = cachedNames();
+  await write(files, 'old.csv', 'a');
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + 25 * 3600_000);
+  const writer = await files.create('backup.json', 'application/json');
+  clock.mockRestore();
+  jest.spyOn(disk, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(writer.append('a')).rejects.toThrow('ENOSPC');
+  expect(cachedNames()).toEqual(before);
+});
+
+test('a piece that a full disk cut short is not taken for the file’s content', async () => {
+  const file = await setUp().files.pick();
+  jest
+    .spyOn(disk, 'slice')
+    .mockImplementationOnce(async (_, to) => fs.writeFileSync(to, ''));
+  await expect(file.readText(0, 5)).rejects.toThrow('No space');
+});

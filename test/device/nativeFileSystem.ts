@@ -23,6 +23,7 @@ export function nativeFileSystem() {
     slice: async (from, to, start, end) =>
       fs.writeFileSync(to, fs.readFileSync(from).subarray(start, end)),
     stat: (path, done) => done(null, { size: `${fs.statSync(path).size}` }),
+    ls: async path => fs.readdirSync(path),
     exists: (path, done) => done(fs.existsSync(path), false),
     mv: (from, to, done) => done(fs.renameSync(from, to)),
     unlink: (path, done) => done(fs.rmSync(path, { recursive: true })),

@@ -10,6 +10,7 @@ import {
   correction,
   launch,
   launchWith,
+  LOGBOOK_DATABASE,
   onboarding,
   reportInput,
   settle,
@@ -144,4 +145,47 @@ test('with a new defect left open daily for 90 days, start-up reads under 20 KB'
   app.phone.storage.bytesRead = 0;
   expect((await launch(app.phone)).state().openDefects).toBe(90);
   expect(app.phone.storage.bytesRead).toBeLessThan(20_000);
+});
+
+test('the same words about another trailer are a new defect', async () => {
+  const app = await launchWith('04 06:00');
+  await inspect(app, ['tires'], { trailer: 'T55' });
+  app.setTime('05 06:00');
+  await inspect(app, ['tires'], { trailer: 'T77' });
+  expect(app.state().openDefects).toBe(2);
+});
+
+describe('with a report as storage has it', () => {
+  const prefillOf = app => app.query(logbook => reportPrefill(logbook, jan(5)));
+  async function reopenedWith(app, change) {
+    const rows = app.phone.storage.rowsOf(LOGBOOK_DATABASE);
+    rows.set('reports/2027-01-04', change(rows.get('reports/2027-01-04')));
+    return launch(app.phone);
+  }
+
+  test('a repair from format 1 is reviewed once', async () => {
+    const old = await launchWith('04 06:00');
+    await old.correctDefect(
+      await inspect(old, ['horn']),
+      correction('horn', jan(4)),
+      SIGNATURE,
+    );
+    old.setTime('05 06:00');
+    const app = await reopenedWith(old, text =>
+      text.replace(',"awaitsReview":true', ''),
+    );
+    expect((await inspect(app)).earlier).toMatchObject([
+      { code: 'horn', wasOpen: false },
+    ]);
+    expect((await prefillOf(app)).unsettled).toEqual([]);
+  });
+
+  test('an open defect outlives the loss of its first report', async () => {
+    const old = await launchWith('04 06:00');
+    await inspect(old, ['serviceBrakes']);
+    old.setTime('05 06:00');
+    await inspect(old);
+    const app = await reopenedWith(old, text => text.slice(0, 40));
+    expect((await prefillOf(app)).lost).toEqual(['serviceBrakes']);
+  });
 });

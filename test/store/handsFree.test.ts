@@ -1,3 +1,5 @@
+import { leftRunning } from '../../src/domain/leftRunning';
+import { clocksOf } from '../../src/domain/log';
 import { isoOf, minuteOf, MS_PER_MINUTE } from '../../src/domain/time';
 import { startApp } from '../../src/store/background/startApp';
 import { freshPagesOn } from '../../src/store/queries/dayQueries';
@@ -151,4 +153,59 @@ test('without exact alarms a reminder is set an hour earlier, and names the limi
     firesAt: at('04 12:30') * MS_PER_MINUTE,
     title: 'Break due at 2:00 PM CST',
   });
+});
+
+test('after a forgotten "park", the next morning’s "drive" is logged and the night is questioned', async () => {
+  const { start, sayAt, entries } = await closedApp('04 09:00', [
+    ['04 09:00', 'D'],
+  ]);
+  const { logbook } = await start();
+  expect(await sayAt('05 06:00', 'drive')).toMatch(
+    /^Driving\..*may have been left running/,
+  );
+  expect(entries().at(-1)).toEqual([at('05 06:00'), 'D']);
+  const [log, now] = [logbook.getState().recent, at('05 10:00')];
+  expect(leftRunning(log, clocksOf(log, now), now)).toEqual({
+    entry: log.entries[0],
+    endedAt: at('05 06:00'),
+  });
+});
+
+test('a renewal that is slow to store still lets a cold link through', async () => {
+  const { phone, start, sayAt, entries } = await closedApp(
+    '04 06:00',
+    [],
+    'none',
+  );
+  const renewed = {
+    plan: 'annual',
+    validUntil: isoOf(at('30 00:00')),
+    lastCheckedAt: isoOf(at('04 06:00')),
+  };
+  const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+  const answer = pause(50).then(() => renewed);
+  phone.subscriptions.getEntitlement = () => answer;
+  phone.storage.aroundWrite = apply => pause(5).then(apply);
+  await start();
+  const replied = new Promise(resolve => {
+    phone.links.reply = async (_, text) => resolve(text) ?? true;
+  });
+  await sayAt('04 06:00', 'drive');
+  expect(await replied).toBe('Driving. 8 hours left to drive.');
+  expect(entries()).toHaveLength(1);
+});
+
+test('reminders that can’t be set are spoken of, and tried again a minute later', async () => {
+  const { phone, start, sayAt, center } = await closedApp('04 05:00', []);
+  await start();
+  const broken = jest
+    .spyOn(phone.notifications, 'schedule')
+    .mockRejectedValue(new Error('busy'));
+  expect(await sayAt('04 06:00', 'drive')).toContain(
+    'reminders couldn’t be set',
+  );
+  broken.mockRestore();
+  phone.setTime(at('04 06:01') * MS_PER_MINUTE);
+  await settle();
+  expect(center().pending[0].firesAt).toBe(at('04 13:30') * MS_PER_MINUTE);
 });

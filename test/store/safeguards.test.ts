@@ -108,3 +108,13 @@ test.each([
     expect(await app.isSigned(jan(day))).toBe(false);
   },
 );
+
+test('a second restore that fails leaves the logbook that the first set aside', async () => {
+  const app = await launchWith('04 05:00', [['03 18:00', 'OFF']]);
+  const backup = await app.backupText();
+  await app.logAt('04 06:00', 'D');
+  await app.restore(backup);
+  await expect(app.restore(backup.replace('"OFF"', '"SB"'))).rejects.toThrow();
+  await app.switchLogbooks();
+  expect(app.clocks().status).toBe('D');
+});

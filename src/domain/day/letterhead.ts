@@ -34,6 +34,19 @@ export function isSameCarrier(a: Carrier, b: Carrier): boolean {
   );
 }
 
+/** Every carrier that the driver has had, by USDOT number, with its latest details. */
+export function knownCarriers({
+  carrier,
+  earlierCarriers,
+}: Driver): Map<string, Carrier> {
+  return new Map(
+    [...earlierCarriers.map(({ value }) => value), carrier].map(each => [
+      each.usdot,
+      each,
+    ]),
+  );
+}
+
 /** Each carrier that was worked for, 49 CFR 395.8(j)(1). A day with no work has the one that it ended under. */
 function carriersOf(
   { carrier, earlierCarriers }: Driver,

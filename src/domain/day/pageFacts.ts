@@ -75,3 +75,16 @@ export function violationsDuring(
       : violation.from < to && violation.to > from;
   return line === 'D' ? violations.filter(overlaps) : [];
 }
+
+/** A short-haul driver logs a whole shift as On duty, so 0:00 of Driving proves nothing. */
+export function mayHideDriving({
+  shortHaul,
+  letterhead,
+  totals,
+}: DayPage): boolean {
+  return (
+    totals.D === 0 &&
+    (shortHaul !== null ||
+      (letterhead.exemption === 'short_haul' && totals.ON > 0))
+  );
+}

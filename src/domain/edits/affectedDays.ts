@@ -1,7 +1,9 @@
-import { dayPage } from '../day/dayPage';
+import { dayPage, dayPages } from '../day/dayPage';
 import { listsOf, loggedLists } from '../day/details';
+import { letterheadOf } from '../day/letterhead';
 import { isDamaged, type Segment } from '../day/segments';
 import { signedContent, wholeDaysOf } from '../day/signedContent';
+import { isWork } from '../duty';
 import { dayRecord, type Log } from '../log';
 import { datesThrough, type LogDate, type Minute } from '../time';
 import { tripsOf } from '../trip';
@@ -19,12 +21,16 @@ function contentsOf(
   return date => {
     const [day, whole] = [dayRecord(log, date), wholeDay(date)];
     const lists = listsOf(day, loggedLists(log.driver, trips, whole.segments));
+    const workedFor = whole.segments.some(({ line }) => isWork(line))
+      ? letterheadOf(log.driver, day, whole.segments).carriers
+      : [];
     return {
       segments: whole.segments,
-      content: signedContent({
-        ...whole,
-        details: { ...lists, miles: day.miles },
-      }),
+      content:
+        signedContent({
+          ...whole,
+          details: { ...lists, miles: day.miles },
+        }) + workedFor.map(({ usdot }) => usdot).join(),
     };
   };
 }
@@ -62,4 +68,28 @@ export function affectedTimeRecords(
     .filter(day => day.shortHaul && day.signed)
     .map(({ date }) => date)
     .filter(date => timeRecord(before, date) !== timeRecord(after, date));
+}
+
+/** The days that the office has, and that now print something else, a violation included. */
+export function outdatedAtOffice(
+  before: Log,
+  after: Log,
+  dates: LogDate[],
+  now: Minute,
+): LogDate[] {
+  const sent = dates.filter(date => after.days[date]?.sentAt);
+  if (sent.length === 0) {
+    return [];
+  }
+  const printed = (log: Log): Map<LogDate, string> =>
+    new Map(
+      dayPages(log, sent[0]!, sent.at(-1)!, now).map(
+        ({ date, letterhead, details, violations }) => [
+          date,
+          JSON.stringify([letterhead, details, violations]),
+        ],
+      ),
+    );
+  const [old, current] = [printed(before), printed(after)];
+  return sent.filter(date => old.get(date) !== current.get(date));
 }

@@ -4,16 +4,19 @@ import { hasRecord } from '../day/pageFacts';
 import { digestOf, signedContent, wholeDaysOf } from '../day/signedContent';
 import { isWork } from '../duty';
 import { isShortHaul } from '../hours/shortHaul';
+import { berthDebt } from '../hours/splitClaim';
 import { distinctTexts } from '../input/text';
 import { without } from '../lists';
-import { dayRecord, entriesAfter, withDays, type Log } from '../log';
+import { dayRecord, entriesAfter, hoursOf, withDays, type Log } from '../log';
 import type { DayDetails, LogDay } from '../records';
 import { Refusal, type RefusalReason } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { knownTripAt, namesIn, tripsOf } from '../trip';
+import { setCarrierOn } from './driver';
 import { startTrip } from './trips';
 
-export type DetailsInput = DayDetails & Pick<LogDay, 'shortHaul'>;
+/** `carrier` is set only to give the whole day to that carrier. */
+export type DetailsInput = DayDetails & Pick<LogDay, 'shortHaul' | 'carrier'>;
 
 /** Keeps only how the page should differ from what is logged, so saving it untouched changes nothing. */
 export function setDetails(
@@ -28,9 +31,13 @@ export function setDetails(
   const typed =
     input.miles !== undefined &&
     (day.miles !== undefined || input.miles !== shown.miles);
-  const written = withDays(log, [
+  const driver = input.carrier
+    ? setCarrierOn(log.driver, input.carrier, date, now)
+    : log.driver;
+  const written = withDays({ ...log, driver }, [
     {
       ...day,
+      carrier: input.carrier ? undefined : day.carrier,
       shortHaul: input.shortHaul,
       miles: typed ? input.miles : undefined,
       minutesDriven: typed ? totals.D : undefined,
@@ -116,6 +123,9 @@ export function signDay(log: Log, seen: DayPage, now: Minute): LogDay {
 /** Marks the pages that still read as they did when they were shared, and that can't change by themselves. */
 export function markSent(log: Log, shared: DayPage[], now: Minute): LogDay[] {
   const current = dayPages(log, shared[0]!.date, shared.at(-1)!.date, now);
+  // If an owed berth is missed, the days of its shift gain a violation.
+  const { shift } = berthDebt(hoursOf(log), now) ?? {};
+  const settledUntil = shift && !shift.closed ? shift.start : Infinity;
   return shared
     .filter(seen => {
       const page = current.find(({ date }) => date === seen.date)!;
@@ -123,6 +133,7 @@ export function markSent(log: Log, shared: DayPage[], now: Minute): LogDay[] {
         seen.segments.at(-1)!.kind !== 'notElapsed' || seen.signedAt !== null;
       return (
         isFinished &&
+        page.end <= settledUntil &&
         page.signedAt === seen.signedAt &&
         signedContent(page) === signedContent(seen)
       );

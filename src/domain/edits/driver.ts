@@ -1,4 +1,4 @@
-import { dateAt, plainCalendar, rulesOf, type Era } from '../calendar';
+import { dateAt, daySpan, plainCalendar, rulesOf } from '../calendar';
 import { identityOf, isSameCarrier } from '../day/letterhead';
 import { ROADSIDE_DAYS } from '../hours/ruleBooks';
 import type { Log } from '../log';
@@ -9,9 +9,9 @@ import type {
   Identity,
   Profile,
 } from '../records';
-import { addDays, isoOf, type LogDate, type Minute } from '../time';
+import { addDays, isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import { addEntry, type EditContext } from './entries';
-import { closeEras, endedNow } from './eras';
+import { closeEras, endedAt } from './eras';
 import { withPlacesCarried, type ChangeRow } from './fillIn';
 import { setPriorHours, type PriorHoursInput } from './priorHours';
 import { addVehicle, type VehicleInput } from './vehicles';
@@ -84,22 +84,6 @@ export function setIdentity(
   return { ...driver, profile };
 }
 
-/** The days before a malfunction are rebuilt under its rule, 395.34(a)(2), so their pages cite it too. */
-function withMalfunctionCited(
-  earlier: Era<DriverRules>[],
-  malfunctionOn: LogDate,
-): Era<DriverRules>[] {
-  const untouched = addDays(malfunctionOn, -ROADSIDE_DAYS);
-  const reached = earlier.filter(({ through }) => through > untouched);
-  return [
-    ...closeEras(earlier, reached[0]!.value, untouched),
-    ...reached.map(({ through, value }) => ({
-      through,
-      value: { ...value, exemption: 'eld_malfunction' as const, malfunctionOn },
-    })),
-  ];
-}
-
 /** New rules apply from today. */
 export function setRules(
   driver: Driver,
@@ -110,10 +94,16 @@ export function setRules(
   const yesterday = addDays(dateAt(profile, now), -1);
   const closed = closeEras(profile.earlierRules, rulesOf(profile), yesterday);
   const { malfunctionOn } = rules;
-  const earlierRules =
-    malfunctionOn && malfunctionOn !== profile.malfunctionOn
-      ? withMalfunctionCited(closed, malfunctionOn)
-      : closed;
+  // A date within the old one's week corrects it. A later one is another malfunction.
+  const corrected =
+    malfunctionOn &&
+    profile.malfunctionOn &&
+    malfunctionOn < addDays(profile.malfunctionOn, ROADSIDE_DAYS);
+  const earlierRules = closed.map(era =>
+    corrected && era.value.malfunctionOn === profile.malfunctionOn
+      ? { ...era, value: { ...era.value, malfunctionOn } }
+      : era,
+  );
   return {
     ...driver,
     profile: { ...profile, ...rules, malfunctionOn, earlierRules },
@@ -135,9 +125,30 @@ export function setCarrier(
     carrier,
     earlierCarriers:
       kind === 'fromNow'
-        ? endedNow(earlierCarriers, old, now)
+        ? endedAt(earlierCarriers, old, now)
         : earlierCarriers.map(term =>
             isSameCarrier(term.value, old) ? { ...term, value: carrier } : term,
           ),
   };
+}
+
+/** Gives one whole day to a carrier. Given today, the carrier stays from then on. */
+export function setCarrierOn(
+  driver: Driver,
+  carrier: Carrier,
+  date: LogDate,
+  now: Minute,
+): Driver {
+  const { from, to } = daySpan(driver.profile, date);
+  const before = endedAt(driver.earlierCarriers, driver.carrier, from);
+  return to > now
+    ? { ...driver, carrier, earlierCarriers: before }
+    : {
+        ...driver,
+        earlierCarriers: [
+          ...before,
+          { until: isoOf(to), value: carrier },
+          ...driver.earlierCarriers.filter(({ until }) => minuteOf(until) > to),
+        ],
+      };
 }

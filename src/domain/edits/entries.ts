@@ -13,6 +13,7 @@ import {
 import type { Claim, DutyEntry } from '../records';
 import { Refusal } from '../refusal';
 import { isoOf, minuteOf, type LogDate, type Minute } from '../time';
+import { tripsOf } from '../trip';
 
 /** What the driver says about one change of status. */
 export interface EntryInput {
@@ -52,26 +53,37 @@ function fieldsOf(
   };
 }
 
+/** The truck in use at an earlier time. Undefined if nothing shows that it has changed since. */
+function truckAt(log: Log, at: Minute): string | undefined {
+  const earlier = entriesThrough(log.entries, at - 1);
+  const [previous, next] = [earlier.at(-1), log.entries[earlier.length]];
+  const chosen = tripsOf(log).filter(
+    ({ change }) => change.vehicleId && change.at > (previous?.startAt ?? ''),
+  );
+  // A driver who catches up on a day may name its truck first.
+  const byThen = chosen.filter(({ from, date }) =>
+    next ? from <= at : date <= dateAt(log.driver.profile, at),
+  );
+  return next || byThen.length < chosen.length
+    ? byThen.at(-1)?.change.vehicleId ?? previous?.vehicleId ?? next?.vehicleId
+    : undefined;
+}
+
 export function newEntry(
-  { entries, driver }: Log,
+  log: Log,
   input: EntryInput,
   source: DutyEntry['source'],
   { now, newId }: EditContext,
 ): DutyEntry {
-  const earlier = entriesThrough(entries, input.at - 1);
-  const previous = earlier.at(-1);
-  const next = entries[earlier.length];
-  // An entry put between others belongs to the truck of that time.
+  const previous = entriesThrough(log.entries, input.at - 1).at(-1);
   const truckThen =
-    source === 'manual_edit' && next
-      ? previous?.vehicleId ?? next.vehicleId
-      : undefined;
+    source === 'manual_edit' ? truckAt(log, input.at) : undefined;
   return {
     id: newId(),
     ...fieldsOf(input, now),
     locationCopiedBy:
       previous?.location === input.location ? 'prefill' : undefined,
-    vehicleId: truckThen ?? driver.currentVehicleId,
+    vehicleId: truckThen ?? log.driver.currentVehicleId,
     source,
   };
 }

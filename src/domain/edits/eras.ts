@@ -13,15 +13,15 @@ export function closeEras<T>(
   ];
 }
 
-/** Ends what applies now, and forgets whatever a clock that ran ahead dated later. */
-export function endedNow<T>(
+/** Ends what applied at a time, and forgets what came after. */
+export function endedAt<T>(
   earlier: { until: string; value: T }[],
   current: T,
-  now: Minute,
+  at: Minute,
 ): typeof earlier {
-  const ended = earlier.filter(({ until }) => minuteOf(until) < now);
+  const ended = earlier.filter(({ until }) => minuteOf(until) < at);
   return [
     ...ended,
-    { until: isoOf(now), value: earlier[ended.length]?.value ?? current },
+    { until: isoOf(at), value: earlier[ended.length]?.value ?? current },
   ];
 }

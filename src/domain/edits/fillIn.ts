@@ -64,7 +64,7 @@ export function likelyNextDuty(duties: Duty[]): Duty {
   return USUAL_NEXT[latest];
 }
 
-/** A new row with no place takes that of the row above, or of a new row below, if the truck stood still between them. */
+/** A row with no place takes that of the row above, or of a new row below, if the truck stood still between them. */
 export function withPlacesCarried<Row extends Stop>(
   rows: Row[],
   before?: Stop,
@@ -72,7 +72,9 @@ export function withPlacesCarried<Row extends Stop>(
   const all = [before, ...rows].map(row => row && { ...row });
   const standsAt = (index: number): boolean =>
     !!all[index] && !movesTruck(dutyFields(all[index].duty));
-  const indexes = rows.flatMap((row, index) => (row.entryId ? [] : index + 1));
+  const indexes = rows.flatMap((row, index) =>
+    row.entryId && row.location ? [] : index + 1,
+  );
   for (const index of indexes) {
     all[index]!.location ||= standsAt(index - 1)
       ? all[index - 1]!.location

@@ -15,6 +15,7 @@ import type { Report } from '../report';
 import { DAY, HOUR, isoOf, minuteOf, type LogDate, type Minute } from '../time';
 import {
   knownTripAt,
+  loadEndsWithVehicle,
   namesIn,
   NO_TRIP,
   tripAt,
@@ -200,14 +201,22 @@ export function withInspectedUnits(
   { vehicleId, odometer, location, trailer }: Report,
   now: Minute,
 ): Log {
-  const trip = knownTripAt(log, now);
+  const { vehicles, currentVehicleId } = log.driver;
+  if (vehicles.some(({ id, archived }) => id === vehicleId && archived)) {
+    return log;
+  }
+  const isNewLoad = vehicleId !== currentVehicleId && loadEndsWithVehicle(log);
+  const known = knownTripAt(log, now);
+  const trip = isNewLoad ? { ...NO_TRIP, coDriver: known.coDriver } : known;
   const inspected = splitList(trailer);
   const alreadyOn =
     inspected.length > 0 &&
     distinctTexts([...trip.trailers, ...inspected]).length ===
       trip.trailers.length;
   return startTrip(
-    log,
+    isNewLoad
+      ? { ...log, driver: setArchived(log.driver, currentVehicleId!, true) }
+      : log,
     {
       ...trip,
       trailers: alreadyOn ? trip.trailers : inspected,

@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import type { Report } from '../report';
 import type { Minute } from '../time';
 import type { EditKind } from './driver';
-import { endedNow } from './eras';
+import { endedAt } from './eras';
 
 export type VehicleInput = Pick<Vehicle, 'unit' | 'plate' | 'vinLast6'>;
 
@@ -68,7 +68,7 @@ export function setVehicle(
 ): Driver {
   return withVehicle(driver, id, ({ unit, earlierUnits = [] }) =>
     kind === 'fromNow' && unit !== input.unit
-      ? { ...input, earlierUnits: endedNow(earlierUnits, unit, now) }
+      ? { ...input, earlierUnits: endedAt(earlierUnits, unit, now) }
       : input,
   );
 }

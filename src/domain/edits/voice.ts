@@ -1,6 +1,7 @@
 import { dutyOf, isRest, movesTruck } from '../duty';
 import { foldText } from '../input/text';
-import { currentEntry, entriesThrough, type Log } from '../log';
+import { leftRunning } from '../leftRunning';
+import { clocksOf, currentEntry, entriesThrough, type Log } from '../log';
 import type { DutyEntry } from '../records';
 import { isoOf, type Minute } from '../time';
 import { VOICE_ACTIONS, type VoiceActionKey } from '../voiceActions';
@@ -54,8 +55,13 @@ export function changeStatusByVoice(
   // The driver may have entered that minute by hand while the command was held up.
   const wasOvertaken =
     rival && rival.source !== 'voice' && at < context.now - 1;
+  // After a forgotten "park", the next morning's "drive" is new.
+  const current = currentEntry(log, at);
+  const isRepeat =
+    alreadySays(current, key) &&
+    leftRunning(log, clocksOf(log, at), at)?.entry !== current;
   if (
-    alreadySays(currentEntry(log, at), key) ||
+    isRepeat ||
     wasOvertaken ||
     log.entries.some(({ id }) => id === entry.id)
   ) {

@@ -2,9 +2,9 @@ import { dateAt, rulesOn } from '../calendar';
 import { isRest, isWork } from '../duty';
 import { clamp, countLeading } from '../lists';
 import type { Status } from '../records';
-import { HOUR, type Minute } from '../time';
+import type { Minute } from '../time';
 import { countBreak } from './breaks';
-import type { DailyMinutes, DailyRule } from './counts';
+import type { DailyRule } from './counts';
 import {
   countCycle,
   cycleAllows,
@@ -49,6 +49,7 @@ export interface RunOut {
 export interface Clocks {
   rules: HoursRules;
   status: Status | null;
+  /** Known only within a shift: a long rest may have begun before the loaded part of the log. */
   statusSince: Minute;
   readings: Record<Exclude<Rule, 'break'>, ClockReading> & {
     break: ClockReading | null;
@@ -69,20 +70,10 @@ export interface Clocks {
   breakEndsAt: Minute | null;
   /** Rest so far toward a restart, while cycle hours are in use. */
   restart: number | null;
-  /** When the current status began, if it has gone on too long to believe. */
-  leftRunningSince: Minute | null;
 }
 
 /** Of limits that fall together, the one that takes longest to clear is named. */
 const HARDEST_FIRST: Rule[] = ['cycle', 'window14', 'drive11', 'break'];
-
-/** Longer than this, a status was more likely left running than worked. */
-function plausibleStretch(
-  { drive11, window14 }: DailyMinutes,
-  status: 'D' | 'ON',
-): number {
-  return status === 'D' ? drive11 + HOUR : window14 + 2 * HOUR;
-}
 
 function urgencyOf(
   status: Status | null,
@@ -165,8 +156,7 @@ export function readClocks(
   const rules = rulesOn(log.profile, dateAt(log.profile, now));
   const book = RULE_BOOKS[rules.book];
   const ledger = ledgerOf(log, book, now);
-  const { status = null, from: statusSince = now } =
-    ledger.stretches.at(-1) ?? {};
+  const { status = null, from = now } = ledger.stretches.at(-1) ?? {};
   const daily = dailyClocksOf(ledger);
   const pause = countBreak(ledger);
   const cycle = countCycle(log, rules, ledger.stretches, now);
@@ -210,7 +200,7 @@ export function readClocks(
   return {
     rules,
     status,
-    statusSince,
+    statusSince: daily.reading ? from : now,
     readings: {
       drive11: dailyReading('drive11'),
       window14: dailyReading('window14'),
@@ -241,10 +231,5 @@ export function readClocks(
         ? now + breakOwed.length - pause.stopped
         : null,
     restart: isRest(status) && cycle.left < cycleLimit ? cycle.rested : null,
-    leftRunningSince:
-      isWork(status) &&
-      now - statusSince > plausibleStretch(daily.limit, status)
-        ? statusSince
-        : null,
   };
 }

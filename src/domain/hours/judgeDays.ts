@@ -76,11 +76,8 @@ function judgeUnder(
         claimed.filter(({ at }) => concerns(at)),
       ),
       shortHaul,
-      // A driver who has answered about the radius drove, even if the log doesn't show it yet.
-      needsLog:
-        !!shortHaul &&
-        needsFullLog(shortHaul) &&
-        log.days[date]?.shortHaul !== undefined,
+      // A short-haul driver's On duty includes driving, so the day counts before it is filled in.
+      needsLog: !!shortHaul && needsFullLog(shortHaul),
       workByDay:
         cycle.workAtDayEnd.get(date) ?? priorHoursByDay(log.priorMinutes, date),
     };

@@ -6,6 +6,7 @@ import { countCycle, cycleAfter, type CycleCount } from './cycle';
 import { dailyClocksOf, restMilestones } from './dailyClocks';
 import { RULE_BOOKS } from './ruleBooks';
 import { ledgerOf } from './shifts';
+import { berthDebt } from './splitClaim';
 import type { HoursLog } from './stretches';
 
 /** If the rest goes on until `at`, the driver can drive `minutes`. */
@@ -39,10 +40,15 @@ export function restOutlook(wholeLog: HoursLog, now: Minute): RestGain[] {
   const rules = rulesOn(log.profile, dateAt(log.profile, now));
   const ledger = ledgerOf(log, RULE_BOOKS[rules.book], now);
   const cycle = countCycle(log, rules, ledger.stretches, now);
+  // Leaving the Sleeper before an owed berth is complete is never advised.
+  const earliest = berthDebt(log, now)?.paidAt ?? now;
   const times = [
     now,
-    ...restMilestones(log, ledger),
-    ...cycleMilestones(cycle),
+    ...[
+      earliest,
+      ...restMilestones(log, ledger),
+      ...cycleMilestones(cycle),
+    ].filter(at => at >= earliest),
   ].sort((a, b) => a - b);
 
   const gains: RestGain[] = [];

@@ -65,12 +65,11 @@ export function judgeShortHaul(
     rests.at(-1)?.from === lastWorkEnd &&
     (closed || !!signed || ledger.until >= start + SHORT_HAUL.span);
 
+  const lapsed = shifts.some(
+    ({ start, lastWorkEnd }) => lastWorkEnd - start > SHORT_HAUL.span,
+  );
   function standing(): ShortHaul['standing'] {
-    if (
-      shifts.some(
-        ({ start, lastWorkEnd }) => lastWorkEnd - start > SHORT_HAUL.span,
-      )
-    ) {
+    if (lapsed) {
       return 'lapsed';
     }
     if (!stayed) {
@@ -81,7 +80,7 @@ export function judgeShortHaul(
       : 'awaitingRelease';
   }
 
-  return stayed || begun.length > 0
+  return stayed || lapsed || begun.length > 0
     ? {
         standing: standing(),
         timeRecords: shifts.map(shift => timeRecordOf(ledger, shift)),

@@ -4,7 +4,7 @@ import { dailyClocksOf, type DailyClocks } from './dailyClocks';
 import { berthOwedFor, pairOf } from './pairs';
 import { RULE_BOOKS } from './ruleBooks';
 import { hasClaim, ledgerOf, type Shift } from './shifts';
-import type { HoursLog, Span } from './stretches';
+import { lengthOf, type HoursLog, type Span } from './stretches';
 
 /** What the split claim does, or would do, for the open shift. */
 export interface SplitStanding {
@@ -58,4 +58,33 @@ export function splitStanding(
     owedBerth: paired ? 0 : berthOwedFor(book, rest),
     reliedOn,
   };
+}
+
+/** Sleep that must be taken, or driving already done is a violation. */
+export interface BerthDebt {
+  minutes: number;
+  /** When the Sleeper under way will be long enough. Null in any other status. */
+  paidAt: Minute | null;
+  shift: Shift;
+}
+
+/** The debt lasts until the driver works again, even once the rest has refilled the clocks. */
+export function berthDebt(log: HoursLog, now: Minute): BerthDebt | null {
+  if (!log.changes.some(({ claims }) => claims)) {
+    return null;
+  }
+  const book = RULE_BOOKS[rulesOn(log.profile, dateAt(log.profile, now)).book];
+  const { shifts, stretches } = ledgerOf(log, book, now);
+  const shift = shifts.at(-1);
+  const standing =
+    shift && hasClaim(shift, 'split') && splitStanding(log, shift.lastWorkEnd);
+  if (!standing || !standing.reliedOn) {
+    return null;
+  }
+  const [rest, { status, from }] = [shift.rests.at(-1)!, stretches.at(-1)!];
+  const minutes = standing.owedBerth;
+  const slept = rest.from === shift.lastWorkEnd ? lengthOf(rest.berth) : 0;
+  return slept < minutes
+    ? { minutes, paidAt: status === 'SB' ? from + minutes : null, shift }
+    : null;
 }

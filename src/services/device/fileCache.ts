@@ -8,8 +8,21 @@ function cacheRoot(): string {
   return `${fs.dirs.CacheDir}/documents`;
 }
 
+/** Long enough for another app to finish sending a file. */
+const KEPT_MS = 24 * 60 * 60 * 1000;
+
+async function removeOldFiles(): Promise<void> {
+  for (const folder of await fs.ls(cacheRoot())) {
+    if (Date.now() - parseInt(folder, 10) > KEPT_MS) {
+      await fs.unlink(`${cacheRoot()}/${folder}`);
+    }
+  }
+}
+
 /** Each file gets its own folder, so that none replaces one still being sent. */
 async function newPath(name: string): Promise<string> {
+  // This only frees space, and a new phone has no cache yet.
+  await removeOldFiles().catch(() => {});
   const folder = `${cacheRoot()}/${Date.now()}-${pathsMade++}`;
   await fs.mkdir(folder);
   return `${folder}/${name.replace(/[\\/:*?"<>|]/g, '-')}`;
@@ -27,7 +40,13 @@ export async function createCachedFile(
   await fs.writeFile(path, '', 'utf8');
   return {
     async append(text) {
-      await fs.appendFile(path, text, 'utf8');
+      try {
+        await fs.appendFile(path, text, 'utf8');
+      } catch (error) {
+        // Half a file would keep the last free space from the log.
+        await fs.unlink(path);
+        throw error;
+      }
     },
     finish: async () => ({ uri: toFileUri(path), name, mimeType }),
   };
@@ -57,7 +76,13 @@ export async function readRange(
   const range = `${path}.${pathsMade++}`;
   await fs.slice(path, range, offset, offset + length);
   const text: string = await fs.readFile(range, encoding);
+  // On a full iPhone the library cuts the range short and reports no error.
+  const isWhole =
+    (await sizeOf(range)) >= Math.min(length, (await sizeOf(path)) - offset);
   await fs.unlink(range);
+  if (!isWhole) {
+    throw new Error('No space left to read the file');
+  }
   return text;
 }
 

@@ -54,7 +54,8 @@ export function useShortHaulNotice(): (page: DayPage) => Notice | null {
     if (standing !== 'unanswered') {
       return {
         icon,
-        message,
+        message:
+          date < today ? `${format.shortDate(date)}. ${message}` : message,
         tone: hasDriving ? 'info' : 'warning',
         action: { label: t('fill.open'), onPress: fillIn },
       };

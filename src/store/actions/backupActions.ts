@@ -69,14 +69,16 @@ export function createBackupActions(
         ),
       ),
 
-    setAsideAt: () => databases.setAsideAt().catch(() => null),
+    setAsideAt: async () =>
+      (await databases.setAside().catch(() => null))?.at ?? null,
 
     switchLogbooks: () =>
       reopeningAfter(async () => {
-        if (!(await databases.setAsideAt())) {
+        const kept = await databases.setAside();
+        if (!kept) {
           throw new Refusal('gone');
         }
-        await databases.switchToSpare(isoOf(now()));
+        await databases.switchTo(kept.slot, isoOf(now()));
       }),
   };
 }

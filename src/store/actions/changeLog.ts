@@ -3,6 +3,7 @@ import { dayPage } from '../../domain/day/dayPage';
 import {
   affectedDays,
   affectedTimeRecords,
+  outdatedAtOffice,
 } from '../../domain/edits/affectedDays';
 import {
   NeedsConfirming,
@@ -25,6 +26,7 @@ import type { DutyEntry } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import {
   addDays,
+  datesThrough,
   earlierOf,
   laterOf,
   utcDateOf,
@@ -122,7 +124,15 @@ async function planChange(
     ...affectedTimeRecords(before, edited, now),
   ]);
   const unsigned = dates.filter(date => before.days[date]?.signed);
-  const after = markUnsent(clearSignatures(edited, unsigned), dates);
+  const after = markUnsent(clearSignatures(edited, unsigned), [
+    ...dates,
+    ...outdatedAtOffice(
+      before,
+      edited,
+      datesThrough(judged.first, judged.last),
+      now,
+    ),
+  ]);
   const meant = change.meant?.(now).map(dateOf).sort();
   if (meant) {
     const consequences: Consequences = {

@@ -1,3 +1,6 @@
+import { dateAt } from '../../domain/calendar';
+import { outdatedAtOffice } from '../../domain/edits/affectedDays';
+import { markUnsent } from '../../domain/edits/days';
 import {
   setCarrier,
   setIdentity,
@@ -12,9 +15,14 @@ import {
   setVehicle,
   type VehicleInput,
 } from '../../domain/edits/vehicles';
+import { OFFICE } from '../../domain/hours/ruleBooks';
+import { without } from '../../domain/lists';
 import type { Preferences } from '../../domain/preferences';
 import type { Carrier, Driver } from '../../domain/records';
-import type { OpenLogbook } from '../queries/readLog';
+import { addMonths } from '../../domain/time';
+import { readLog, type OpenLogbook } from '../queries/readLog';
+import type { StoredRecord } from '../storage/records';
+import { changedRecords } from './changedRecords';
 import { editContext, type ActionDeps } from './context';
 
 export interface DriverActions {
@@ -30,6 +38,27 @@ export interface DriverActions {
   ): Promise<void>;
 }
 
+/** Unsigned days take a new zone or a correction at once, so the office needs them again. */
+async function unsentBy(
+  logbook: OpenLogbook,
+  driver: Driver,
+): Promise<StoredRecord[]> {
+  const { records, now } = logbook;
+  const first = addMonths(dateAt(driver.profile, now), -OFFICE.keptMonths);
+  const dates = without(
+    records.datesWith('sent', { first }),
+    records.datesWith('signed', { first }),
+  );
+  if (dates.length === 0) {
+    return [];
+  }
+  const log = await readLog(logbook, dates[0]!, dates.at(-1));
+  return changedRecords(
+    log,
+    markUnsent(log, outdatedAtOffice(log, { ...log, driver }, dates, now)),
+  );
+}
+
 export function createDriverActions({
   keeper,
   now,
@@ -37,9 +66,13 @@ export function createDriverActions({
   const changeDriver = (
     change: (logbook: OpenLogbook) => Driver,
   ): Promise<void> =>
-    keeper.withLogbook(logbook =>
-      keeper.save([{ key: 'driver', value: change(logbook) }]),
-    );
+    keeper.withLogbook(async logbook => {
+      const driver = change(logbook);
+      await keeper.save([
+        { key: 'driver', value: driver },
+        ...(await unsentBy(logbook, driver)),
+      ]);
+    });
 
   return {
     saveIdentity: (identity, kind) =>

@@ -66,8 +66,13 @@ export function syncReminders(
     if (logbook.getState().phase === 'ready') {
       const plan: ReminderPlanner = lead =>
         wantedReminders(stores, translator().t, lead);
-      const { recheckCount, reconcile } = reminders.getState();
-      const wanted = JSON.stringify([recheckCount, plan(WARNING_LEAD)]);
+      const { recheckCount, failed, reconcile } = reminders.getState();
+      const retryEachMinute = failed && clock.getState().now;
+      const wanted = JSON.stringify([
+        recheckCount,
+        retryEachMinute,
+        plan(WARNING_LEAD),
+      ]);
       if (wanted !== synced) {
         synced = wanted;
         syncing = reconcile(plan);

@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 import { formatTime } from '../../domain/calendar';
+import { dutyOf } from '../../domain/duty';
 import { alreadySays } from '../../domain/edits/voice';
 import type { Clocks } from '../../domain/hours/clocks';
-import { currentEntry, type Log } from '../../domain/log';
+import { berthDebt } from '../../domain/hours/splitClaim';
+import { leftRunning } from '../../domain/leftRunning';
+import { currentEntry, hoursOf, type Log } from '../../domain/log';
 import { HOUR, type Minute } from '../../domain/time';
 import type { VoiceActionKey } from '../../domain/voiceActions';
 import { sharedClocksOf } from '../sharedClocks';
@@ -39,12 +42,18 @@ export function confirmationOf(
   const unchanged = alreadySays(current, key)
     ? t(`voice.already.${key}`)
     : t('voice.unchanged');
+  const clocks = sharedClocksOf(log, now);
+  const debt = current?.status === 'OFF' && berthDebt(hoursOf(log), now);
+  const overlong = leftRunning(log, clocks, now);
   return [
     changed ? t(`voice.confirmations.${key}`) : unchanged,
     changed &&
       at < now - 1 &&
       t('voice.loggedAt', { time: formatTime(log.driver.profile.homeTz, at) }),
-    leftToDrive(sharedClocksOf(log, now).canDrive, t),
+    leftToDrive(clocks.canDrive, t),
+    debt && t('voice.berthOwed'),
+    overlong?.endedAt === at &&
+      t('voice.leftRunning', { duty: t(`duty.${dutyOf(overlong.entry)}`) }),
   ]
     .filter(Boolean)
     .join(' ');

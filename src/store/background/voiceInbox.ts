@@ -37,7 +37,7 @@ export interface VoiceInbox {
 /** Logs voice commands, whether or not the app has a window. The driver can't look, so every outcome is spoken. */
 export function createVoiceInbox(
   { links, speech }: Pick<Services, 'links' | 'speech'>,
-  { logbook, entitlements, clock, paywallDue, actions }: Stores,
+  { logbook, entitlements, reminders, clock, paywallDue, actions }: Stores,
   around: {
     opened: Promise<void>;
     translator(): i18n;
@@ -104,9 +104,15 @@ export function createVoiceInbox(
     outcome: VoiceOutcome,
   ): Promise<void> {
     const { t, language } = around.translator();
-    const text = outcome.change?.unsigned[0]
-      ? `${outcome.message} ${t('voice.signatureCleared')}`
-      : outcome.message;
+    const text = [
+      outcome.message,
+      outcome.change?.unsigned[0] && t('voice.signatureCleared'),
+      outcome.change &&
+        reminders.getState().failed &&
+        t('reminders.trouble.failed'),
+    ]
+      .filter(Boolean)
+      .join(' ');
     latest.setState({ outcome, at: now() });
     const isSpoken = await links.reply(id, text).catch(() => false);
     if (!isSpoken && now() - toMinute(receivedAt) <= 1) {

@@ -8,7 +8,7 @@ import { FORMAT_KEY, saveBatch } from './recordStore';
 import { fromJson } from './recordText';
 import { skippingUnreadable } from './unreadableRows';
 
-const slotSchema = z.enum(['a', 'b']);
+const slotSchema = z.enum(['a', 'b', 'c']);
 type Slot = z.infer<typeof slotSchema>;
 
 const reminderSchema = z.object({
@@ -26,8 +26,8 @@ const PHONE_RECORDS = {
   'draft/setup': draftSchema,
   'draft/fillIn': draftSchema,
   'draft/plan': draftSchema,
-  /** When the logbook in the spare database was set aside. Null if it holds none. */
-  setAsideAt: instantSchema.nullable(),
+  /** The logbook that the last restore or switch replaced. */
+  setAside: z.object({ slot: slotSchema, at: instantSchema }).nullable(),
   skippedRows: z.array(z.string()),
   roadside: z.boolean(),
   paywallDue: z.boolean(),
@@ -41,8 +41,8 @@ type PhoneValue<K extends PhoneKey> = z.infer<(typeof PHONE_RECORDS)[K]>;
 const TURN_KEY = 'turn';
 
 /**
- * The logbook lives in one of two databases. A restore fills the spare one and then
- * switches the pointer, so it happens completely or not at all, and can be taken back.
+ * Of three databases, one holds the logbook, one may hold the logbook before it, and one is spare.
+ * A restore fills the spare and then moves the pointer, so it happens completely or not at all.
  */
 export class Databases {
   /** The rows that the latest failed read couldn't get. */
@@ -61,11 +61,12 @@ export class Databases {
     this.slots = {
       a: skippingUnreadable(storage.open('fourline-log-a'), maySkip),
       b: skippingUnreadable(storage.open('fourline-log-b'), maySkip),
+      c: skippingUnreadable(storage.open('fourline-log-c'), maySkip),
     };
   }
 
-  private get spare(): Slot {
-    return this.slot === 'a' ? 'b' : 'a';
+  private get otherSlots(): Slot[] {
+    return without(slotSchema.options, [this.slot]);
   }
 
   async read<K extends PhoneKey>(key: K): Promise<PhoneValue<K> | undefined> {
@@ -101,9 +102,11 @@ export class Databases {
     setAsideAt: string | null,
   ): Promise<void> {
     const current = await this.current();
-    const spare = this.slots[this.spare];
+    const kept = await this.setAside().catch(() => null);
+    const spareSlot = this.otherSlots.find(slot => slot !== kept?.slot)!;
+    const spare = this.slots[spareSlot];
     // A half-filled spare must pass neither for the logbook nor for one set aside.
-    await this.pointAt(this.slot, null);
+    await this.pointAt(this.slot, kept);
     await spare.clear();
     try {
       await fill(spare);
@@ -112,41 +115,54 @@ export class Databases {
       throw error;
     }
     await carryOverDamage(current, spare).catch(() => {});
-    await this.switchToSpare(setAsideAt);
+    await this.switchTo(spareSlot, setAsideAt);
+    if (kept) {
+      await discard(this.slots[kept.slot]);
+    }
   }
 
-  async switchToSpare(setAsideAt: string | null): Promise<void> {
+  async switchTo(slot: Slot, setAsideAt: string | null): Promise<void> {
     const turn = await this.turnOf(this.slot).catch(() => 0);
-    await this.pointAt(this.spare, setAsideAt);
-    await this.slots[this.spare]
+    await this.pointAt(
+      slot,
+      setAsideAt ? { slot: this.slot, at: setAsideAt } : null,
+    );
+    await this.slots[slot]
       .setMany({ [TURN_KEY]: String(turn + 2) })
       .catch(() => {});
   }
 
-  /** The logbook goes after the spare, so that no older copy can resurface. */
+  /** The logbook goes after the others, so that no older copy can resurface. */
   async clearAll(): Promise<void> {
     const current = await this.current();
-    await this.slots[this.spare].clear();
+    for (const slot of this.otherSlots) {
+      await this.slots[slot].clear();
+    }
     await current.clear();
     await this.phone.clear();
   }
 
-  /** When the logbook in the spare database was set aside. Null if there is none. */
-  async setAsideAt(): Promise<string | null> {
-    const at = await this.read('setAsideAt');
-    return at && (await this.turnOf(this.spare)) >= 0 ? at : null;
+  async setAside(): Promise<PhoneValue<'setAside'>> {
+    const kept = await this.read('setAside');
+    return kept &&
+      kept.slot !== this.slot &&
+      (await this.turnOf(kept.slot)) >= 0
+      ? kept
+      : null;
   }
 
-  private pointAt(slot: Slot, setAsideAt: string | null): Promise<void> {
+  private pointAt(slot: Slot, setAside: PhoneValue<'setAside'>): Promise<void> {
     return saveBatch(this.phone, {
       slot: JSON.stringify(slot),
-      setAsideAt: JSON.stringify(setAsideAt),
+      setAside: JSON.stringify(setAside),
     });
   }
 
   private async latestSlot(): Promise<Slot> {
-    const turn = await this.turnOf('b');
-    return turn >= 0 && turn > (await this.turnOf('a')) ? 'b' : 'a';
+    const [b, c] = [await this.turnOf('b'), await this.turnOf('c')];
+    const turn = Math.max(b, c);
+    const restored = b === turn ? 'b' : 'c';
+    return turn >= 0 && turn > (await this.turnOf('a')) ? restored : 'a';
   }
 
   /** -1 for a database with no logbook. */

@@ -169,4 +169,58 @@ async function exceptions(tour, phone) {
   await tour.stop('three clocks and AG');
 }
 
-export const DRIVING_LEGS = { logging, documents, exceptions, shortHaul };
+async function mistakes(tour, phone) {
+  async function logAt(time, duty) {
+    await phone.waitUntil(time);
+    await tour.tap(`duty.${duty}`);
+    await tour.tap('common.save');
+  }
+  await tour.beginWith('splits');
+  await logAt('08 21:00', 'OFF');
+  await logAt('10 05:00', 'ON');
+  await logAt('10 11:00', 'OFF');
+  await logAt('10 14:00', 'D');
+  await tour.stop('old load on a split');
+  await tour.tap('common.yes');
+  await tour.tap('split.take');
+  await logAt('10 21:00', 'OFF');
+  await tour.stop('berth owed');
+  await logAt('11 01:00', 'SB');
+  await phone.waitUntil('11 07:05');
+  await tour.stop('berth nearly paid');
+  await tour.tap('duty.ON');
+  await tour.stop('leaving the berth early');
+  await tour.tap('common.close');
+  await logAt('11 08:00', 'ON');
+  await logAt('12 06:00', 'SB');
+  await tour.stop('ended but left running');
+  await tour.tap('leftRunning.mend');
+  await tour.fill('entry.end', '4 pm');
+  await tour.tap('common.save');
+  await tour.tap('consequences.save.confirm');
+  await tour.stop('mended');
+
+  await tour.tap('trip.title');
+  await tour.tap('trip.newCarrier');
+  await tour.fill('carrier.name', 'Second Sample LLC');
+  await tour.fill('carrier.usdot', '7654321');
+  await tour.fill('carrier.mainOffice', 'Tulsa, OK');
+  await tour.tap('common.save');
+  await tour.tap('trip.save');
+  await tour.tap('today.timeline');
+  await tour.visit('timeline.details', 'whose day it was');
+  await tour.tap('fill.open');
+  await phone.control('textbox', tour.label('entry.start')).first().fill('5 am');
+  await tour.fill('entry.start', '3 am');
+  await tour.tap('common.save');
+  await tour.stop('rows out of order');
+  await tour.tap('fill.rowsAreRight');
+}
+
+export const DRIVING_LEGS = {
+  logging,
+  documents,
+  exceptions,
+  shortHaul,
+  mistakes,
+};

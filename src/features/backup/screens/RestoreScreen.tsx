@@ -19,7 +19,7 @@ export function RestoreScreen({
 }: RouteProps<'Restore'>): ReactElement {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { checkBackup, restoreBackup } = useActions();
+  const { checkBackup, restoreBackup, setAsideAt } = useActions();
   const confirmLoss = useConfirmLoss();
   const { showToast } = useStores().feedback.getState();
   const phoneIsEmpty = useLogbook(state => state.phase === 'new');
@@ -40,14 +40,18 @@ export function RestoreScreen({
 
   async function restore(file: PickedFile): Promise<void> {
     const loss = checked?.summary.onlyOnPhone;
+    const lost = loss ? describeLoss(loss) : [];
     const confirmed =
       phoneIsEmpty ||
       (await confirmLoss({
         title: t('restore.confirmTitle'),
         message: [
           t('restore.keepsOld'),
-          ...(loss ? describeLoss(loss) : []),
-        ].join('\n'),
+          (await setAsideAt()) && t('restore.erasesSetAside'),
+          lost.length > 0 && [t('restore.loss.title'), ...lost].join('\n'),
+        ]
+          .filter(Boolean)
+          .join('\n\n'),
         confirmLabel: t('entry.replace'),
       }));
     if (

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  berthDebt,
   splitStanding,
   type SplitStanding,
 } from '../../../domain/hours/splitClaim';
@@ -10,6 +11,7 @@ import { entryInForce, hoursOf, usesSleeper } from '../../../domain/log';
 import { formatDuration } from '../../../domain/time';
 import type { Notice } from '../../../shared/components/Banner';
 import { useSingleAttempt } from '../../../shared/hooks/useAttempt';
+import { useWhen } from '../../../shared/hooks/useFormat';
 import { useCurrentEntry, useNow, useRecentLog } from '../../../store/hooks';
 import { useMakeClaim } from './useMakeClaim';
 
@@ -26,10 +28,27 @@ export function describeDebt(
 export function useSplitNotice(onSleeper: () => void): Notice | null {
   const { t } = useTranslation();
   const { attempt } = useSingleAttempt();
-  const makeClaim = useMakeClaim();
+  const [makeClaim, when] = [useMakeClaim(), useWhen()];
   const [log, now, current] = [useRecentLog(), useNow(), useCurrentEntry()];
   const split = useMemo(() => splitStanding(hoursOf(log), now), [log, now]);
   const restEntry = split && entryInForce(log.entries, split.rest.to - 1);
+  const debt = useMemo(() => berthDebt(hoursOf(log), now), [log, now]);
+  const missing = (berth: number): Notice => ({
+    icon: 'bed-outline',
+    tone: debt ? 'danger' : 'warning',
+    message: t('split.missing', { berth: formatDuration(berth) }),
+    action: { label: t('split.logSleeper'), onPress: onSleeper },
+  });
+  if (debt?.paidAt) {
+    return {
+      icon: 'bed-outline',
+      tone: debt.shift.closed ? 'danger' : 'info',
+      message: t('split.stayUntil', { time: when(debt.paidAt) }),
+    };
+  }
+  if (debt && current?.status === 'OFF') {
+    return missing(debt.minutes);
+  }
   if (!split || !restEntry) {
     return null;
   }
@@ -59,11 +78,6 @@ export function useSplitNotice(onSleeper: () => void): Notice | null {
     return null;
   }
   return current?.status === 'OFF' && rest.to < now
-    ? {
-        icon: 'bed-outline',
-        tone: reliedOn ? 'danger' : 'warning',
-        message: t('split.missing', { berth: formatDuration(owedBerth) }),
-        action: { label: t('split.logSleeper'), onPress: onSleeper },
-      }
+    ? missing(owedBerth)
     : { icon: 'bed-outline', message: describeDebt(split, t) };
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { sketchDay } from '../../../domain/day/sketch';
 import type { ChangeRow } from '../../../domain/edits/fillIn';
+import { formatDuration } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import { DayGraph } from '../../../shared/components/DayGraph';
 import { DayTotals } from '../../../shared/components/DayTotals';
@@ -22,11 +23,16 @@ import {
 import { useZodForm } from '../../../shared/forms/useZodForm';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useDriver, useNow, useReadNow } from '../../../store/hooks';
+import { useRowDoubts } from '../hooks/useRowDoubts';
 
 interface DayFormProps extends Pick<ScreenProps, 'subtitle' | 'onBack'> {
   days: RowDays;
   rows: TypedRow[];
   earlier: ChangeRow[];
+  /** The day's prior hours. */
+  priorMinutes: number;
+  /** The least work that the rows should hold, where they take the place of prior hours. */
+  expectedWork: number;
   saveLabel: string;
   hasUnsaved: boolean;
   onChange(rows: TypedRow[]): void;
@@ -39,6 +45,8 @@ export function DayForm({
   days,
   rows,
   earlier,
+  priorMinutes,
+  expectedWork,
   onChange,
   onSave,
   ...screen
@@ -46,6 +54,7 @@ export function DayForm({
   const { t } = useTranslation();
   const { farmWork } = useDriver().profile;
   const readNow = useReadNow();
+  const settleDoubts = useRowDoubts();
   const form = useZodForm(
     z
       .object({ rows: typedRowsSchema })
@@ -71,7 +80,15 @@ export function DayForm({
       {...screen}
       title={t('fill.title', { date: useFormat().date(days.first) })}
       form={form}
-      onSave={onSave}
+      onSave={async checked =>
+        (await settleDoubts(
+          checked,
+          sketch.totals.D + sketch.totals.ON,
+          expectedWork,
+        ))
+          ? onSave(checked)
+          : 'stay'
+      }
       pinned={
         <Column gap="xs" style={styles.graph}>
           <DayGraph page={sketch} />
@@ -79,6 +96,11 @@ export function DayForm({
         </Column>
       }
     >
+      {priorMinutes > 0 && (
+        <Note>
+          {t('day.priorHoursNote', { hours: formatDuration(priorMinutes) })}
+        </Note>
+      )}
       <ChangeRows days={days} earlier={earlier} farmWork={farmWork} />
       <Note>{t('rows.hint')}</Note>
     </FormScreen>

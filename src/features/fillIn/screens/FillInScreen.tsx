@@ -4,7 +4,12 @@ import { dayPages, type DayPage } from '../../../domain/day/dayPage';
 import { rangeToFill, rowOf } from '../../../domain/edits/fillIn';
 import { isLocked } from '../../../domain/entitlement';
 import { entriesThrough, inOrder, type Log } from '../../../domain/log';
-import type { DateRange, LogDate } from '../../../domain/time';
+import {
+  earlierOf,
+  laterOf,
+  type DateRange,
+  type LogDate,
+} from '../../../domain/time';
 import { Button } from '../../../shared/components/Button';
 import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { PendingScreen } from '../../../shared/components/Pending';
@@ -49,15 +54,8 @@ function Days({ log, pages, draft, navigation }: DaysProps): ReactElement {
   const saveChange = useSaveChange();
   const today = useToday();
   const [step, setStep] = useState(draft.step);
-  const [typed] = useState(draft.typed);
+  const { typed } = draft;
   const [resumed] = useState(Object.keys(typed).length > 0);
-  // This runs on leaving the screen, and not when the app is closed.
-  useEffect(
-    () => () => {
-      void keepDraft('fillIn', null);
-    },
-    [keepDraft],
-  );
   const back = step > 0 ? (): void => setStep(step - 1) : undefined;
   useHardwareBack(back ?? null);
 
@@ -78,7 +76,7 @@ function Days({ log, pages, draft, navigation }: DaysProps): ReactElement {
     ...entriesThrough(log.entries, pages[0]!.start - 1).map(rowOf),
     ...done,
   ];
-  const shown = typed[page.date] ?? startingRows(calendar, page, earlier);
+  const shown = typed[page.date] ?? startingRows(log.driver, page, earlier);
   const among = pages.map(({ date }) => date).filter(date => date < today);
 
   return (
@@ -92,6 +90,12 @@ function Days({ log, pages, draft, navigation }: DaysProps): ReactElement {
       days={daysOf(page)}
       rows={shown}
       earlier={earlier}
+      priorMinutes={page.priorMinutes}
+      expectedWork={
+        page.priorMinutes > 0 && pages.length > 1
+          ? page.priorMinutes + page.totals.D + page.totals.ON
+          : 0
+      }
       saveLabel={t(isLast ? 'common.save' : 'fill.nextDay')}
       hasUnsaved={
         resumed || Object.keys(typed).some(date => date !== page.date)
@@ -121,17 +125,43 @@ function Days({ log, pages, draft, navigation }: DaysProps): ReactElement {
   );
 }
 
-export function FillInScreen({
+/** A draft that shares a day with those asked for is taken up whole, so that none of it is lost. */
+function draftFor(asked: DateRange, kept: FillInDraft | null): FillInDraft {
+  return kept && kept.first <= asked.last && kept.last >= asked.first
+    ? {
+        first: earlierOf(kept.first, asked.first),
+        last: laterOf(kept.last, asked.last),
+        step: kept.first <= asked.first ? kept.step : 0,
+        typed: kept.typed,
+      }
+    : { ...asked, step: 0, typed: {} };
+}
+
+/** Holds the draft above the lock, which can come down at midnight while rows are being typed. */
+function DaysOrLock({
+  kept,
   route,
   navigation,
-}: RouteProps<'FillIn'>): ReactElement {
+}: RouteProps<'FillIn'> & { kept: FillInDraft | null }): ReactElement {
   const { t } = useTranslation();
-  const [{ first, last }] = useState(rangeToFill(useDriver(), route.params));
+  const { keepDraft } = useActions();
+  const [draft] = useState(
+    draftFor(rangeToFill(useDriver(), route.params), kept),
+  );
+  const { first, last } = draft;
   const [today, now, pro] = [useToday(), useNow(), useHasPro()];
-  const kept = useDraft<FillInDraft>('fillIn');
   const query = useQuery(logOfDays, first, last);
+  // This runs on leaving the screen, and not when the app is closed.
+  useEffect(
+    () => () => {
+      if (Object.keys(draft.typed).length > 0) {
+        void keepDraft('fillIn', null);
+      }
+    },
+    [draft, keepDraft],
+  );
   const log = query.data;
-  if (!log || kept === undefined) {
+  if (!log) {
     return <PendingScreen title={t('fill.open')} query={query} />;
   }
   const pages = dayPages(log, first, last, now);
@@ -153,9 +183,10 @@ export function FillInScreen({
       </Screen>
     );
   }
-  const draft =
-    kept?.first === first && kept.last === last
-      ? kept
-      : { first, last, step: 0, typed: {} };
   return <Days log={log} pages={pages} draft={draft} navigation={navigation} />;
+}
+
+export function FillInScreen(props: RouteProps<'FillIn'>): ReactElement | null {
+  const kept = useDraft<FillInDraft>('fillIn');
+  return kept === undefined ? null : <DaysOrLock {...props} kept={kept} />;
 }

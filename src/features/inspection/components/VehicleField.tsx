@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { vehiclesToInspect } from '../../../domain/trip';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Layout';
 import {
@@ -11,7 +12,12 @@ import {
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { useZodForm } from '../../../shared/forms/useZodForm';
-import { useActions, useDriver } from '../../../store/hooks';
+import {
+  useActions,
+  useDriver,
+  useRecentLog,
+  useToday,
+} from '../../../store/hooks';
 
 function AddVehicleSheet({
   onAdded,
@@ -38,12 +44,12 @@ function AddVehicleSheet({
 export function VehicleField(): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ name: 'vehicleId' });
-  const inService = useDriver().vehicles.filter(({ archived }) => !archived);
+  const vehicles = vehiclesToInspect(useRecentLog(), useToday());
   const [adding, setAdding] = useState(false);
   return (
     <FieldFrame name="vehicleId">
       <Row wrap>
-        {inService.map(({ id, unit }) => (
+        {vehicles.map(({ id, unit }) => (
           <Chip
             key={id}
             icon="truck-outline"

@@ -56,7 +56,7 @@ type ReportFormProps = FormProps<
 
 export function useReportForm(
   kind: Report['kind'],
-  { lastReadings, unsettled, ...prefill }: ReportPrefill,
+  { lastReadings, unsettled, lost, ...prefill }: ReportPrefill,
 ): ReportFormProps {
   const { t } = useTranslation();
   const { signReport } = useActions();
@@ -65,7 +65,11 @@ export function useReportForm(
   const form = useZodForm(reportFormSchema, {
     ...prefill,
     odometer: '',
-    items: ITEM_CODES.map(code => ({ code, defect: false, note: '' })),
+    items: ITEM_CODES.map(code => ({
+      code,
+      defect: lost.includes(code),
+      note: '',
+    })),
     signature: null,
   });
   const ask = useFeedback(state => state.ask);

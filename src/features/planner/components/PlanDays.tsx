@@ -5,9 +5,15 @@ import { dateAt, formatTime } from '../../../domain/calendar';
 import { sketchDay } from '../../../domain/day/sketch';
 import { rowOf } from '../../../domain/edits/fillIn';
 import { lengthOf } from '../../../domain/hours/stretches';
+import { sum } from '../../../domain/lists';
 import { entriesThrough } from '../../../domain/log';
 import type { Plan, Step } from '../../../domain/plan/plan';
-import { datesThrough, formatDuration, HOUR } from '../../../domain/time';
+import {
+  datesThrough,
+  formatDuration,
+  HOUR,
+  type Minute,
+} from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { Card, SectionTitle } from '../../../shared/components/Card';
 import { DayGraph } from '../../../shared/components/DayGraph';
@@ -20,7 +26,9 @@ import { useNow, useRecentLog } from '../../../store/hooks';
 export function PlanDays({
   plan: { steps, changes, arrival },
   mph,
+  miles: distance,
 }: {
+  miles: number;
   plan: Plan;
   mph: number;
 }): ReactElement {
@@ -35,11 +43,23 @@ export function PlanDays({
     ...changes.map(({ at, status }) => ({ at, duty: status })),
   ];
 
+  const milesBy = (at: Minute): number => {
+    const driven = steps.filter(({ kind, to }) => kind === 'drive' && to <= at);
+    return Math.min(
+      distance,
+      Math.round((sum(driven.map(lengthOf)) * mph) / HOUR),
+    );
+  };
+  const splits =
+    steps.some(({ kind }) => kind === 'split') ||
+    changes.some(({ claims }) => claims);
+
   function describe(step: Step): string {
-    const miles = Math.round((lengthOf(step) * mph) / HOUR);
+    const miles = milesBy(step.to) - milesBy(step.from);
     return [
       t(`plan.steps.${step.kind}`),
       step.kind === 'drive' && t('days.miles', { miles }),
+      splits && step.status === 'SB' && `(${t('duty.SB')})`,
     ]
       .filter(Boolean)
       .join(' ');

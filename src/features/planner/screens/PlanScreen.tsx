@@ -94,6 +94,13 @@ function Planner({ kept }: { kept: TypedLoad | null }): ReactElement {
           />
         </Row>
       )}
+      {plan?.changes.some(({ claims }) => claims) && (
+        <Banner
+          icon="bed-outline"
+          tone="warning"
+          message={t('plan.needsClaim')}
+        />
+      )}
       {arrival?.owed && (
         <Banner
           icon="bed-outline"
@@ -117,7 +124,7 @@ function Planner({ kept }: { kept: TypedLoad | null }): ReactElement {
               ? t('plan.supposesRest', { time: when(departure) })
               : t('plan.supposesNow')}
           </Note>
-          <PlanDays plan={plan} mph={mph} />
+          <PlanDays plan={plan} miles={miles} mph={mph} />
           <OnArrival clocks={arrival.clocks} />
           <Note>{t('plan.notInLog')}</Note>
         </>

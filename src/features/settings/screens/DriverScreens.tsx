@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dayPage } from '../../../domain/day/dayPage';
 import { identityOf, isSameCarrier } from '../../../domain/day/letterhead';
+import { setRules, type RulesInput } from '../../../domain/edits/driver';
 import type { HoursRules } from '../../../domain/hours/ruleBooks';
 import type { Carrier, Identity } from '../../../domain/records';
 import type { RouteProps } from '../../../shared/constants/routes';
@@ -24,6 +26,8 @@ import {
   useActions,
   useDriver,
   useFeedback,
+  useNow,
+  useRecentLog,
   useToday,
 } from '../../../store/hooks';
 import { useOfferToSignAgain } from '../../signing';
@@ -32,13 +36,14 @@ import { EditKindField, withEditKind } from '../components/EditKindField';
 /** Says how a new zone or rule takes effect, and resolves to whether to go on. */
 function useExplainFirst(): (
   change: 'zoneChange' | 'rulesChange',
+  outcome?: string,
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const ask = useFeedback(state => state.ask);
-  return change =>
+  return (change, outcome = '') =>
     ask({
       title: t(`settings.${change}.title`),
-      message: t(`settings.${change}.message`),
+      message: `${t(`settings.${change}.message`)}\n\n${outcome}`.trim(),
       confirmLabel: t('common.change'),
       cancelLabel: t('common.cancel'),
     });
@@ -116,6 +121,15 @@ export function RulesScreen({ navigation }: RouteProps<'Rules'>): ReactElement {
   const explainFirst = useExplainFirst();
   const { profile } = useDriver();
   const form = useZodForm(rulesSchema, typedRules(today, profile));
+  const [log, now] = [useRecentLog(), useNow()];
+  function outcomeOf(rules: RulesInput): string | undefined {
+    const [before, after] = [log.driver, setRules(log.driver, rules, now)].map(
+      driver => dayPage({ ...log, driver }, today, now).violations.length,
+    );
+    return before === after
+      ? undefined
+      : t('settings.rulesChange.violations', { before, after });
+  }
   const sameHours = (rules: HoursRules): boolean =>
     rules.book === profile.book &&
     rules.cycle === profile.cycle &&
@@ -125,7 +139,8 @@ export function RulesScreen({ navigation }: RouteProps<'Rules'>): ReactElement {
       title={t('rules.title')}
       form={form}
       onSave={async rules =>
-        sameHours(rules) || (await explainFirst('rulesChange'))
+        sameHours(rules) ||
+        (await explainFirst('rulesChange', outcomeOf(rules)))
           ? saveRules(rules)
           : 'stay'
       }

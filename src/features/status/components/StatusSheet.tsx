@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { dateWithin } from '../../../domain/calendar';
 import { odometerReadings } from '../../../domain/day/miles';
 import type { Duty } from '../../../domain/duty';
-import { clocksOf } from '../../../domain/log';
+import { berthDebt } from '../../../domain/hours/splitClaim';
+import { clocksOf, hoursOf } from '../../../domain/log';
 import { DAY } from '../../../domain/time';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip } from '../../../shared/components/Chip';
@@ -14,6 +15,7 @@ import { DUTY_LOOK } from '../../../shared/constants/dutyLook';
 import { EntryNotesFields } from '../../../shared/forms/EntryFields';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { MomentField } from '../../../shared/forms/MomentField';
+import { useWhen } from '../../../shared/hooks/useFormat';
 import {
   useCurrentEntry,
   useDriver,
@@ -88,6 +90,19 @@ function NoHoursWarning(): ReactElement | null {
   ) : null;
 }
 
+function OwedBerthWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const paidAt = berthDebt(hoursOf(useRecentLog()), useChosenTime())?.paidAt;
+  return paidAt ? (
+    <Banner
+      icon="bed-outline"
+      tone="danger"
+      message={t('split.stayUntil', { time: when(paidAt) })}
+    />
+  ) : null;
+}
+
 interface StatusSheetProps {
   duty: Duty;
   onClose(): void;
@@ -118,6 +133,7 @@ function StatusForm({ duty, onClose }: StatusSheetProps): ReactElement {
       onClose={onClose}
     >
       {duty === 'D' && <NoHoursWarning />}
+      {duty !== 'SB' && <OwedBerthWarning />}
       <WhenField />
       <EntryNotesFields duty={duty} lastOdometer={readings.at(-1)?.miles} />
       <TripRow />

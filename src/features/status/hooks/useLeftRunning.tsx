@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dateAt, dateWithin } from '../../../domain/calendar';
+import { dutyOf } from '../../../domain/duty';
+import { leftRunning, type LeftRunning } from '../../../domain/leftRunning';
 import { clocksOf } from '../../../domain/log';
-import type { DutyEntry } from '../../../domain/records';
 import { DAY, minuteOf } from '../../../domain/time';
 import { Note } from '../../../shared/components/AppText';
 import type { Notice } from '../../../shared/components/Banner';
@@ -12,9 +13,9 @@ import { MomentField } from '../../../shared/forms/MomentField';
 import { useWhen } from '../../../shared/hooks/useFormat';
 import { useOnForeground } from '../../../shared/hooks/useOnForeground';
 import {
-  useCurrentEntry,
+  useClocks,
   useDriver,
-  useFromClocks,
+  useNow,
   useReadNow,
   useRecentLog,
   useToday,
@@ -23,10 +24,10 @@ import { useStatusForm } from './useStatusForm';
 
 function EndedSheet({
   entry,
+  endedAt,
   message,
   onClose,
-}: {
-  entry: DutyEntry;
+}: LeftRunning & {
   message: string;
   onClose(): void;
 }): ReactElement {
@@ -35,7 +36,12 @@ function EndedSheet({
   const today = useToday();
   const start = minuteOf(entry.startAt);
   const began = dateAt(profile, start);
-  const form = useStatusForm('OFF', 'typed', began);
+  const form = useStatusForm(
+    'OFF',
+    'typed',
+    began,
+    endedAt ? entry : undefined,
+  );
   return (
     <FormSheet {...form} title={t('leftRunning.title')} onClose={onClose}>
       <Note>{`${message} ${t('leftRunning.closeIfRight')}`}</Note>
@@ -64,20 +70,24 @@ export function useLeftRunning(): { notice: Notice | null; sheet?: ReactNode } {
   const { t } = useTranslation();
   const when = useWhen();
   const log = useRecentLog();
-  const entry = useCurrentEntry();
   const readNow = useReadNow();
-  const since = useFromClocks(clocks => clocks.leftRunningSince);
-  const [askingAbout, setAskingAbout] = useState(since);
-  useOnForeground(() =>
-    setAskingAbout(clocksOf(log, readNow()).leftRunningSince),
-  );
-
-  if (since === null || !entry) {
+  const overlong = leftRunning(log, useClocks(), useNow());
+  const idIfCurrent = (found?: LeftRunning): string | undefined =>
+    found?.endedAt ? undefined : found?.entry.id;
+  const [askingAbout, setAskingAbout] = useState(idIfCurrent(overlong));
+  useOnForeground(() => {
+    const now = readNow();
+    setAskingAbout(idIfCurrent(leftRunning(log, clocksOf(log, now), now)));
+  });
+  if (!overlong) {
     return { notice: null };
   }
-  const message = t('leftRunning.message', {
-    duty: t(`duty.${entry.status}`),
-    time: when(since),
+
+  const { entry, endedAt } = overlong;
+  const message = t(endedAt ? 'leftRunning.ended' : 'leftRunning.message', {
+    duty: t(`duty.${dutyOf(entry)}`),
+    time: when(minuteOf(entry.startAt)),
+    end: endedAt && when(endedAt),
   });
   return {
     notice: {
@@ -86,14 +96,14 @@ export function useLeftRunning(): { notice: Notice | null; sheet?: ReactNode } {
       message,
       action: {
         label: t('leftRunning.mend'),
-        onPress: () => setAskingAbout(since),
+        onPress: () => setAskingAbout(entry.id),
       },
     },
-    sheet: askingAbout === since && (
+    sheet: askingAbout === entry.id && (
       <EndedSheet
-        entry={entry}
+        {...overlong}
         message={message}
-        onClose={() => setAskingAbout(null)}
+        onClose={() => setAskingAbout(undefined)}
       />
     ),
   };

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DUTIES, type Duty } from '../../../domain/duty';
 import type { EntryInput } from '../../../domain/edits/entries';
@@ -20,7 +21,9 @@ import {
 import { useZodForm, type FormProps } from '../../../shared/forms/useZodForm';
 import { useChangeStatus } from '../../../shared/hooks/useChangeStatus';
 import { useWhen } from '../../../shared/hooks/useFormat';
+import { useSaveChange } from '../../../shared/hooks/useSaveChange';
 import {
+  useActions,
   useCurrentEntry,
   useDriver,
   useNow,
@@ -42,11 +45,16 @@ export function earliestChange(current: DutyEntry | undefined): Minute {
   return current ? minuteOf(current.startAt) : -Infinity;
 }
 
+/** Given `ending`, an entry before the current one, the change goes in after that entry. */
 export function useStatusForm(
   duty: Duty,
   when: TypedStatus['when'],
   date: LogDate,
+  ending?: DutyEntry,
 ): FormProps<TypedStatus, EntryInput> {
+  const { t } = useTranslation();
+  const { addEntry } = useActions();
+  const [changeStatus, saveChange] = [useChangeStatus(), useSaveChange()];
   const timeText = useWhen();
   const log = useRecentLog();
   const { profile } = log.driver;
@@ -66,7 +74,7 @@ export function useStatusForm(
       if (values.when !== 'typed') {
         return { ...values, at: now() - values.when };
       }
-      const earliest = earliestChange(current);
+      const earliest = earliestChange(ending ?? current);
       return values.at < earliest
         ? reject(
             context,
@@ -83,7 +91,15 @@ export function useStatusForm(
     when,
     at: blankMoment(date),
   });
-  return { form, onSave: useChangeStatus() };
+  return {
+    form,
+    onSave: ending
+      ? input =>
+          saveChange(t('change.entrySaved'), confirmed =>
+            addEntry(input, confirmed),
+          )
+      : changeStatus,
+  };
 }
 
 /** Inside the form: the time that it would log so far. */

@@ -2,12 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { freshPage } from '../../../domain/day/dayPage';
+import { knownCarriers } from '../../../domain/day/letterhead';
 import {
   isLikelyDistance,
   MOST_MILES_A_DAY,
   odometerMilesOf,
 } from '../../../domain/day/miles';
-import type { DetailsInput } from '../../../domain/edits/days';
 import { formatNumber } from '../../../domain/formatNumber';
 import { formatDuration } from '../../../domain/time';
 import { Section } from '../../../shared/components/Card';
@@ -16,6 +16,7 @@ import { Row } from '../../../shared/components/Layout';
 import { PendingScreen } from '../../../shared/components/Pending';
 import type { RouteProps } from '../../../shared/constants/routes';
 import { CheckField } from '../../../shared/forms/ChoiceFields';
+import { CarrierChips } from '../../../shared/forms/driver/CarrierChips';
 import { FormScreen } from '../../../shared/forms/FormScreen';
 import { listText, optionalMiles } from '../../../shared/forms/schemas';
 import { TextField } from '../../../shared/forms/TextField';
@@ -32,6 +33,8 @@ const detailsSchema = z.object({
   shipments: listText,
   coDrivers: listText,
   shortHaul: z.boolean().optional(),
+  /** Empty for a day with several carriers. */
+  usdot: z.string(),
 });
 
 function DetailsForm({
@@ -52,7 +55,11 @@ function DetailsForm({
   const { details, totals, start, end } = page;
   const odometer = odometerMilesOf(log, now)({ from: start, to: end });
   const suggested = odometer?.miles;
+  const carriers = knownCarriers(log.driver);
+  const workedFor = page.letterhead.carriers;
+  const shownUsdot = workedFor.length === 1 ? workedFor[0]!.usdot : '';
   const form = useZodForm(detailsSchema, {
+    usdot: shownUsdot,
     miles: String(details.miles ?? ''),
     trucks: details.trucks.join(', '),
     trailers: details.trailers.join(', '),
@@ -62,7 +69,11 @@ function DetailsForm({
   });
   const fromOdometer = form.watch('miles') === String(suggested);
 
-  async function save(input: DetailsInput): Promise<'stay' | void> {
+  async function save({
+    usdot,
+    ...input
+  }: z.output<typeof detailsSchema>): Promise<'stay' | void> {
+    const carrier = usdot === shownUsdot ? undefined : carriers.get(usdot);
     const { miles = 0, shortHaul } = input;
     const believed =
       shortHaul ||
@@ -78,7 +89,10 @@ function DetailsForm({
         cancelLabel: t('discard.cancel'),
       }));
     return believed
-      ? announce(t('change.detailsSaved'), await saveDetails(date, input))
+      ? announce(
+          t('change.detailsSaved'),
+          await saveDetails(date, { ...input, carrier }),
+        )
       : 'stay';
   }
 
@@ -140,6 +154,7 @@ function DetailsForm({
           placeholder={t('common.optional')}
           holds="name"
         />
+        {carriers.size > 1 && <CarrierChips />}
       </Section>
       <Section title={t('details.shortHaul')}>
         <CheckField

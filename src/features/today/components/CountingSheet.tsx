@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Clocks } from '../../../domain/hours/clocks';
 import { CLAIM_KINDS, RULE_BOOKS } from '../../../domain/hours/ruleBooks';
 import { lengthOf, type Span } from '../../../domain/hours/stretches';
-import { formatDuration } from '../../../domain/time';
+import { verdictsOf } from '../../../domain/log';
+import { addDays, formatDuration } from '../../../domain/time';
 import { describePair } from '../../../i18n/describeHours';
 import { AppText, Note } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
@@ -13,7 +14,7 @@ import { Card, Fact } from '../../../shared/components/Card';
 import { Sheet } from '../../../shared/components/Sheet';
 import { useTodayPage } from '../../../shared/hooks/useDay';
 import { useWhen } from '../../../shared/hooks/useFormat';
-import { useReadNow } from '../../../store/hooks';
+import { useReadNow, useRecentLog } from '../../../store/hooks';
 
 /** Where Drive and Window count from, and what the window leaves out. */
 export function CountingSheet({
@@ -27,7 +28,7 @@ export function CountingSheet({
   const navigation = useNavigation();
   const when = useWhen();
   const now = useReadNow();
-  const page = useTodayPage();
+  const [log, page] = [useRecentLog(), useTodayPage()];
   const { count, rules } = clocks;
   const { windowCounts, sections } = RULE_BOOKS[rules.book];
 
@@ -46,7 +47,16 @@ export function CountingSheet({
 
   function openExceptions(): void {
     onClose();
-    navigation.navigate('Exceptions', { at: now() });
+    // A claim counts from its entry, so one made after the fact goes where the shift first ran over.
+    const overrun = verdictsOf(log, [addDays(page.date, -1), page.date], now())
+      .flatMap(({ violations }) => violations)
+      .find(
+        ({ rule, to }) =>
+          (rule === 'drive11' || rule === 'window14') &&
+          count &&
+          to > count.from,
+      );
+    navigation.navigate('Exceptions', { at: overrun?.from ?? now() });
   }
 
   return (

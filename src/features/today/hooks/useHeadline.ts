@@ -6,7 +6,7 @@ import { figureFor } from '../../../domain/hours/ruleBooks';
 import { hoursOf } from '../../../domain/log';
 import { formatDuration, HOUR } from '../../../domain/time';
 import { useFormat, useSoon, useWhen } from '../../../shared/hooks/useFormat';
-import { useNow, useRecentLog } from '../../../store/hooks';
+import { useCurrentEntry, useNow, useRecentLog } from '../../../store/hooks';
 
 interface HeadlineText {
   title: string;
@@ -24,6 +24,7 @@ export function useHeadline(clocks: Clocks): HeadlineText {
   const { status, readings, breakEndsAt, restart, rules } = clocks;
   const { minutes, until, rule, urgency, withBreaks } = clocks.canDrive;
   const figure = figureFor({ rule, limit: readings[rule]!.limit });
+  const isFarmWork = useCurrentEntry()?.special === 'AG';
   const [next, best] = [gains[0], gains.at(-1)];
 
   function title(time: string): string {
@@ -62,6 +63,7 @@ export function useHeadline(clocks: Clocks): HeadlineText {
 
   const progress = [
     breakEndsAt !== null &&
+      (minutes > 0 || rule === 'break') &&
       t('headline.breakEnds', { time: when(breakEndsAt) }),
     restart !== null &&
       t('headline.restart', {
@@ -72,7 +74,7 @@ export function useHeadline(clocks: Clocks): HeadlineText {
   return {
     title: title(formatDuration(minutes)),
     spokenTitle: title(inWords(minutes)),
-    detail: detail(),
+    detail: isFarmWork ? t('headline.farmWork') : detail(),
     progress: progress.flatMap(line => line || []),
   };
 }

@@ -2,12 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { knownCarriers } from '../../../domain/day/letterhead';
 import { without } from '../../../domain/lists';
-import { currentVehicle, knownTripAt } from '../../../domain/trip';
-import { Chip, ChipStrip } from '../../../shared/components/Chip';
+import {
+  currentVehicle,
+  knownTripAt,
+  loadEndsWithVehicle,
+} from '../../../domain/trip';
+import { Chip } from '../../../shared/components/Chip';
 import { IconDisc } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Layout';
-import { FieldFrame } from '../../../shared/forms/FieldFrame';
+import { CarrierChips } from '../../../shared/forms/driver/CarrierChips';
 import { FormSheet } from '../../../shared/forms/FormSheet';
 import { listText, LONGEST, optionalText } from '../../../shared/forms/schemas';
 import { Suggestions } from '../../../shared/forms/Suggestions';
@@ -40,11 +45,6 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
   const units = driver.vehicles
     .filter(({ archived }) => !archived)
     .map(({ unit }) => unit);
-  const carriers = new Map(
-    [...driver.earlierCarriers.map(({ value }) => value), driver.carrier].map(
-      each => [each.usdot, each],
-    ),
-  );
   const form = useZodForm(tripFormSchema, {
     unit: currentVehicle(driver)?.unit ?? '',
     trailers: trip.trailers.join(', '),
@@ -60,9 +60,8 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
       setValue(name as keyof TypedTrip, value, { shouldDirty: true }),
     );
 
-  // A driveaway driver's vehicle is the load, so a new one doesn't take on the last one's papers.
   const isNewLoad =
-    driver.profile.exemption === 'driveaway' &&
+    loadEndsWithVehicle(log) &&
     typed.unit !== (currentVehicle(driver)?.unit ?? '');
   useEffect(() => {
     for (const name of isNewLoad ? (['trailers', 'shipments'] as const) : []) {
@@ -86,7 +85,10 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
       onSave={async ({ usdot, ...input }) =>
         announce(
           t('trip.saved'),
-          await changeTrip({ ...input, carrier: carriers.get(usdot)! }),
+          await changeTrip({
+            ...input,
+            carrier: knownCarriers(driver).get(usdot)!,
+          }),
         )
       }
       onClose={onClose}
@@ -138,23 +140,13 @@ export function TripSheet({ onClose }: { onClose(): void }): ReactElement {
         placeholder={t('common.optional')}
         holds="name"
       />
-      <FieldFrame name="usdot" label={t('carrier.section')}>
-        <ChipStrip>
-          {[...carriers.values()].reverse().map(({ usdot, name }) => (
-            <Chip
-              key={usdot}
-              label={name}
-              chosen={usdot === typed.usdot}
-              onPress={() => set({ usdot })}
-            />
-          ))}
-          <Chip
-            icon="plus"
-            label={t('trip.newCarrier')}
-            onPress={() => navigation.navigate('Carrier', { isNew: true })}
-          />
-        </ChipStrip>
-      </FieldFrame>
+      <CarrierChips>
+        <Chip
+          icon="plus"
+          label={t('trip.newCarrier')}
+          onPress={() => navigation.navigate('Carrier', { isNew: true })}
+        />
+      </CarrierChips>
     </FormSheet>
   );
 }
