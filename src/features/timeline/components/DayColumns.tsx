@@ -96,7 +96,10 @@ export function DayColumns({
               aria-label={t('timeline.jumpTo', {
                 time: formatTime(page.letterhead.homeTz, at),
               })}
-              onPress={() => scrollTo(at, true)}
+              onPress={() => {
+                setOpened(true);
+                scrollTo(at, true);
+              }}
               style={styles.jump}
             />
           ))}
