@@ -1,4 +1,4 @@
-// Takes the README's pictures.
+// Takes the pictures for the README and the driver's guide.
 import { chromium } from '@playwright/test';
 import { findChromium } from './chromium';
 import { startBuiltPreview } from './server/builtPreview';
@@ -22,9 +22,16 @@ async function main(): Promise<void> {
   await page.goto(`${preview.url}?scenario=week`);
   await page.getByTestId('headline').waitFor();
   await shoot('today');
+  await page.getByRole('button', { name: /^Can I make it/ }).click();
+  await page.getByRole('textbox', { name: 'Miles' }).fill('1150');
+  await shoot('plan');
+  await tap('Back');
   await tap('Timeline');
   await page.getByRole('radio', { name: 'Thu 7' }).click();
   await shoot('timeline');
+  await tap('Fill in');
+  await shoot('fill-in');
+  await tap('Back');
   await tap('Back');
   await tap('Export');
   await page.getByRole('radio', { name: 'Last 8 days' }).click();
@@ -35,6 +42,10 @@ async function main(): Promise<void> {
   await tap('Inspect');
   await tap('New pre-trip');
   await shoot('inspection');
+  await page.goto(preview.url);
+  await tap('Roadside');
+  await page.getByRole('tab', { name: 'Thu 7' }).click();
+  await shoot('roadside');
 
   await page.setContent(`${pages}<style>html{zoom:1}</style>`);
   await page
