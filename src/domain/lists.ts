@@ -67,3 +67,12 @@ export function remembered<K, V>(
 export function without<T>(values: readonly T[], unwanted: readonly T[]): T[] {
   return values.filter(value => !unwanted.includes(value));
 }
+
+/** What each list has after the items that both begin with. Most edits are at a log's end, so this is short. */
+export function afterSharedStart<T>(a: T[], b: T[]): [T[], T[]] {
+  let shared = 0;
+  while (shared < a.length && a[shared] === b[shared]) {
+    shared++;
+  }
+  return [a.slice(shared), b.slice(shared)];
+}

@@ -5,9 +5,9 @@ import type { ClaimKind } from '../hours/ruleBooks';
 import { without } from '../lists';
 import {
   currentEntry,
+  entriesAfter,
   entriesThrough,
   entryInForce,
-  inOrder,
   type Log,
 } from '../log';
 import type { Claim, DutyEntry } from '../records';
@@ -93,7 +93,9 @@ function withoutEntries(log: Log, unwanted: DutyEntry[]): Log {
 }
 
 export function putEntry(log: Log, entry: DutyEntry): Edited {
-  const rival = log.entries.find(({ startAt }) => startAt === entry.startAt);
+  const at = minuteOf(entry.startAt);
+  const inForce = entryInForce(log.entries, at);
+  const rival = inForce?.startAt === entry.startAt ? inForce : undefined;
   if (
     rival &&
     rival.vehicleId === entry.vehicleId &&
@@ -101,7 +103,11 @@ export function putEntry(log: Log, entry: DutyEntry): Edited {
   ) {
     return { log, replaced: [] };
   }
-  const entries = inOrder([...log.entries, entry], e => minuteOf(e.startAt));
+  const entries = [
+    ...entriesThrough(log.entries, at - 1),
+    entry,
+    ...entriesAfter(log.entries, at),
+  ];
   return { log: { ...log, entries }, replaced: rival ? [rival] : [] };
 }
 

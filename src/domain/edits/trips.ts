@@ -1,6 +1,7 @@
 import { dateAt } from '../calendar';
 import { hauls, movesTruck } from '../duty';
 import { distinctTexts, foldText, splitList } from '../input/text';
+import { afterSharedStart } from '../lists';
 import {
   currentEntry,
   dayRecord,
@@ -167,8 +168,9 @@ function loadEndedBy(remark: string = ''): 'bobtail' | 'empty' | undefined {
 
 /** A new remark of Empty or Bobtail ends the load, and setting off with an old load puts it in doubt. */
 export function withTripFollowingEntries(before: Log, after: Log): Log {
-  const known = new Map(before.entries.map(entry => [entry.id, entry]));
-  return after.entries
+  const [old, current] = afterSharedStart(before.entries, after.entries);
+  const known = new Map(old.map(entry => [entry.id, entry]));
+  return current
     .filter(entry => known.get(entry.id) !== entry)
     .reduce((log, entry) => {
       const at = minuteOf(entry.startAt);

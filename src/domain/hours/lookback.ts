@@ -1,5 +1,6 @@
 // How much of a log must be read for some days to be judged as the whole log would judge them.
 import { dateAt, daySpan, dayStart, type Calendar } from '../calendar';
+import { isRest } from '../duty';
 import { unique } from '../lists';
 import {
   addDays,
@@ -69,6 +70,19 @@ function sixteenHourLookback(
   return needed;
 }
 
+function hasDailyRestBy(
+  { changes }: HoursLog,
+  { dailyRest }: RuleBook,
+  by: Minute,
+): boolean {
+  let restFrom = Infinity;
+  return changes.some(({ at, status }) => {
+    const rested = Math.min(at, by) - restFrom;
+    restFrom = isRest(status) ? Math.min(restFrom, at) : Infinity;
+    return rested >= dailyRest;
+  });
+}
+
 /** Whether part of a log spans the cycle before `first`, and shows how the shift under way began. */
 export function beginsEarlyEnough(log: HoursLog, first: LogDate): boolean {
   const begins = log.changes[0]?.at ?? Infinity;
@@ -76,6 +90,13 @@ export function beginsEarlyEnough(log: HoursLog, first: LogDate): boolean {
   return (
     begins <= cycleLookback(log.profile, first) &&
     booksFrom(log, first).every(book => {
+      // Most logs settle this by their first night, with no need to lay out the shifts.
+      if (
+        hasDailyRestBy(log, book, day.from) &&
+        !log.changes.some(({ claims }) => claims)
+      ) {
+        return true;
+      }
       const ledger = ledgerOf(
         log,
         book,

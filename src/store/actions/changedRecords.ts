@@ -1,6 +1,7 @@
-import { groupBy, unique } from '../../domain/lists';
-import { dayRecord, type Log } from '../../domain/log';
+import { afterSharedStart, groupBy, unique } from '../../domain/lists';
+import { dayRecord, entriesAfter, type Log } from '../../domain/log';
 import type { DutyEntry } from '../../domain/records';
+import { minuteOf } from '../../domain/time';
 import {
   dayKey,
   entriesKey,
@@ -8,8 +9,26 @@ import {
   type StoredRecord,
 } from '../storage/records';
 
-function filed({ entries }: Log): Map<string, DutyEntry[]> {
-  return groupBy(entries, ({ startAt }) => filingDate(startAt));
+function filedSince(date: string, { entries }: Log): Map<string, DutyEntry[]> {
+  return groupBy(entriesAfter(entries, minuteOf(date) - 1), ({ startAt }) =>
+    filingDate(startAt),
+  );
+}
+
+function changedEntryRecords(before: Log, after: Log): StoredRecord[] {
+  const [first] = afterSharedStart(before.entries, after.entries)
+    .flatMap(([entry]) => (entry ? filingDate(entry.startAt) : []))
+    .sort();
+  if (!first) {
+    return [];
+  }
+  const [old, current] = [filedSince(first, before), filedSince(first, after)];
+  return unique([...old.keys(), ...current.keys()]).flatMap(date => {
+    const [was, value] = [old.get(date) ?? [], current.get(date) ?? []];
+    return afterSharedStart(was, value).flat().length > 0
+      ? { key: entriesKey(date), value }
+      : [];
+  });
 }
 
 /** The records to write to turn `before` into `after`. */
@@ -18,13 +37,7 @@ export function changedRecords(before: Log, after: Log): StoredRecord[] {
   if (after.driver !== before.driver) {
     records.push({ key: 'driver', value: after.driver });
   }
-  const [old, current] = [filed(before), filed(after)];
-  for (const date of unique([...old.keys(), ...current.keys()])) {
-    const [was, value] = [old.get(date) ?? [], current.get(date) ?? []];
-    if (was.length !== value.length || was.some((e, i) => e !== value[i])) {
-      records.push({ key: entriesKey(date), value });
-    }
-  }
+  records.push(...changedEntryRecords(before, after));
   for (const date of Object.keys({ ...before.days, ...after.days })) {
     if (before.days[date] !== after.days[date]) {
       records.push({ key: dayKey(date), value: dayRecord(after, date) });
