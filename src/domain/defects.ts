@@ -109,7 +109,7 @@ export function withoutRepeats(report: Report, open: Defect[]): Report {
         !other.correction &&
         other.code === code &&
         foldText(other.note) === foldText(note) &&
-        (!truck || isOn(other, truck.id, trailers)) &&
+        (!truck || other.truck?.id === truck.id) &&
         trailers.every(trailer => isOn(other, undefined, [trailer])),
     ),
   );

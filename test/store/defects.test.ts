@@ -147,12 +147,14 @@ test('with a new defect left open daily for 90 days, start-up reads under 20 KB'
   expect(app.phone.storage.bytesRead).toBeLessThan(20_000);
 });
 
-test('the same words about another trailer are a new defect', async () => {
+test('the same words about another trailer or truck are a new defect', async () => {
   const app = await launchWith('04 06:00');
   await inspect(app, ['tires'], { trailer: 'T55' });
   app.setTime('05 06:00');
   await inspect(app, ['tires'], { trailer: 'T77' });
-  expect(app.state().openDefects).toBe(2);
+  const vehicleId = await app.addVehicle({ unit: '9', plate: '' });
+  await inspect(app, ['tires'], { trailer: 'T77', vehicleId });
+  expect(app.state().openDefects).toBe(3);
 });
 
 describe('with a report as storage has it', () => {
