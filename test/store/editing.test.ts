@@ -2,26 +2,13 @@ import { SAMPLE_TRUCK } from '../../dev/scenarios/sampleDriver';
 import { isoOf } from '../../src/domain/time';
 import { details, launch, launchWith, settle, SIGNATURE } from '../support/app';
 import { at, input, jan, totalsText } from '../support/logs';
-
-const TWO_DAYS = [
-  ['04 06:00', 'D'],
-  ['04 12:00', 'OFF'],
-  ['04 22:00', 'SB'],
-  ['06 06:00', 'D'],
-  ['06 10:00', 'OFF'],
-];
-const DATES = [4, 5, 6].map(jan);
-
-async function signedLogbook(plan?) {
-  const app = await launchWith('06 20:00', TWO_DAYS);
-  await app.sign(...DATES);
-  await app.phone.subscriptions.setPlan(plan ?? 'annual');
-  await settle();
-  return app;
-}
-const signedDays = app => Promise.all(DATES.map(app.isSigned));
-const entryAt = (app, time) =>
-  app.state().recent.entries.find(({ startAt }) => startAt === isoOf(at(time)));
+import {
+  DATES,
+  entryAt,
+  signedDays,
+  signedLogbook,
+  TWO_DAYS,
+} from '../support/signedLogbook';
 
 describe('a change clears the signature of every day it reaches, and Undo brings it back', () => {
   test.each([

@@ -1,34 +1,9 @@
 import { NO_LISTS } from '../../src/domain/day/details';
 import { ProRequired } from '../../src/domain/entitlement';
-import { isoOf } from '../../src/domain/time';
 import { countUnsignedDays } from '../../src/store/queries/signingQueries';
-import {
-  details,
-  launchWith,
-  reportInput,
-  settle,
-  SIGNATURE,
-} from '../support/app';
+import { details, launchWith, reportInput, SIGNATURE } from '../support/app';
 import { at, input, jan } from '../support/logs';
-
-const TWO_DAYS = [
-  ['04 06:00', 'D'],
-  ['04 12:00', 'OFF'],
-  ['04 22:00', 'SB'],
-  ['06 06:00', 'D'],
-  ['06 10:00', 'OFF'],
-];
-const DATES = [4, 5, 6].map(jan);
-
-async function signedLogbook(plan?) {
-  const app = await launchWith('06 20:00', TWO_DAYS);
-  await app.sign(...DATES);
-  await app.phone.subscriptions.setPlan(plan ?? 'annual');
-  await settle();
-  return app;
-}
-const entryAt = (app, time) =>
-  app.state().recent.entries.find(({ startAt }) => startAt === isoOf(at(time)));
+import { entryAt, signedLogbook, TWO_DAYS } from '../support/signedLogbook';
 
 describe('without Pro', () => {
   test.each([
